@@ -1,0 +1,18 @@
+/** Every text limit is in Unicode code points, so an emoji counts once on the phone and on the server. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}
+
+/** "1 referral", "1,200 referrals". */
+export function countOf(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
+export function shorten(text: string, maxCharacters: number): string {
+  const characters = [...text];
+  if (characters.length <= maxCharacters) return text;
+  return `${characters
+    .slice(0, maxCharacters - 1)
+    .join('')
+    .trimEnd()}…`;
+}

@@ -1,0 +1,20 @@
+import { countOf } from './text';
+
+export const MINUTE_SECONDS = 60;
+export const HOUR_SECONDS = 60 * MINUTE_SECONDS;
+export const DAY_SECONDS = 24 * HOUR_SECONDS;
+
+export function secondsAfter(moment: Date, seconds: number): Date {
+  return new Date(moment.getTime() + seconds * 1000);
+}
+
+export function secondsBetween(earlier: Date, later: Date): number {
+  return Math.ceil((later.getTime() - earlier.getTime()) / 1000);
+}
+
+/** Rounds up, so that nobody comes back too early. */
+export function describeWait(seconds: number): string {
+  if (seconds < MINUTE_SECONDS) return countOf(seconds, 'second');
+  if (seconds <= HOUR_SECONDS) return countOf(Math.ceil(seconds / MINUTE_SECONDS), 'minute');
+  return countOf(Math.ceil(seconds / HOUR_SECONDS), 'hour');
+}
