@@ -1,0 +1,4 @@
+import type { Screens } from '@/app/navigation/area';
+import type { AdminParams } from './routes';
+
+export const adminScreens: Screens<AdminParams> = {};

@@ -1,0 +1,4 @@
+import type { Screens } from '@/app/navigation/area';
+import type { MarketParams } from './routes';
+
+export const marketScreens: Screens<MarketParams> = {};

@@ -1,0 +1,81 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { colors, sizes } from '@/constants/tokens';
+import { useBottomSpace } from '@/hooks/useBottomSpace';
+import type { Paged } from '@/hooks/usePaged';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useIsOnline } from '@/stores/connection';
+import { isGone, NotLoaded, RefreshProblem } from './Loaded';
+
+type PassedOn =
+  | 'keyExtractor'
+  | 'getItemType'
+  | 'numColumns'
+  | 'extraData'
+  | 'onScroll'
+  | 'onViewableItemsChanged'
+  | 'viewabilityConfig'
+  | 'progressViewOffset';
+
+interface PagedListProps<Item> extends Pick<FlashListProps<Item>, PassedOn> {
+  list: Paged<Item>;
+  /** Rows are recycled, so key any state inside one by its item's id. */
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  /** Scrolls with the list, and shows in every state. It has no gutter of its own when `flushHeader` is set. */
+  header?: ReactNode;
+  flushHeader?: boolean;
+  empty: ReactNode;
+  skeleton?: ReactNode;
+  /** Between rows. */
+  gap?: number;
+}
+
+/** A list with all its states. It goes in a `<Screen scroll={false}>`. Items are keyed by `id` unless told otherwise. */
+export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
+  const { list, renderItem, header, flushHeader, empty, skeleton, gap = 8, ...rest } = props;
+  const ref = useRef<FlashListRef<Item>>(null);
+  const isOnline = useIsOnline();
+  const pull = usePullToRefresh(list.refresh);
+  const isLoaded = list.data !== undefined && !isGone(list.error);
+  const cellInset = rest.numColumns ? gap / 2 : 0;
+  const sideInset = sizes.gutter - cellInset;
+  useScrollToTop(ref);
+
+  return (
+    <FlashList
+      ref={ref}
+      data={isLoaded ? list.items : []}
+      keyExtractor={(item, index) => (item as { id?: string }).id ?? String(index)}
+      renderItem={({ item, index }) => (
+        <View style={{ paddingBottom: gap, paddingHorizontal: cellInset }}>{renderItem(item, index)}</View>
+      )}
+      ListHeaderComponent={
+        <View
+          className={header ? 'gap-3 py-3' : 'pt-3'}
+          style={flushHeader ? { marginHorizontal: -sideInset, paddingTop: 0 } : { marginHorizontal: cellInset }}
+        >
+          {header}
+        </View>
+      }
+      ListEmptyComponent={<View>{isLoaded ? empty : <NotLoaded query={list} skeleton={skeleton} />}</View>}
+      ListFooterComponent={
+        <View className="gap-3 py-3">
+          {isLoaded && <RefreshProblem query={list} />}
+          {list.hasMore && isOnline && !list.error && (
+            <ActivityIndicator aria-label="Loading more" color={colors.muted} />
+          )}
+        </View>
+      }
+      contentContainerStyle={{ paddingHorizontal: sideInset, paddingBottom: useBottomSpace() }}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1}
+      // Lists are newest first: a new row should show, not be added out of sight above.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      {...pull}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  BottomSheetTextInput,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { BackHandler } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii } from '@/constants/tokens';
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
+import { InputContext } from './Field';
+import { requestClose, SheetBody, type SheetProps } from './SheetBody';
+
+const backdrop = (pressBehavior: 'close' | 'none') =>
+  function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+    return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} pressBehavior={pressBehavior} />;
+  };
+const ClosingBackdrop = backdrop('close');
+const FixedBackdrop = backdrop('none');
+
+function OpenSheet(props: SheetProps): ReactElement {
+  const ref = useRef<BottomSheetModal>(null);
+  const isMounted = useRef(false);
+
+  // When this unmounts, the library slides the sheet away and then reports a dismissal that nobody asked for.
+  useEffect(() => {
+    isMounted.current = true;
+    ref.current?.present();
+    return () => void (isMounted.current = false);
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      void requestClose(props);
+      return true;
+    });
+    return () => subscription.remove();
+  });
+
+  return (
+    <BottomSheetModal
+      ref={ref}
+      stackBehavior="push"
+      accessible={false}
+      topInset={useSafeAreaInsets().top}
+      animationConfigs={{ duration: 300 }}
+      enablePanDownToClose={!props.hasUnsaved}
+      keyboardBlurBehavior="restore"
+      backdropComponent={props.hasUnsaved ? FixedBackdrop : ClosingBackdrop}
+      backgroundStyle={{ borderRadius: radii.sheet }}
+      handleIndicatorStyle={{ backgroundColor: colors.line, width: 40 }}
+      onDismiss={() => isMounted.current && props.onClose()}
+    >
+      <BottomSheetScrollView accessibilityViewIsModal keyboardShouldPersistTaps="handled">
+        <InputContext value={BottomSheetTextInput}>
+          <SheetBody {...props} />
+        </InputContext>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+/** A sheet as tall as its content, which scrolls past the screen's height. It steps aside while its screen is covered. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  return useIsOnScreen() && props.isOpen ? <OpenSheet {...props} /> : null;
+}

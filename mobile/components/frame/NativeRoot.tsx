@@ -1,0 +1,13 @@
+import type { ReactElement, ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+export { BottomSheetModalProvider as SheetProvider } from '@gorhom/bottom-sheet';
+
+export function NativeRoot({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>{children}</KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,88 @@
+import { DAY_SECONDS } from '@vouch/contract/rules/time';
+import { create } from 'zustand';
+import { randomKey } from '@/lib/random-key';
+import { createAccountStore } from '@/lib/storage/account-store';
+import type { WriteName } from './client';
+import { type AnyRequest, locate } from './transport';
+
+/** The server forgets a key after 30 days. */
+const KEY_LIFE_MS = 29 * DAY_SECONDS * 1000;
+const BANK_FIELDS = ['iban', 'routingNumber', 'accountNumber'];
+
+/** A write that was sent, and of which the app does not know whether it happened. */
+export interface UnresolvedWrite {
+  key: string;
+  name: WriteName;
+  /** Without PINs, codes, device secrets and bank numbers. */
+  request: AnyRequest;
+  sentAtMs: number;
+}
+
+interface Attempt extends UnresolvedWrite {
+  isRepeat: boolean;
+}
+
+const stored = createAccountStore<UnresolvedWrite[]>('unresolved-writes', []);
+const useKeysInFlight = create<string[]>(() => []);
+
+/** Kept in memory only, so that a corrected bank number is never taken for a repeat. */
+const bankNumbersByKey = new Map<string, string>();
+
+function isSecret(name: string, field: string): boolean {
+  // Elsewhere a `code` is a coupon's, which is part of what is asked for.
+  const isOneTimeCode = /code$/i.test(field) && / \/(me|wallet)\b/.test(name);
+  return isOneTimeCode || ['pin', 'deviceSecret', ...BANK_FIELDS].includes(field);
+}
+
+function withoutSecrets(name: string, { params, query, body = {} }: AnyRequest): AnyRequest {
+  const kept = Object.entries(body).filter(([field]) => !isSecret(name, field));
+  return { params, query, body: Object.fromEntries(kept.sort(([a], [b]) => a.localeCompare(b))) };
+}
+
+/** Finds the key of the same unresolved request, or makes one, and has it stored before anything is sent. */
+export async function beginWrite(name: WriteName, fullRequest: AnyRequest): Promise<Attempt> {
+  const request = withoutSecrets(name, fullRequest);
+  const bankNumbers = BANK_FIELDS.map((field) => fullRequest.body?.[field] ?? '').join('');
+  const fresh: UnresolvedWrite = { key: randomKey(), name, request, sentAtMs: Date.now() };
+  let chosen = fresh;
+  await stored.update((writes) => {
+    const live = writes.filter(({ sentAtMs }) => fresh.sentAtMs - sentAtMs < KEY_LIFE_MS);
+    chosen =
+      live.find(
+        (write) =>
+          write.name === name &&
+          JSON.stringify(write.request) === JSON.stringify(request) &&
+          (bankNumbersByKey.get(write.key) ?? '') === bankNumbers,
+      ) ?? fresh;
+    useKeysInFlight.setState((keys) => [...keys, chosen.key], true);
+    return chosen === fresh ? [...live, fresh] : live;
+  });
+  if (bankNumbers) bankNumbersByKey.set(chosen.key, bankNumbers);
+  return { ...chosen, isRepeat: chosen !== fresh };
+}
+
+/** After follow (lost), unfollow, follow, the first key would replay and change nothing, so it has to go. */
+function isOvertaken(write: UnresolvedWrite, by: UnresolvedWrite): boolean {
+  return !write.name.startsWith('POST ') && locate(write.name, write.request).path === locate(by.name, by.request).path;
+}
+
+export async function endWrite(attempt: Attempt, outcome: 'succeeded' | 'refused' | 'unknown'): Promise<void> {
+  if (outcome !== 'unknown') {
+    bankNumbersByKey.delete(attempt.key);
+    await stored.update((writes) =>
+      writes.filter((write) => write.key !== attempt.key && !(outcome === 'succeeded' && isOvertaken(write, attempt))),
+    );
+  }
+  useKeysInFlight.setState((keys) => keys.filter((key) => key !== attempt.key), true);
+}
+
+/** Gives a write up, for someone who has seen for themselves what became of it. */
+export function forgetWrite(key: string): Promise<void> {
+  return stored.update((writes) => writes.filter((write) => write.key !== key));
+}
+
+/** This account's unresolved writes, oldest first, also from before a restart. */
+export function useUnresolvedWrites(): UnresolvedWrite[] {
+  const keysInFlight = useKeysInFlight();
+  return stored.useValue().filter(({ key }) => !keysInFlight.includes(key));
+}
