@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { type Gradient, gradients } from '@/constants/tokens';
+import { type Gradient, gradients, sizes } from '@/constants/tokens';
 import { useIsInTabs } from '@/hooks/useBottomSpace';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -19,6 +19,9 @@ export interface HeaderProps {
 function TitleRow({ title, action, closes }: HeaderProps): ReactElement {
   const navigation = useNavigation();
   const isTab = useIsInTabs();
+  // Both sides are as wide as the action, which keeps the title in the middle.
+  const [actionWidth, setActionWidth] = useState(0);
+  const side = { minWidth: Math.max(sizes.target, actionWidth) };
   if (isTab) {
     return (
       <View className="min-h-[52px] flex-row items-center pl-3 pr-1">
@@ -31,7 +34,7 @@ function TitleRow({ title, action, closes }: HeaderProps): ReactElement {
   }
   return (
     <View className="min-h-[52px] flex-row items-center px-1">
-      <View className="min-w-11 grow basis-0 items-start">
+      <View className="items-start" style={side}>
         {navigation.canGoBack() && (
           <IconButton
             icon={closes ? 'close' : 'chevron-back'}
@@ -41,10 +44,14 @@ function TitleRow({ title, action, closes }: HeaderProps): ReactElement {
           />
         )}
       </View>
-      <Text role="heading" variant="heading" weight="bold" numberOfLines={1} className="max-w-[55%] shrink px-1">
+      <Text role="heading" variant="heading" weight="bold" numberOfLines={1} className="flex-1 px-1 text-center">
         {title}
       </Text>
-      <View className="min-w-11 grow basis-0 flex-row justify-end">{action}</View>
+      <View className="items-end" style={side}>
+        <View className="flex-row" onLayout={({ nativeEvent }) => setActionWidth(nativeEvent.layout.width)}>
+          {action}
+        </View>
+      </View>
     </View>
   );
 }

@@ -56,11 +56,13 @@ interface ProblemProps {
 export function Problem({ error, onRetry }: ProblemProps): ReactElement | null {
   const waitSeconds = useWait(error);
   if (!error || (error.retryAfterSeconds && waitSeconds === 0)) return null;
+  // The countdown takes the place of the server's own "Try again in 15 minutes", which would go stale.
+  const text = waitSeconds > 0 ? error.message.replace(/ Try again in [^.]+\.$/, '') : error.message;
   return (
-    <Notice role="alert" tone={error.isRefusal ? 'danger' : 'coin'} icon="alert-circle-outline" text={error.message}>
+    <Notice role="alert" tone={error.isRefusal ? 'danger' : 'coin'} icon="alert-circle-outline" text={text}>
       {waitSeconds > 0 && (
         <Text role="timer" weight="semibold" color="danger-deep" className="pl-7">
-          {formatCountdown(waitSeconds)} left
+          Try again in {formatCountdown(waitSeconds)}
         </Text>
       )}
       {!error.isRefusal && onRetry && (

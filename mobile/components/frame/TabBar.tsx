@@ -4,7 +4,7 @@ import { Animated, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import { sizes } from '@/constants/tokens';
+import { colors, sizes } from '@/constants/tokens';
 import { barsHidden } from '@/hooks/useHideOnScroll';
 import { haptics } from '@/lib/haptics';
 import { useMe } from '@/stores/session';
@@ -40,12 +40,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <Animated.View
-      pointerEvents="box-none"
       style={{
         position: 'absolute',
         left: 0,
         right: 0,
-        bottom: insets.bottom,
+        bottom: 0,
+        paddingBottom: insets.bottom,
+        backgroundColor: colors.page,
         alignItems: 'center',
         transform: [{ translateY }],
       }}
