@@ -1,0 +1,26 @@
+import { eq } from 'drizzle-orm';
+import type { UserContext } from '../platform/context';
+import { conflict, notFound } from '../platform/refusal';
+import { logAdminActions } from './audit';
+import { users } from './tables';
+
+async function setFrozenReason(ctx: UserContext, userId: string, frozenReason: string | null): Promise<void> {
+  if (userId === ctx.user.id) throw conflict('own_account', 'Another admin has to do that to your own account.');
+  const changed = await ctx.db
+    .update(users)
+    .set({ frozenReason })
+    .where(eq(users.id, userId))
+    .returning({ id: users.id });
+  if (changed.length === 0) throw notFound('person');
+}
+
+/** The user's banner shows the reason. */
+export async function freezeUser(ctx: UserContext, userId: string, reason: string): Promise<void> {
+  await setFrozenReason(ctx, userId, reason);
+  await logAdminActions(ctx, [{ action: 'Froze an account', userId, reason }]);
+}
+
+export async function unfreezeUser(ctx: UserContext, userId: string, reason: string): Promise<void> {
+  await setFrozenReason(ctx, userId, null);
+  await logAdminActions(ctx, [{ action: 'Unfroze an account', userId, reason }]);
+}

@@ -1,0 +1,15 @@
+import type { Feature } from '../platform/feature';
+import { purgeSweep } from '../platform/sweeps';
+import { accountRoutes } from './routes';
+import { codeHolders, tokens } from './tables';
+
+export const accounts: Feature = {
+  name: 'accounts',
+  routes(routes) {
+    accountRoutes(routes);
+  },
+  sweeps: [
+    purgeSweep('purge lapsed tokens', tokens.hash, tokens.expiresAt),
+    purgeSweep('purge old codes', codeHolders.id, codeHolders.expiresAt),
+  ],
+};

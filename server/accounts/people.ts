@@ -1,0 +1,114 @@
+import type { Me, Person, User } from '@vouch/contract/api/accounts';
+import type { Served } from '@vouch/contract/api/call';
+import { DELETED_USER_NAME } from '@vouch/contract/rules/accounts';
+import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { Context, UserContext } from '../platform/context';
+import { isAnyOf, onlyRow, prepared } from '../platform/database/queries';
+import { notFound } from '../platform/refusal';
+import { users } from './tables';
+
+export type UserRow = typeof users.$inferSelect;
+export type ServedUser = Served<typeof User>;
+
+export function typeOf(ctx: Context, { contact, type }: Pick<UserRow, 'contact' | 'type'>): Person['type'] {
+  return contact !== null && ctx.settings.ADMIN_CONTACTS.includes(contact) ? 'admin' : type;
+}
+
+const BLANK_PROFILE = {
+  displayName: DELETED_USER_NAME,
+  handle: '',
+  type: 'member',
+  bio: '',
+  avatarUrl: null,
+  isSample: false,
+  conversionScore: 0,
+  referralsMade: 0,
+  referralsConverted: 0,
+  convertedAskers: 0,
+} as const;
+
+function toOwnProfile(ctx: Context, row: UserRow): ServedUser {
+  const { id, status, displayName, bio, avatarUrl, isSample, interestsSocial, interestsPro, createdAt } = row;
+  const { conversionScore, referralsMade, referralsConverted, convertedAskers } = row;
+  const score = { conversionScore, referralsMade, referralsConverted, convertedAskers };
+  return {
+    id,
+    type: typeOf(ctx, row),
+    status,
+    displayName,
+    handle: row.handle ?? '',
+    bio,
+    avatarUrl,
+    isSample,
+    interestsSocial,
+    interestsPro,
+    createdAt,
+    ...score,
+  };
+}
+
+/** A user as others see them: never with a contact, and blank from the deletion request on. */
+export function toUser(ctx: Context, row: UserRow): ServedUser {
+  const profile = toOwnProfile(ctx, row);
+  return row.status === 'deleted' ? { ...profile, ...BLANK_PROFILE, interestsSocial: [], interestsPro: [] } : profile;
+}
+
+export async function viewMe(ctx: Context, userId: string): Promise<Served<typeof Me>> {
+  const row = onlyRow(await selectUsers(ctx, { ids: [userId] }));
+  const { contact, onboardedAt, termsAcceptedAt, frozenReason, purgeAt } = row;
+  return {
+    ...toOwnProfile(ctx, row),
+    contact: contact ?? '',
+    onboarded: onboardedAt !== null,
+    termsAccepted: termsAcceptedAt !== null,
+    frozenReason,
+    purgeAt,
+  };
+}
+
+const selectUsers = prepared((db) =>
+  db
+    .select()
+    .from(users)
+    .where(isAnyOf(users.id, sql.placeholder('ids'))),
+);
+
+/** Loads everyone that a page names in one query, and gives the way to look each up. */
+export async function loadPeople(
+  ctx: Context,
+  ids: (string | null | undefined)[],
+): Promise<(id: string) => ServedUser> {
+  const wanted = [...new Set(ids)].filter(Boolean);
+  const rows = wanted.length > 0 ? await selectUsers(ctx, { ids: wanted }) : [];
+  const people = new Map(rows.map((row) => [row.id, toUser(ctx, row)]));
+  return (id) => {
+    const person = people.get(id);
+    if (!person) throw new Error('A user was looked up who was not loaded');
+    return person;
+  };
+}
+
+/** A condition on a column of user ids: not deleted, and no block between them and the viewer, either way. */
+export function isVisibleTo(viewerId: string | SQLWrapper, userId: SQLWrapper): SQL {
+  return sql`(
+    (select seen.status from users as seen where seen.id = ${userId}) <> 'deleted'
+    and ${userId} not in (
+      select blocked_id from blocks where blocker_id = ${viewerId}
+      union all select blocker_id from blocks where blocked_id = ${viewerId}))`;
+}
+
+const selectVisibleUser = prepared((db) =>
+  db
+    .select()
+    .from(users)
+    .where(
+      sql`${eq(users.id, sql.placeholder('id'))} and ${users.onboardedAt} is not null and ${isVisibleTo(sql.placeholder('viewerId'), users.id)}`,
+    ),
+);
+
+/** Someone whom the caller can see and deal with. They may be frozen. */
+export async function requireUser(ctx: UserContext, id: string): Promise<UserRow> {
+  const [row] = await selectVisibleUser(ctx, { id, viewerId: ctx.user.id });
+  if (!row) throw notFound('person');
+  return row;
+}

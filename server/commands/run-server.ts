@@ -1,0 +1,25 @@
+import type { Server } from '../start';
+
+export interface ListenFlags {
+  host: string;
+  port: number;
+  data: string;
+}
+
+const SHUTDOWN_GRACE_MS = 20_000;
+
+/** Listens until a signal asks for a clean stop. Gives the local address. */
+export async function runServer(server: Server, { host, port }: ListenFlags): Promise<string> {
+  const url = await server.listen(host, port).catch(async (error: unknown) => {
+    await server.close();
+    throw error;
+  });
+  let closing: Promise<void> | undefined;
+  function stop(): void {
+    // A client that never finishes its request must not keep the database open.
+    setTimeout(() => server.app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+    closing ??= server.close();
+  }
+  process.on('SIGINT', stop).on('SIGTERM', stop);
+  return url;
+}

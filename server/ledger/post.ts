@@ -1,0 +1,55 @@
+import { formatCoins } from '@vouch/contract/rules/coins';
+import type { TransferReason } from '@vouch/contract/rules/transfers';
+import { sql } from 'drizzle-orm';
+import type { Context } from '../platform/context';
+import { faultOf } from '../platform/database/errors';
+import { preparedSql } from '../platform/database/queries';
+import { newId } from '../platform/ids';
+import { conflict } from '../platform/refusal';
+import type { ledgerAccounts } from './tables';
+
+type Account = typeof ledgerAccounts.$inferSelect;
+
+export interface Transfer {
+  from: string;
+  to: string;
+  /** A transfer of 0 is left out. */
+  coins: number;
+  reason: TransferReason;
+  /** The id of the Ask, cashout, payment or other source that the reason names. */
+  refId: string;
+}
+
+export interface Posting {
+  opens?: (Pick<Account, 'id' | 'kind'> & Partial<Pick<Account, 'ownerId' | 'purpose'>>)[];
+  transfers: Transfer[];
+  /** Each must be empty after the transfers, and takes no posting ever again. */
+  ends?: { id: string; ending: NonNullable<Account['ending']> }[];
+}
+
+const NOT_ENOUGH_COINS = 'VC001';
+
+const callPosting = preparedSql(
+  sql`select ledger_post(${sql.placeholder('posting')}::text::jsonb, ${sql.placeholder('now')})`,
+);
+
+/**
+ * The one way that coins move. Put all of a transaction's transfers in one posting, which then cannot deadlock.
+ * Refuses with `not_enough_coins` when a wallet is short.
+ */
+export async function post(ctx: Context, posting: Posting): Promise<void> {
+  const transfers = posting.transfers
+    .filter(({ coins }) => coins !== 0)
+    .map((transfer) => ({ ...transfer, id: newId() }));
+  try {
+    await callPosting(ctx, { posting: JSON.stringify({ ...posting, transfers }), now: ctx.now });
+  } catch (error) {
+    const { code, detail = '' } = faultOf(error);
+    if (code !== NOT_ENOUGH_COINS) throw error;
+    const [availableCoins = 0, neededCoins = 0] = detail.split(' ').map(Number);
+    throw conflict(
+      'not_enough_coins',
+      `That needs ${formatCoins(neededCoins)}, and you have ${formatCoins(availableCoins)} available.`,
+    );
+  }
+}

@@ -1,0 +1,180 @@
+CREATE TABLE "admin_actions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"admin_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"user_id" uuid,
+	"target_id" uuid,
+	"reason" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "business_profiles" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"category" text NOT NULL,
+	"verified" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "code_holders" (
+	"id" text PRIMARY KEY NOT NULL,
+	"codes" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"sent_at_ms" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"wrong_at_ms" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"wrong_in_a_row" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "follows" (
+	"follower_id" uuid NOT NULL,
+	"followee_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "follows_follower_id_followee_id_pk" PRIMARY KEY("follower_id","followee_id")
+);
+--> statement-breakpoint
+CREATE TABLE "frozen_contacts" (
+	"hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tokens" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"contact" text,
+	"handle" text,
+	"type" text DEFAULT 'member' NOT NULL,
+	"display_name" text DEFAULT '' NOT NULL,
+	"bio" text DEFAULT '' NOT NULL,
+	"avatar_url" text,
+	"interests_social" text[] DEFAULT '{}' NOT NULL,
+	"interests_pro" text[] DEFAULT '{}' NOT NULL,
+	"conversion_score" integer DEFAULT 0 NOT NULL,
+	"referrals_made" integer DEFAULT 0 NOT NULL,
+	"referrals_converted" integer DEFAULT 0 NOT NULL,
+	"converted_askers" integer DEFAULT 0 NOT NULL,
+	"is_sample" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"terms_accepted_at" timestamp (3) with time zone,
+	"onboarded_at" timestamp (3) with time zone,
+	"frozen_reason" text,
+	"purge_at" timestamp (3) with time zone,
+	"erased_at" timestamp (3) with time zone,
+	"status" text GENERATED ALWAYS AS (case when purge_at is not null then 'deleted' when frozen_reason is not null then 'frozen' else 'active' end) STORED NOT NULL,
+	CONSTRAINT "users_contact_unique" UNIQUE("contact"),
+	CONSTRAINT "users_handle_unique" UNIQUE("handle")
+);
+--> statement-breakpoint
+CREATE TABLE "activity_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"actor_id" uuid,
+	"text" text NOT NULL,
+	"subject_type" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_accounts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"owner_id" uuid,
+	"purpose" text,
+	"balance" bigint DEFAULT 0 NOT NULL,
+	"ending" text,
+	CONSTRAINT "no_negative_balance" CHECK ("ledger_accounts"."balance" >= 0 or "ledger_accounts"."kind" = 'outside'),
+	CONSTRAINT "ended_account_is_empty" CHECK ("ledger_accounts"."ending" is null or ("ledger_accounts"."balance" = 0 and "ledger_accounts"."kind" in ('hold', 'escrow')))
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_transfers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"from_id" uuid NOT NULL,
+	"to_id" uuid NOT NULL,
+	"coins" bigint NOT NULL,
+	"reason" text NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "transfer_moves_coins" CHECK ("ledger_transfers"."coins" > 0 and "ledger_transfers"."from_id" <> "ledger_transfers"."to_id")
+);
+--> statement-breakpoint
+CREATE TABLE "deployment" (
+	"is_only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"mode" text NOT NULL,
+	"currency" text NOT NULL,
+	"secret_check" text NOT NULL,
+	"clock_offset_ms" bigint DEFAULT 0 NOT NULL,
+	"payouts_paused_at" timestamp (3) with time zone,
+	CONSTRAINT "deployment_has_one_row" CHECK ("deployment"."is_only_row")
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"id" text collate "C" PRIMARY KEY NOT NULL,
+	"fingerprint" text NOT NULL,
+	"result_id" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "outbox" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"contact_hash" text NOT NULL,
+	"sealed_message" text NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tallies" (
+	"name" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"media_type" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "uploads_name_unique" UNIQUE("name")
+);
+--> statement-breakpoint
+ALTER TABLE "admin_actions" ADD CONSTRAINT "admin_actions_admin_id_users_id_fk" FOREIGN KEY ("admin_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "admin_actions" ADD CONSTRAINT "admin_actions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "business_profiles" ADD CONSTRAINT "business_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "admin_actions_user_id_id_index" ON "admin_actions" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "code_holders_expires_at_index" ON "code_holders" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "follows_followee_id_follower_id_index" ON "follows" USING btree ("followee_id","follower_id");--> statement-breakpoint
+CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "tokens_expires_at_index" ON "tokens" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_id_index" ON "users" USING btree ("id") WHERE "users"."frozen_reason" is not null;--> statement-breakpoint
+CREATE INDEX "activity_items_user_id_id_index" ON "activity_items" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "ledger_accounts_owner_id_id_index" ON "ledger_accounts" USING btree ("owner_id","id") WHERE "ledger_accounts"."ending" is null and "ledger_accounts"."owner_id" is not null;--> statement-breakpoint
+CREATE INDEX "ledger_accounts_id_index" ON "ledger_accounts" USING btree ("id") WHERE "ledger_accounts"."kind" = 'owed';--> statement-breakpoint
+CREATE INDEX "ledger_transfers_from_id_id_index" ON "ledger_transfers" USING btree ("from_id","id");--> statement-breakpoint
+CREATE INDEX "ledger_transfers_to_id_id_index" ON "ledger_transfers" USING btree ("to_id","id");--> statement-breakpoint
+CREATE INDEX "idempotency_keys_expires_at_index" ON "idempotency_keys" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "outbox_next_attempt_at_index" ON "outbox" USING btree ("next_attempt_at");--> statement-breakpoint
+CREATE INDEX "outbox_expires_at_index" ON "outbox" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "outbox_contact_hash_index" ON "outbox" USING btree ("contact_hash");--> statement-breakpoint
+CREATE INDEX "tallies_ends_at_index" ON "tallies" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "uploads_owner_id_id_index" ON "uploads" USING btree ("owner_id","id");

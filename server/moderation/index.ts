@@ -1,0 +1,5 @@
+import type { Feature } from '../platform/feature';
+
+export function moderation(_features: Feature[]): Feature {
+  return { name: 'moderation' };
+}

@@ -1,0 +1,66 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Log } from '../log';
+import { OperatorError } from '../operator-error';
+import { BIGINT_TYPE, type Database, type Db, DRIZZLE_OPTIONS, NUMERIC_TYPE } from './database';
+
+pg.types.setTypeParser(BIGINT_TYPE, Number);
+pg.types.setTypeParser(NUMERIC_TYPE, Number);
+
+export async function openPostgres(url: string, connections: number, log: Log): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: connections,
+    connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: 300_000,
+    idle_in_transaction_session_timeout: 60_000,
+    keepAlive: true,
+  });
+  // Without listeners, a connection that PostgreSQL drops would end the process. The pool replaces it.
+  pool.on('error', (error) => log.warn({ error }, 'An idle database connection was lost'));
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  await pool.query('select 1').catch((error: Error & { code?: string }) => {
+    throw new OperatorError(`Could not connect to the PostgreSQL of DATABASE_URL: ${error.message || error.code}`);
+  });
+
+  // One handle for each connection, so that prepared queries outlive a transaction.
+  const handles = new WeakMap<pg.PoolClient, Db>();
+  function handleOf(client: pg.PoolClient): Db {
+    const handle = handles.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+    handles.set(client, handle);
+    return handle;
+  }
+
+  return {
+    db: drizzle(pool, DRIZZLE_OPTIONS),
+    async transaction(work) {
+      const client = await pool.connect();
+      let isBroken = false;
+      try {
+        await client.query('begin');
+        const result = await work(handleOf(client));
+        // PostgreSQL answers COMMIT with ROLLBACK, and no error, when a statement has failed before it.
+        const { command } = await client.query('commit');
+        if (command !== 'COMMIT') throw new Error('A statement failed and its error was dropped, so nothing was saved');
+        return result;
+      } catch (error) {
+        await client.query('rollback').catch(() => (isBroken = true));
+        throw error;
+      } finally {
+        client.release(isBroken);
+      }
+    },
+    async migrate(migrationsFolder) {
+      const client = await pool.connect();
+      try {
+        await client.query(`select pg_advisory_lock(hashtext('vouch migrations'))`);
+        await migrate(drizzle(client), { migrationsFolder });
+      } finally {
+        // Closing the connection frees the lock.
+        client.release(true);
+      }
+    },
+    close: () => pool.end(),
+  };
+}

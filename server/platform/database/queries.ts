@@ -1,0 +1,53 @@
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { PgDialect } from 'drizzle-orm/pg-core';
+import type { Context } from '../context';
+import { type Db, DRIZZLE_OPTIONS } from './database';
+
+/** Runs SQL that the query builder cannot say. Times come back as strings. */
+export async function queryRows<Row>(ctx: Pick<Context, 'db'>, query: SQL): Promise<Row[]> {
+  return ((await ctx.db.execute(query)) as { rows: Row[] }).rows;
+}
+
+/** For a query that always gives a row. */
+export function onlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) throw new Error('A query that always gives a row gave none');
+  return row;
+}
+
+/** Like `inArray`, with one parameter however long the list. */
+export function isAnyOf(column: SQLWrapper, values: readonly string[] | SQLWrapper): SQL {
+  return sql`${column} = any(${Array.isArray(values) ? sql.param(values) : values})`;
+}
+
+let preparedCount = 0;
+
+/**
+ * For queries on hot paths: built once for each connection instead of once for each call, and planned once by
+ * PostgreSQL. `build` marks its values with `sql.placeholder`.
+ */
+export function prepared<Result>(
+  build: (db: Db) => { prepare(name: string): { execute(values: Record<string, unknown>): Promise<Result> } },
+): (ctx: Pick<Context, 'db'>, values: Record<string, unknown>) => Promise<Result> {
+  const name = `q${(preparedCount += 1)}`;
+  const queries = new WeakMap<Db, ReturnType<ReturnType<typeof build>['prepare']>>();
+  return ({ db }, values) => {
+    const query = queries.get(db) ?? build(db).prepare(name);
+    queries.set(db, query);
+    return query.execute(values);
+  };
+}
+
+/** `prepared`, for SQL that the query builder cannot say. */
+export function preparedSql<Row>(
+  query: SQL,
+): (ctx: Pick<Context, 'db'>, values: Record<string, unknown>) => Promise<Row[]> {
+  const compiled = new PgDialect(DRIZZLE_OPTIONS).sqlToQuery(query);
+  const run = prepared((db) => ({ prepare: (name) => db._.session.prepareQuery(compiled, undefined, name, false) }));
+  return async (ctx, values) => ((await run(ctx, values)) as { rows: Row[] }).rows;
+}
+
+/** Makes transactions that name the same thing take turns, for rules that count rows before adding one. */
+export async function takeTurn(ctx: Context, name: string): Promise<void> {
+  await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+}

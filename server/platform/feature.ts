@@ -1,0 +1,27 @@
+import type { SQL } from 'drizzle-orm';
+import type { Context } from './context';
+import type { Routes } from './http/routes';
+import type { PersonalData } from './personal-data';
+import type { Sweep } from './sweeps';
+
+export type ReportTargetType = 'post' | 'ask' | 'comment' | 'user' | 'group' | 'listing' | 'review';
+
+export interface Reportable {
+  /** Undefined when there is no such thing. One feature describes each type. */
+  describe?(ctx: Context, id: string): Promise<{ ownerId: string; summary: string } | undefined>;
+  /** Every feature's removal for the type runs, the last feature's first, so an escrow ends before its post goes. */
+  remove?(ctx: Context, id: string): Promise<void>;
+}
+
+/** All that a feature hands to the rest of the server. */
+export interface Feature {
+  name: string;
+  /** Runs at every start, in a transaction, one process at a time. */
+  setUp?(ctx: Context): Promise<void>;
+  routes?(routes: Routes): void;
+  sweeps?: Sweep[];
+  /** Queries for `(account id, coins)`: the escrows and holds that this feature's rows say must be open. */
+  backings?: SQL[];
+  personalData?: PersonalData;
+  reportable?: Partial<Record<ReportTargetType, Reportable>>;
+}

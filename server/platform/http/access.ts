@@ -1,0 +1,32 @@
+import type { Call } from '@vouch/contract/api/call';
+import type { Caller, Context } from '../context';
+import { forbidden, Refusal } from '../refusal';
+
+export type FindCaller = (ctx: Context, token: string) => Promise<Caller | undefined>;
+
+/** The only source of a 401, because the app signs out on one. */
+export async function identify(
+  ctx: Context,
+  authorization: string | undefined,
+  findCaller: FindCaller,
+): Promise<Caller> {
+  const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
+  const caller = token ? await findCaller(ctx, token) : undefined;
+  if (!caller) throw new Refusal(401, { code: 'signed_out', message: 'Sign in to go on.' });
+  return caller;
+}
+
+export function requireAccess(caller: Caller, call: Call, isWrite: boolean): void {
+  if (call.access === 'signedIn') return;
+  if (caller.status === 'deleted') {
+    throw forbidden('account_deleted', 'This account is waiting to be erased. Restore it to go on.');
+  }
+  if (call.access === 'admin' && caller.type !== 'admin') throw forbidden('not_admin', 'Only an admin can do that.');
+  if (!isWrite) return;
+  if (caller.status === 'frozen' && call.alsoFor !== 'frozen') {
+    throw forbidden('account_frozen', 'Your account is frozen, so you can browse but not make changes.');
+  }
+  if (call.access === 'member' && !caller.onboarded && call.alsoFor !== 'onboarding') {
+    throw forbidden('onboarding_needed', 'Finish setting up your account first: a name, your interests and the terms.');
+  }
+}

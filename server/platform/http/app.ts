@@ -1,0 +1,96 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import { secondsAfter } from '@vouch/contract/rules/time';
+import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import type { Services } from '../context';
+import { notFound, type Refusal, tooSoon } from '../refusal';
+import { asRefusal, validatorFor } from './errors';
+
+const MAX_JSON_BYTES = 256 * 1024;
+
+/** Fastify with everything that all routes share. Its own logger is off, because it would log query strings. */
+export async function createApp({ settings, clock, log }: Services): Promise<FastifyInstance> {
+  function answerError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
+    const refusal = asRefusal(error);
+    if (!refusal) log.error({ error, method: request.method, route: request.routeOptions.url }, 'A request failed');
+    if (refusal?.reply.retryAfterSeconds) reply.header('retry-after', refusal.reply.retryAfterSeconds);
+    reply
+      .code(refusal?.status ?? 500)
+      .type('application/json')
+      .send(
+        refusal?.reply ?? { code: 'server_error', message: 'Something went wrong on our side. Try again in a moment.' },
+      );
+  }
+
+  const app = Fastify({
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy: settings.TRUSTED_PROXIES,
+    frameworkErrors: answerError,
+  });
+  app.decorateRequest('caller', null);
+  app.setValidatorCompiler(validatorFor);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler((request, reply) => answerError(notFound('address'), request, reply));
+
+  // Many clients name JSON as the type of every request, also of one with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parseJson(request, body, done),
+  );
+
+  app.addHook('onRequest', (_request, reply, done) => {
+    // The app reads the server's clock from Date, so that time left is right on a phone whose clock is not.
+    reply.headers({ 'cache-control': 'no-store', date: clock.now().toUTCString() });
+    done();
+  });
+  if (log.isLevelEnabled('debug')) {
+    app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
+      log.debug({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, 'Answered');
+    });
+  }
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        // Photos and clips are previewed from memory before they are uploaded.
+        'img-src': ["'self'", 'data:', 'blob:'],
+        'media-src': ["'self'", 'data:', 'blob:'],
+        'connect-src': ["'self'", 'data:', 'blob:'],
+        'font-src': ["'self'"],
+        'style-src': ["'self'", "'unsafe-inline'"],
+        // The demo is opened over plain HTTP on a local network.
+        'upgrade-insecure-requests': null,
+      },
+    },
+  });
+  if (settings.mode === 'live') {
+    await app.register(rateLimit, {
+      max: settings.REQUESTS_PER_MINUTE,
+      errorResponseBuilder: (_request, { ttl }) =>
+        tooSoon(
+          'too_many_requests',
+          'Too many requests came from your network.',
+          clock.now(),
+          secondsAfter(clock.now(), ttl / 1000),
+        ),
+    });
+  }
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: {
+        title: 'Vouch',
+        version: '1',
+        description:
+          'Every signed-in write accepts an Idempotency-Key header. A refusal is a 4xx whose message is fit to show.',
+      },
+      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+  return app;
+}

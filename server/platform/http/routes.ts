@@ -1,0 +1,123 @@
+import { type CallName, calls, type InputOf, type OutputOf } from '@vouch/contract/api';
+import type { Call } from '@vouch/contract/api/call';
+import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods } from 'fastify';
+import type { Readable } from 'node:stream';
+import { type Context, contextOf, type Services, type UserContext } from '../context';
+import { transact } from '../database/transact';
+import { type FindCaller, identify, requireAccess } from './access';
+import { findResult, readKey, storeResult } from './idempotency';
+import { schemaOfCall } from './schema-of-call';
+
+export type Input<Name extends CallName> = InputOf<Name> & { request: FastifyRequest };
+
+export interface Write<Name extends CallName, Prepared> {
+  /** Runs before the transaction, for what is slow or must outlast a refusal: counting a wrong PIN, calling a hook. */
+  prepare?(ctx: UserContext, input: Input<Name>): Promise<Prepared>;
+  /** Runs in a transaction that also stores the idempotency key. Gives the id of what it made, if anything. */
+  act(ctx: UserContext, input: Input<Name>, prepared: Prepared): Promise<string | void>;
+  /** Runs after the commit, and again for each replay. */
+  reply(ctx: UserContext, input: Input<Name>, resultId: string): Promise<OutputOf<Name>>;
+}
+
+export interface Download {
+  fileName: string;
+  content: Readable;
+}
+
+/** The `reply` of a write that leaves nothing to show. */
+export async function done(): Promise<{ done: true }> {
+  return { done: true };
+}
+
+/** Binds actions to the contract's calls, which bring their own validation, access and documentation. */
+export class Routes {
+  constructor(
+    /** For what is not a JSON call: public pages, media and callbacks. */
+    readonly app: FastifyInstance,
+    readonly services: Services,
+    private readonly findCaller: FindCaller,
+  ) {}
+
+  /** A call that needs no token. It opens its own transaction if it writes. */
+  open<Name extends CallName>(name: Name, handle: (ctx: Context, input: Input<Name>) => Promise<OutputOf<Name>>): void {
+    this.add(name, true, (ctx, input) => handle(ctx, input));
+  }
+
+  read<Name extends CallName>(
+    name: Name,
+    handle: (ctx: UserContext, input: Input<Name>) => Promise<OutputOf<Name>>,
+  ): void {
+    this.add(name, false, (ctx, input) => handle(ctx, input));
+  }
+
+  download<Name extends CallName>(
+    name: Name,
+    handle: (ctx: UserContext, input: Input<Name>) => Promise<Download>,
+  ): void {
+    this.add(name, false, async (ctx, input, reply) => {
+      const { fileName, content } = await handle(ctx, input);
+      return reply
+        .type(String(calls[name].reply))
+        .header('content-disposition', `attachment; filename="${fileName}"`)
+        .send(content);
+    });
+  }
+
+  write<Name extends CallName, Prepared = undefined>(name: Name, write: Write<Name, Prepared>): void {
+    this.add(name, false, async (ctx, input) => write.reply(ctx, input, await actOnce(ctx, input, write)));
+  }
+
+  private add<Name extends CallName>(
+    name: Name,
+    isPublic: boolean,
+    handle: (ctx: UserContext, input: Input<Name>, reply: FastifyReply) => Promise<unknown>,
+  ): void {
+    const call: Call = calls[name];
+    if (isPublic !== (call.access === 'public'))
+      throw new Error(`${name} is bound with the wrong kind of route for its access`);
+    const [method, url] = name.split(' ') as [HTTPMethods, string];
+    this.app.route({
+      method,
+      url,
+      schema: schemaOfCall(url, call),
+      // Before the body is read, so that a stranger cannot make the server take one in.
+      onRequest: async (request) => {
+        if (isPublic) return;
+        const ctx = contextOf(this.services);
+        const caller = await identify(ctx, request.headers.authorization, this.findCaller);
+        requireAccess(caller, call, method !== 'GET');
+        request.setDecorator('caller', caller);
+      },
+      handler: (request, reply) => {
+        const ctx: UserContext = Object.assign(contextOf(this.services), {
+          user: request.getDecorator<UserContext['user']>('caller'),
+        });
+        const { params, query, body } = request;
+        return handle(ctx, { params, query, body, request } as Input<Name>, reply);
+      },
+    });
+  }
+}
+
+async function actOnce<Name extends CallName, Prepared>(
+  ctx: UserContext,
+  input: Input<Name>,
+  write: Write<Name, Prepared>,
+): Promise<string> {
+  const key = readKey(ctx, input.request);
+  const earlier = key && (await findResult(ctx, key));
+  if (earlier !== undefined) return earlier;
+  try {
+    const prepared = (await write.prepare?.(ctx, input)) as Prepared;
+    return await transact(ctx, async (inside) => {
+      const resultId = (await write.act(inside, input, prepared)) ?? '';
+      if (key) await storeResult(inside, key, resultId);
+      return resultId;
+    });
+  } catch (error) {
+    // A twin that ran beside this request may be why it failed: it took the key, or spent the coins.
+    const twins = key && (await findResult(ctx, key));
+    if (twins === undefined) throw error;
+    return twins;
+  }
+}

@@ -1,0 +1,88 @@
+import { channelOf } from '@vouch/contract/rules/contacts';
+import { DAY_SECONDS, HOUR_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
+import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { transact } from '../database/transact';
+import { newId } from '../ids';
+import type { Sweep } from '../sweeps';
+import { outbox } from '../tables';
+import type { Message } from './courier';
+import { spendFromTextCap } from './reach';
+
+const LONGEST_WAIT_SECONDS = 7 * DAY_SECONDS;
+const FIRST_RETRY_SECONDS = 10;
+/** Longer than a delivery can take. After it, another process may take over from one that died. */
+const CLAIM_SECONDS = 120;
+const DELIVERIES_AT_ONCE = 10;
+
+/** Queues messages in the transaction of their cause. Delivery is tried until `lifeSeconds` have passed. */
+export async function sendMessages(
+  ctx: Context,
+  messages: Message[],
+  lifeSeconds = LONGEST_WAIT_SECONDS,
+): Promise<void> {
+  if (messages.length === 0) return;
+  await transact(ctx, async ({ db, secrets, now, afterCommit }) => {
+    await db.insert(outbox).values(
+      messages.map((message) => ({
+        id: newId(),
+        contactHash: secrets.digest('outbox', message.to),
+        sealedMessage: secrets.seal(JSON.stringify(message)),
+        nextAttemptAt: now,
+        expiresAt: secondsAfter(now, lifeSeconds),
+      })),
+    );
+    afterCommit?.push(() => ctx.wake(deliverySweep.name));
+  });
+}
+
+export async function dropMessagesTo(ctx: Context, contact: string): Promise<void> {
+  await ctx.db.delete(outbox).where(eq(outbox.contactHash, ctx.secrets.digest('outbox', contact)));
+}
+
+/** Gives the time of the next attempt, or nothing when the message is delivered. */
+async function attempt(ctx: Context, row: typeof outbox.$inferSelect): Promise<Date | undefined> {
+  try {
+    const message = JSON.parse(ctx.secrets.unseal(row.sealedMessage)) as Message;
+    const deliver = ctx.courier[channelOf(message.to)];
+    if (!deliver) throw new Error('Its channel is not set up');
+    const capEndsAt = await spendFromTextCap(ctx, message.to);
+    if (!capEndsAt) await deliver(message, row.id);
+    return capEndsAt;
+  } catch (error) {
+    ctx.log.warn(
+      { error, messageId: row.id, attempts: row.attempts },
+      'A message was not delivered, and will be tried again',
+    );
+    return secondsAfter(ctx.now, Math.min(FIRST_RETRY_SECONDS * 2 ** (row.attempts - 1), HOUR_SECONDS));
+  }
+}
+
+export const deliverySweep: Sweep = {
+  name: 'deliver messages',
+  async run(ctx) {
+    const due = ctx.db
+      .select({ id: outbox.id })
+      .from(outbox)
+      .where(and(lte(outbox.nextAttemptAt, ctx.now), gt(outbox.expiresAt, ctx.now)))
+      // Codes expire soonest, so they never wait behind a burst of notices.
+      .orderBy(outbox.expiresAt, outbox.id)
+      .limit(DELIVERIES_AT_ONCE)
+      .for('update', { skipLocked: true });
+    const claimed = await ctx.db
+      .update(outbox)
+      .set({ attempts: sql`${outbox.attempts} + 1`, nextAttemptAt: secondsAfter(ctx.now, CLAIM_SECONDS) })
+      .where(inArray(outbox.id, due))
+      .returning();
+    const deliveredIds: string[] = [];
+    await Promise.all(
+      claimed.map(async (row) => {
+        const nextAttemptAt = await attempt(ctx, row);
+        if (nextAttemptAt) await ctx.db.update(outbox).set({ nextAttemptAt }).where(eq(outbox.id, row.id));
+        else deliveredIds.push(row.id);
+      }),
+    );
+    if (deliveredIds.length > 0) await ctx.db.delete(outbox).where(inArray(outbox.id, deliveredIds));
+    return claimed.length;
+  },
+};

@@ -1,0 +1,2 @@
+/** Something that the operator must put right. A command prints the message alone and exits. */
+export class OperatorError extends Error {}

@@ -1,0 +1,39 @@
+import type { ComponentChildren, VNode } from 'preact';
+import type { Context } from '../context';
+import { PAGE_STYLE } from './style';
+
+export interface PageContent {
+  title: string;
+  body: ComponentChildren;
+  /** More tags for the head, such as Open Graph's. */
+  head?: ComponentChildren;
+  status?: number;
+}
+
+export function Page({ ctx, title, head, body }: PageContent & { ctx: Context }): VNode {
+  return (
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>{`${title} · ${ctx.settings.OPERATOR_NAME}`}</title>
+        <link rel="icon" href="/app/favicon.ico" />
+        {head}
+        <style dangerouslySetInnerHTML={{ __html: PAGE_STYLE }} />
+      </head>
+      <body>
+        <header>VOUCH</header>
+        <main>
+          {ctx.settings.mode === 'demo' && <p class="notice meta">This is a demo with play money.</p>}
+          {body}
+        </main>
+        <footer>
+          <a href="/terms">Terms</a>
+          <a href="/privacy">Privacy</a>
+          <a href="/support">Support</a>
+          <a href="/delete-account">Delete my data</a>
+        </footer>
+      </body>
+    </html>
+  );
+}

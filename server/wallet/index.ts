@@ -1,0 +1,3 @@
+import type { Feature } from '../platform/feature';
+
+export const wallet: Feature = { name: 'wallet' };
