@@ -107,6 +107,86 @@ CREATE TABLE "ledger_transfers" (
 	CONSTRAINT "transfer_moves_coins" CHECK ("ledger_transfers"."coins" > 0 and "ledger_transfers"."from_id" <> "ledger_transfers"."to_id")
 );
 --> statement-breakpoint
+CREATE TABLE "coupons" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"listing_id" uuid,
+	"code" text NOT NULL,
+	"percent_off" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_coupon_for_a_code" UNIQUE("seller_id","code")
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"image_urls" text[] DEFAULT '{}' NOT NULL,
+	"price_cents" bigint NOT NULL,
+	"accepts_coins" boolean NOT NULL,
+	"stock" integer,
+	"cashback_percent" integer DEFAULT 0 NOT NULL,
+	"commission_percent" integer DEFAULT 0 NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "no_negative_stock" CHECK ("listings"."stock" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"price_cents" bigint NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"coins_used" bigint NOT NULL,
+	"hold_id" uuid NOT NULL,
+	"took_stock" boolean NOT NULL,
+	"coupon_id" uuid,
+	"share_link_id" uuid,
+	"referral_id" uuid,
+	"referrer_id" uuid,
+	"cashback_coins" bigint DEFAULT 0 NOT NULL,
+	"commission_coins" bigint DEFAULT 0 NOT NULL,
+	"delivery_details" text DEFAULT '' NOT NULL,
+	"problem" text DEFAULT '' NOT NULL,
+	"stage" text NOT NULL,
+	"status" text GENERATED ALWAYS AS (case when stage in ('sent', 'disputed') then 'paid' else stage end) STORED NOT NULL,
+	"moved_by" text NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"sent_at" timestamp (3) with time zone,
+	"disputed_at" timestamp (3) with time zone,
+	"fulfilled_at" timestamp (3) with time zone,
+	"undone_at" timestamp (3) with time zone,
+	CONSTRAINT "nobody_buys_from_themselves" CHECK ("orders"."buyer_id" <> "orders"."seller_id"),
+	CONSTRAINT "order_parts_fit_its_amount" CHECK ("orders"."coins_used" between 0 and "orders"."amount_cents" and "orders"."cashback_coins" + "orders"."commission_coins" <= "orders"."amount_cents")
+);
+--> statement-breakpoint
+CREATE TABLE "referral_listings" (
+	"referral_id" uuid PRIMARY KEY NOT NULL,
+	"referrer_id" uuid NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"author_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"target_owner_id" uuid NOT NULL,
+	"rating" integer NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_review_for_a_target" UNIQUE("author_id","target_id")
+);
+--> statement-breakpoint
 CREATE TABLE "deployment" (
 	"is_only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"mode" text NOT NULL,
@@ -160,6 +240,17 @@ ALTER TABLE "business_profiles" ADD CONSTRAINT "business_profiles_user_id_users_
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coupons" ADD CONSTRAINT "coupons_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coupons" ADD CONSTRAINT "coupons_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referral_listings" ADD CONSTRAINT "referral_listings_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referral_listings" ADD CONSTRAINT "referral_listings_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_target_owner_id_users_id_fk" FOREIGN KEY ("target_owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "admin_actions_user_id_id_index" ON "admin_actions" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "code_holders_expires_at_index" ON "code_holders" USING btree ("expires_at");--> statement-breakpoint
@@ -172,6 +263,20 @@ CREATE INDEX "ledger_accounts_owner_id_id_index" ON "ledger_accounts" USING btre
 CREATE INDEX "ledger_accounts_id_index" ON "ledger_accounts" USING btree ("id") WHERE "ledger_accounts"."kind" = 'owed';--> statement-breakpoint
 CREATE INDEX "ledger_transfers_from_id_id_index" ON "ledger_transfers" USING btree ("from_id","id");--> statement-breakpoint
 CREATE INDEX "ledger_transfers_to_id_id_index" ON "ledger_transfers" USING btree ("to_id","id");--> statement-breakpoint
+CREATE INDEX "coupons_listing_id_index" ON "coupons" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "listings_seller_id_id_index" ON "listings" USING btree ("seller_id","id");--> statement-breakpoint
+CREATE INDEX "listings_type_id_index" ON "listings" USING btree ("type","id") WHERE "listings"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "orders_buyer_id_id_index" ON "orders" USING btree ("buyer_id","id");--> statement-breakpoint
+CREATE INDEX "orders_seller_id_id_index" ON "orders" USING btree ("seller_id","id");--> statement-breakpoint
+CREATE INDEX "orders_listing_id_buyer_id_index" ON "orders" USING btree ("listing_id","buyer_id");--> statement-breakpoint
+CREATE INDEX "orders_due_at_index" ON "orders" USING btree ("due_at") WHERE "orders"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "orders_disputed_index" ON "orders" USING btree ("id") WHERE "orders"."stage" = 'disputed';--> statement-breakpoint
+CREATE INDEX "orders_share_link_id_fulfilled_at_index" ON "orders" USING btree ("share_link_id","fulfilled_at") WHERE "orders"."share_link_id" is not null;--> statement-breakpoint
+CREATE INDEX "orders_referrer_id_index" ON "orders" USING btree ("referrer_id") WHERE "orders"."referrer_id" is not null;--> statement-breakpoint
+CREATE INDEX "referral_listings_listing_id_index" ON "referral_listings" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "referral_listings_referrer_id_index" ON "referral_listings" USING btree ("referrer_id");--> statement-breakpoint
+CREATE INDEX "reviews_target_id_id_index" ON "reviews" USING btree ("target_id","id");--> statement-breakpoint
+CREATE INDEX "reviews_target_owner_id_index" ON "reviews" USING btree ("target_owner_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_expires_at_index" ON "idempotency_keys" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "outbox_next_attempt_at_index" ON "outbox" USING btree ("next_attempt_at");--> statement-breakpoint
 CREATE INDEX "outbox_expires_at_index" ON "outbox" USING btree ("expires_at");--> statement-breakpoint
