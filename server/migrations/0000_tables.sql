@@ -187,6 +187,21 @@ CREATE TABLE "reviews" (
 	CONSTRAINT "one_review_for_a_target" UNIQUE("author_id","target_id")
 );
 --> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"owner_id" uuid,
+	"summary" text NOT NULL,
+	"reason" text NOT NULL,
+	"state" text NOT NULL,
+	"outcome" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_report_for_a_target" UNIQUE("reporter_id","target_id","target_type")
+);
+--> statement-breakpoint
 CREATE TABLE "deployment" (
 	"is_only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"mode" text NOT NULL,
@@ -251,6 +266,8 @@ ALTER TABLE "referral_listings" ADD CONSTRAINT "referral_listings_referrer_id_us
 ALTER TABLE "referral_listings" ADD CONSTRAINT "referral_listings_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_target_owner_id_users_id_fk" FOREIGN KEY ("target_owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "admin_actions_user_id_id_index" ON "admin_actions" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "code_holders_expires_at_index" ON "code_holders" USING btree ("expires_at");--> statement-breakpoint
@@ -277,6 +294,10 @@ CREATE INDEX "referral_listings_listing_id_index" ON "referral_listings" USING b
 CREATE INDEX "referral_listings_referrer_id_index" ON "referral_listings" USING btree ("referrer_id");--> statement-breakpoint
 CREATE INDEX "reviews_target_id_id_index" ON "reviews" USING btree ("target_id","id");--> statement-breakpoint
 CREATE INDEX "reviews_target_owner_id_index" ON "reviews" USING btree ("target_owner_id");--> statement-breakpoint
+CREATE INDEX "reports_state_id_index" ON "reports" USING btree ("state","id") WHERE "reports"."owner_id" is not null;--> statement-breakpoint
+CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "reports_owner_id_index" ON "reports" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "reports_expires_at_index" ON "reports" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_expires_at_index" ON "idempotency_keys" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "outbox_next_attempt_at_index" ON "outbox" USING btree ("next_attempt_at");--> statement-breakpoint
 CREATE INDEX "outbox_expires_at_index" ON "outbox" USING btree ("expires_at");--> statement-breakpoint

@@ -1,10 +1,9 @@
+import type { ReportTargetType } from '@vouch/contract/rules/moderation';
 import type { SQL } from 'drizzle-orm';
 import type { Context } from './context';
 import type { Routes } from './http/routes';
 import type { PersonalData } from './personal-data';
 import type { Sweep } from './sweeps';
-
-export type ReportTargetType = 'post' | 'ask' | 'comment' | 'user' | 'group' | 'listing' | 'review';
 
 export interface Reportable {
   /** Undefined when there is no such thing. One feature describes each type. */

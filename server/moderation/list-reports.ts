@@ -1,0 +1,36 @@
+import type { InputOf, OutputOf } from '@vouch/contract/api';
+import { and, asc, desc, eq, isNotNull } from 'drizzle-orm';
+import { loadPeople } from '../accounts/people';
+import type { Context } from '../platform/context';
+import { newerThan, olderThan, PAGE_FETCH, toPage } from '../platform/paging';
+import { reports } from './tables';
+import type { Targets } from './targets';
+
+export async function listReports(
+  ctx: Context,
+  targets: Targets,
+  { state, cursor }: InputOf<'GET /admin/reports'>['query'],
+): Promise<OutputOf<'GET /admin/reports'>> {
+  const [pastCursor, inOrder] = state === 'open' ? [newerThan, asc] : [olderThan, desc];
+  const rows = await ctx.db
+    .select()
+    .from(reports)
+    .where(and(eq(reports.state, state), isNotNull(reports.ownerId), pastCursor(reports.id, cursor)))
+    .orderBy(inOrder(reports.id))
+    .limit(PAGE_FETCH);
+  const { items, nextCursor } = toPage(rows);
+  const person = await loadPeople(
+    ctx,
+    items.flatMap((report) => [report.reporterId, report.ownerId]),
+  );
+  return {
+    nextCursor,
+    items: items.map((report) => ({
+      ...report,
+      reporter: person(report.reporterId),
+      owner: person(report.ownerId ?? ''),
+      isRemovable: targets.isRemovable(report.targetType),
+      isUnpaidContact: false,
+    })),
+  };
+}
