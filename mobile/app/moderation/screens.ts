@@ -1,4 +1,7 @@
 import type { Screens } from '@/app/navigation/area';
+import { AdminReportsScreen } from './AdminReportsScreen';
 import type { ModerationParams } from './routes';
 
-export const moderationScreens: Screens<ModerationParams> = {};
+export const moderationScreens: Screens<ModerationParams> = {
+  AdminReports: () => AdminReportsScreen,
+};
