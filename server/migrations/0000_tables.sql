@@ -85,6 +85,68 @@ CREATE TABLE "activity_items" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "asker_records" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"contact_asks" integer DEFAULT 0 NOT NULL,
+	"paid_asks" integer DEFAULT 0 NOT NULL,
+	"posted_at" timestamp (3) with time zone[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "asks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"feed" text NOT NULL,
+	"category" text NOT NULL,
+	"area" text NOT NULL,
+	"is_job" boolean NOT NULL,
+	"budget_cents" bigint,
+	"reward_coins" bigint NOT NULL,
+	"status" text NOT NULL,
+	"ending" text,
+	"closed_referral_id" uuid,
+	"referral_count" integer DEFAULT 0 NOT NULL,
+	"changes" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"first_referral_at" timestamp (3) with time zone,
+	"first_accept_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"remind_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"erase_at" timestamp (3) with time zone,
+	CONSTRAINT "ask_ends_with_its_cause" CHECK (("asks"."status" = 'open') = ("asks"."ending" is null)),
+	CONSTRAINT "awarded_ask_has_a_winner" CHECK (("asks"."ending" is not distinct from 'award') = ("asks"."closed_referral_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "conversion_pairs" (
+	"referrer_id" uuid NOT NULL,
+	"asker_id" uuid NOT NULL,
+	"conversions" integer NOT NULL,
+	CONSTRAINT "conversion_pairs_referrer_id_asker_id_pk" PRIMARY KEY("referrer_id","asker_id")
+);
+--> statement-breakpoint
+CREATE TABLE "referrals" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"ask_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"referrer_id" uuid NOT NULL,
+	"referee_user_id" uuid,
+	"referee_name" text,
+	"referee_contact" text,
+	"contact_hash" text,
+	"invite_hash" text,
+	"note" text NOT NULL,
+	"answer" text,
+	"status" text NOT NULL,
+	"rejection" text,
+	"rejection_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"accepted_at" timestamp (3) with time zone,
+	"settled_at" timestamp (3) with time zone,
+	"erased_at" timestamp (3) with time zone,
+	CONSTRAINT "no_self_referral" CHECK ("referrals"."referee_user_id" <> "referrals"."referrer_id"),
+	CONSTRAINT "rejection_has_its_cause" CHECK (("referrals"."status" = 'rejected') = ("referrals"."rejection" is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "ledger_accounts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"kind" text NOT NULL,
@@ -255,6 +317,11 @@ ALTER TABLE "business_profiles" ADD CONSTRAINT "business_profiles_user_id_users_
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "asker_records" ADD CONSTRAINT "asker_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "asks" ADD CONSTRAINT "asks_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_ask_id_asks_id_fk" FOREIGN KEY ("ask_id") REFERENCES "public"."asks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referee_user_id_users_id_fk" FOREIGN KEY ("referee_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coupons" ADD CONSTRAINT "coupons_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coupons" ADD CONSTRAINT "coupons_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -276,6 +343,21 @@ CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> stat
 CREATE INDEX "tokens_expires_at_index" ON "tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_id_index" ON "users" USING btree ("id") WHERE "users"."frozen_reason" is not null;--> statement-breakpoint
 CREATE INDEX "activity_items_user_id_id_index" ON "activity_items" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "asks_owner_id_id_index" ON "asks" USING btree ("owner_id","id");--> statement-breakpoint
+CREATE INDEX "asks_feed_id_index" ON "asks" USING btree ("feed","id") WHERE "asks"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "asks_expires_at_index" ON "asks" USING btree ("expires_at") WHERE "asks"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "asks_remind_at_index" ON "asks" USING btree ("remind_at") WHERE "asks"."remind_at" is not null;--> statement-breakpoint
+CREATE INDEX "asks_erase_at_index" ON "asks" USING btree ("erase_at") WHERE "asks"."erase_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "one_referral_of_a_member" ON "referrals" USING btree ("referee_user_id","ask_id","referrer_id") WHERE "referrals"."referee_user_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "one_referral_of_a_contact" ON "referrals" USING btree ("contact_hash","ask_id","referrer_id") WHERE "referrals"."contact_hash" is not null and "referrals"."referee_user_id" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "one_winner" ON "referrals" USING btree ("ask_id") WHERE "referrals"."status" = 'converted';--> statement-breakpoint
+CREATE UNIQUE INDEX "referrals_invite_hash_index" ON "referrals" USING btree ("invite_hash") WHERE "referrals"."invite_hash" is not null;--> statement-breakpoint
+CREATE INDEX "referrals_shortlist" ON "referrals" USING btree ("ask_id","group_id","id");--> statement-breakpoint
+CREATE INDEX "referrals_accepted" ON "referrals" USING btree ("ask_id","group_id","id") WHERE "referrals"."status" = 'accepted';--> statement-breakpoint
+CREATE INDEX "referrals_referrer_id_id_index" ON "referrals" USING btree ("referrer_id","id");--> statement-breakpoint
+CREATE INDEX "referrals_referrer_id_ask_id_index" ON "referrals" USING btree ("referrer_id","ask_id");--> statement-breakpoint
+CREATE INDEX "referrals_referee_user_id_id_index" ON "referrals" USING btree ("referee_user_id","id") WHERE "referrals"."referee_user_id" is not null;--> statement-breakpoint
+CREATE INDEX "referrals_given_contact" ON "referrals" USING btree ("contact_hash") WHERE "referrals"."contact_hash" is not null and "referrals"."referee_user_id" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_accounts_owner_id_id_index" ON "ledger_accounts" USING btree ("owner_id","id") WHERE "ledger_accounts"."ending" is null and "ledger_accounts"."owner_id" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_accounts_id_index" ON "ledger_accounts" USING btree ("id") WHERE "ledger_accounts"."kind" = 'owed';--> statement-breakpoint
 CREATE INDEX "ledger_transfers_from_id_id_index" ON "ledger_transfers" USING btree ("from_id","id");--> statement-breakpoint
