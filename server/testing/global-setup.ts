@@ -2,8 +2,10 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
+import { bundleServer } from '../../scripts/bundle-server';
 
-export default async function makeBlankDatabase(project) {
+export default async function setUp(project) {
+  await bundleServer();
   if (process.env.TEST_DATABASE_URL) return undefined;
   const folder = mkdtempSync(join(tmpdir(), 'vouch-blank-'));
   const file = join(folder, 'blank.tar');
