@@ -85,6 +85,18 @@ CREATE TABLE "activity_items" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "activity_marks" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"read_up_to_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"sign_in_hash" text PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "asker_records" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"contact_asks" integer DEFAULT 0 NOT NULL,
@@ -167,6 +179,17 @@ CREATE TABLE "ledger_transfers" (
 	"ref_id" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "transfer_moves_coins" CHECK ("ledger_transfers"."coins" > 0 and "ledger_transfers"."from_id" <> "ledger_transfers"."to_id")
+);
+--> statement-breakpoint
+CREATE TABLE "share_links" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sharer_id" uuid NOT NULL,
+	"item_type" text NOT NULL,
+	"item_id" uuid NOT NULL,
+	"clicks" integer DEFAULT 0 NOT NULL,
+	"conversions" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "share_links_sharerId_itemId_itemType_unique" UNIQUE("sharer_id","item_id","item_type")
 );
 --> statement-breakpoint
 CREATE TABLE "coupons" (
@@ -317,11 +340,13 @@ ALTER TABLE "business_profiles" ADD CONSTRAINT "business_profiles_user_id_users_
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_sign_in_hash_tokens_hash_fk" FOREIGN KEY ("sign_in_hash") REFERENCES "public"."tokens"("hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "asker_records" ADD CONSTRAINT "asker_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "asks" ADD CONSTRAINT "asks_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_ask_id_asks_id_fk" FOREIGN KEY ("ask_id") REFERENCES "public"."asks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referee_user_id_users_id_fk" FOREIGN KEY ("referee_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_links" ADD CONSTRAINT "share_links_sharer_id_users_id_fk" FOREIGN KEY ("sharer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coupons" ADD CONSTRAINT "coupons_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coupons" ADD CONSTRAINT "coupons_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -343,6 +368,7 @@ CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> stat
 CREATE INDEX "tokens_expires_at_index" ON "tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_id_index" ON "users" USING btree ("id") WHERE "users"."frozen_reason" is not null;--> statement-breakpoint
 CREATE INDEX "activity_items_user_id_id_index" ON "activity_items" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "activity_items_actor_id_index" ON "activity_items" USING btree ("actor_id") WHERE "activity_items"."actor_id" is not null;--> statement-breakpoint
 CREATE INDEX "asks_owner_id_id_index" ON "asks" USING btree ("owner_id","id");--> statement-breakpoint
 CREATE INDEX "asks_feed_id_index" ON "asks" USING btree ("feed","id") WHERE "asks"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "asks_expires_at_index" ON "asks" USING btree ("expires_at") WHERE "asks"."status" = 'open';--> statement-breakpoint
