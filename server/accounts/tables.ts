@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../platform/database/columns';
+import { searchColumn, searchIndex } from '../platform/database/text-search';
 
 /** A row outlives erasure with nothing personal in it, so that financial records still have an id to point to. */
 export const users = pgTable(
@@ -22,6 +23,9 @@ export const users = pgTable(
     referralsMade: integer().notNull().default(0),
     referralsConverted: integer().notNull().default(0),
     convertedAskers: integer().notNull().default(0),
+    followerCount: integer().notNull().default(0),
+    followingCount: integer().notNull().default(0),
+    search: searchColumn({ title: ['display_name', 'handle'], body: ['bio'] }),
     isSample: boolean().notNull().default(false),
     createdAt: moment().notNull(),
     termsAcceptedAt: moment(),
@@ -41,6 +45,12 @@ export const users = pgTable(
     index()
       .on(table.id)
       .where(sql`${table.frozenReason} is not null`),
+    index('users_awaiting_erasure_index')
+      .on(table.purgeAt)
+      .where(sql`${table.purgeAt} is not null and ${table.erasedAt} is null`),
+    index().on(table.type, table.id),
+    index().on(table.followerCount, table.id),
+    searchIndex(table.search),
   ],
 );
 
@@ -111,14 +121,19 @@ export const blocks = pgTable(
   ],
 );
 
-export const businessProfiles = pgTable('business_profiles', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id),
-  name: text().notNull(),
-  category: text().notNull(),
-  verified: boolean().notNull().default(false),
-});
+export const businessProfiles = pgTable(
+  'business_profiles',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id),
+    name: text().notNull(),
+    category: text().notNull(),
+    verified: boolean().notNull().default(false),
+    search: searchColumn({ title: ['name'], body: ['category'] }),
+  },
+  (table) => [searchIndex(table.search)],
+);
 
 export const adminActions = pgTable(
   'admin_actions',

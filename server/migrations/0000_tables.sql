@@ -19,7 +19,8 @@ CREATE TABLE "business_profiles" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
 	"category" text NOT NULL,
-	"verified" boolean DEFAULT false NOT NULL
+	"verified" boolean DEFAULT false NOT NULL,
+	"search" "tsvector" GENERATED ALWAYS AS (setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("name", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]', ' \& ', 'g')), 'A') || setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("category", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]', ' \& ', 'g')), 'B')) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "code_holders" (
@@ -63,6 +64,9 @@ CREATE TABLE "users" (
 	"referrals_made" integer DEFAULT 0 NOT NULL,
 	"referrals_converted" integer DEFAULT 0 NOT NULL,
 	"converted_askers" integer DEFAULT 0 NOT NULL,
+	"follower_count" integer DEFAULT 0 NOT NULL,
+	"following_count" integer DEFAULT 0 NOT NULL,
+	"search" "tsvector" GENERATED ALWAYS AS (setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("display_name", '') || ' ' || coalesce("handle", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]', ' \& ', 'g')), 'A') || setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("bio", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]', ' \& ', 'g')), 'B')) STORED,
 	"is_sample" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"terms_accepted_at" timestamp (3) with time zone,
@@ -157,6 +161,34 @@ CREATE TABLE "referrals" (
 	"erased_at" timestamp (3) with time zone,
 	CONSTRAINT "no_self_referral" CHECK ("referrals"."referee_user_id" <> "referrals"."referrer_id"),
 	CONSTRAINT "rejection_has_its_cause" CHECK (("referrals"."status" = 'rejected') = ("referrals"."rejection" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "group_members" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "group_members_once" UNIQUE("user_id","group_id")
+);
+--> statement-breakpoint
+CREATE TABLE "group_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "group_requests_once" UNIQUE("user_id","group_id")
+);
+--> statement-breakpoint
+CREATE TABLE "groups" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"name" text NOT NULL,
+	"description" text NOT NULL,
+	"is_private" boolean NOT NULL,
+	"member_count" integer DEFAULT 0 NOT NULL,
+	"search" "tsvector" GENERATED ALWAYS AS (setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("name", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]', ' \& ', 'g')), 'A') || setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("description", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]', ' \& ', 'g')), 'B')) STORED,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "ledger_accounts" (
@@ -346,6 +378,11 @@ ALTER TABLE "asks" ADD CONSTRAINT "asks_owner_id_users_id_fk" FOREIGN KEY ("owne
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_ask_id_asks_id_fk" FOREIGN KEY ("ask_id") REFERENCES "public"."asks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referee_user_id_users_id_fk" FOREIGN KEY ("referee_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_requests" ADD CONSTRAINT "group_requests_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_requests" ADD CONSTRAINT "group_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "share_links" ADD CONSTRAINT "share_links_sharer_id_users_id_fk" FOREIGN KEY ("sharer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coupons" ADD CONSTRAINT "coupons_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coupons" ADD CONSTRAINT "coupons_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -362,11 +399,16 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN K
 ALTER TABLE "reports" ADD CONSTRAINT "reports_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "admin_actions_user_id_id_index" ON "admin_actions" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "business_profiles_search_index" ON "business_profiles" USING gin ("search") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "code_holders_expires_at_index" ON "code_holders" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "follows_followee_id_follower_id_index" ON "follows" USING btree ("followee_id","follower_id");--> statement-breakpoint
 CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tokens_expires_at_index" ON "tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_id_index" ON "users" USING btree ("id") WHERE "users"."frozen_reason" is not null;--> statement-breakpoint
+CREATE INDEX "users_awaiting_erasure_index" ON "users" USING btree ("purge_at") WHERE "users"."purge_at" is not null and "users"."erased_at" is null;--> statement-breakpoint
+CREATE INDEX "users_type_id_index" ON "users" USING btree ("type","id");--> statement-breakpoint
+CREATE INDEX "users_follower_count_id_index" ON "users" USING btree ("follower_count","id");--> statement-breakpoint
+CREATE INDEX "users_search_index" ON "users" USING gin ("search") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "activity_items_user_id_id_index" ON "activity_items" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "activity_items_actor_id_index" ON "activity_items" USING btree ("actor_id") WHERE "activity_items"."actor_id" is not null;--> statement-breakpoint
 CREATE INDEX "asks_owner_id_id_index" ON "asks" USING btree ("owner_id","id");--> statement-breakpoint
@@ -384,6 +426,10 @@ CREATE INDEX "referrals_referrer_id_id_index" ON "referrals" USING btree ("refer
 CREATE INDEX "referrals_referrer_id_ask_id_index" ON "referrals" USING btree ("referrer_id","ask_id");--> statement-breakpoint
 CREATE INDEX "referrals_referee_user_id_id_index" ON "referrals" USING btree ("referee_user_id","id") WHERE "referrals"."referee_user_id" is not null;--> statement-breakpoint
 CREATE INDEX "referrals_given_contact" ON "referrals" USING btree ("contact_hash") WHERE "referrals"."contact_hash" is not null and "referrals"."referee_user_id" is not null;--> statement-breakpoint
+CREATE INDEX "group_members_group_id_id_index" ON "group_members" USING btree ("group_id","id");--> statement-breakpoint
+CREATE INDEX "group_requests_group_id_id_index" ON "group_requests" USING btree ("group_id","id");--> statement-breakpoint
+CREATE INDEX "groups_owner_id_index" ON "groups" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "groups_search_index" ON "groups" USING gin ("search") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "ledger_accounts_owner_id_id_index" ON "ledger_accounts" USING btree ("owner_id","id") WHERE "ledger_accounts"."ending" is null and "ledger_accounts"."owner_id" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_accounts_id_index" ON "ledger_accounts" USING btree ("id") WHERE "ledger_accounts"."kind" = 'owed';--> statement-breakpoint
 CREATE INDEX "ledger_transfers_from_id_id_index" ON "ledger_transfers" USING btree ("from_id","id");--> statement-breakpoint

@@ -1,0 +1,58 @@
+import { type Connection, MAX_SECOND_HOP } from '@vouch/contract/rules/people';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { UserContext } from '../platform/context';
+import { preparedSql } from '../platform/database/queries';
+
+const AWAITING_ERASURE = sql`select id from users where purge_at is not null and erased_at is null`;
+
+/**
+ * A subquery of `(id, hops)`: whom the viewer follows (1), and whom those follow (2). It leaves out the viewer and
+ * everyone hidden from them. Build it once in a query: `with network as materialized ${networkOf(viewerId)} …`.
+ */
+export function networkOf(viewerId: string | SQLWrapper): SQL {
+  return sql`(
+    with hidden as materialized (
+      ${AWAITING_ERASURE}
+      union all select blocked_id from blocks where blocker_id = ${viewerId}
+      union all select blocker_id from blocks where blocked_id = ${viewerId}
+    ), first_hop as materialized (
+      select followee_id as id from follows where follower_id = ${viewerId} and followee_id not in (select id from hidden)
+    )
+    select id, min(hops) as hops from (
+      select id, 1 as hops from first_hop
+      union all
+      select second_hop.id, 2 from first_hop, lateral (
+        select followee_id as id from follows where follower_id = first_hop.id
+        order by followee_id limit (select ${sql.raw(String(MAX_SECOND_HOP))} / greatest(count(*), 1) from first_hop)
+      ) as second_hop
+    ) as reached
+    where id <> ${viewerId} and id not in (select id from hidden)
+    group by id)`;
+}
+
+const viewer = sql.placeholder('viewerId');
+
+// `offset 0` keeps each a lookup by key, so that the followers of a popular account are never read.
+const selectConnections = preparedSql<Connection & { id: string }>(sql`
+  with followed as materialized (
+    select followee_id as id from follows where follower_id = ${viewer} and followee_id not in (${AWAITING_ERASURE}))
+  select
+    other.id,
+    other.id in (select id from followed) as "isFollowed",
+    exists (select from follows where follower_id = other.id and followee_id = ${viewer} offset 0) as "followsYou",
+    (select count(*) from followed
+      where exists (select from follows where follower_id = followed.id and followee_id = other.id offset 0)) as "mutualCount"
+  from unnest(${sql.placeholder('ids')}::uuid[]) as other (id)`);
+
+const STRANGER: Connection = { isFollowed: false, followsYou: false, mutualCount: 0 };
+
+/** How the caller knows each person on a page, in one query. */
+export async function loadConnections(
+  ctx: UserContext,
+  userIds: (string | null | undefined)[],
+): Promise<(id: string) => Connection> {
+  const ids = [...new Set(userIds)].filter((id) => id && id !== ctx.user.id);
+  const rows = ids.length > 0 ? await selectConnections(ctx, { viewerId: ctx.user.id, ids }) : [];
+  const connections = new Map(rows.map(({ id, ...connection }) => [id, connection]));
+  return (id) => connections.get(id) ?? STRANGER;
+}
