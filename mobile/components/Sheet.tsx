@@ -5,7 +5,7 @@ import {
   BottomSheetScrollView,
   BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect, useRef } from 'react';
 import { BackHandler } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii } from '@/constants/tokens';
@@ -24,11 +24,15 @@ function OpenSheet(props: SheetProps): ReactElement {
   const ref = useRef<BottomSheetModal>(null);
   const isMounted = useRef(false);
 
-  // When this unmounts, the library slides the sheet away and then reports a dismissal that nobody asked for.
-  useEffect(() => {
+  // Without `dismiss`, a sheet that is closed before it starts to rise would stay in the library's portal for good.
+  useLayoutEffect(() => {
+    const modal = ref.current;
     isMounted.current = true;
-    ref.current?.present();
-    return () => void (isMounted.current = false);
+    modal?.present();
+    return () => {
+      isMounted.current = false;
+      modal?.dismiss();
+    };
   }, []);
 
   useEffect(() => {

@@ -1,36 +1,37 @@
-/** The look, defined once. Each name is also a class: `bg-page`, `text-muted`, `rounded-card`, `font-bold`. */
+import { PALETTE } from '@vouch/contract/rules/palette';
+
+/** The look. Each name is also a class: `bg-page`, `text-muted`, `rounded-card`, `font-bold`. */
 export const colors = {
-  ink: '#000000',
-  heading: '#111827',
-  muted: '#4B5563',
-  /** Outlines and large icons only: too pale for text on white. */
-  faint: '#8B93A1',
-  line: '#E5E7EB',
-  page: '#F3F4F8',
-  white: '#FFFFFF',
-  link: '#2563EB',
-  mint: '#26FF91',
-  'mint-tint': '#CCFFE5',
-  service: '#1B19A8',
-  'service-tint': '#EEF2FF',
-  wallet: '#532ADB',
-  'wallet-tint': '#EDE9FE',
-  coin: '#A16207',
-  'coin-deep': '#854D0E',
-  'coin-tint': '#FEF9C3',
-  success: '#15803D',
-  coupon: '#047857',
-  'success-tint': '#ECFDF5',
-  danger: '#DC2626',
-  'danger-deep': '#B91C1C',
-  'danger-tint': '#FEF2F2',
+  ink: PALETTE.ink,
+  heading: PALETTE.heading,
+  muted: PALETTE.secondary,
+  faint: PALETTE.faint,
+  line: PALETTE.line,
+  page: PALETTE.page,
+  white: PALETTE.card,
+  link: PALETTE.link,
+  mint: PALETTE.mint,
+  'mint-tint': PALETTE.mintTint,
+  service: PALETTE.service,
+  'service-tint': PALETTE.noticeTint,
+  wallet: PALETTE.wallet,
+  'wallet-tint': PALETTE.walletTint,
+  coin: PALETTE.coin,
+  'coin-deep': PALETTE.coinInk,
+  'coin-tint': PALETTE.coinTint,
+  success: PALETTE.success,
+  coupon: PALETTE.coupon,
+  'success-tint': PALETTE.successTint,
+  danger: PALETTE.danger,
+  'danger-deep': PALETTE.dangerInk,
+  'danger-tint': PALETTE.dangerTint,
 } as const;
 export type Color = keyof typeof colors;
 
 export const gradients = {
-  product: ['#C5F8CE', '#F9FAFB'],
-  service: ['#E0DBFF', '#F9FAFB'],
-  wallet: ['#BCB9FF', colors.white],
+  product: [PALETTE.productWash, PALETTE.washEnd],
+  service: [PALETTE.serviceWash, PALETTE.washEnd],
+  wallet: [PALETTE.walletWash, colors.white],
 } as const;
 export type Gradient = keyof typeof gradients;
 

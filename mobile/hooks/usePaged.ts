@@ -51,7 +51,7 @@ export function usePaged<Name extends ReadName>(
   const query = useInfiniteQuery({
     queryKey,
     queryFn: async ({ pageParam: cursor }) => {
-      const paged: unknown = [{ ...request, query: { ...request.query, cursor } }];
+      const paged: unknown = [{ ...request, query: { ...request.query, cursor: cursor ?? undefined } }];
       return (await call<Name>(name, ...(paged as RequestArgs<Name, never>))) as unknown as Page;
     },
     initialPageParam: null as string | null,

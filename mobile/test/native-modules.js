@@ -2,17 +2,22 @@
 const { configure } = require('@testing-library/react-native');
 const { NativeModules } = require('react-native');
 
+// A real server answers when it likes, so React is told to expect updates outside `act`.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 configure({ asyncUtilTimeout: 20_000 });
 
 Object.defineProperty(globalThis, 'fetch', { value: globalThis.nodeFetch, writable: true, configurable: true });
 
 // Only netinfo's native half is replaced, so it really asks the server's /health.
-NativeModules.RNCNetInfo = {
+Object.assign(NativeModules.RNCNetInfo, {
   configure() {},
   addListener() {},
   removeListeners() {},
   getCurrentState: async () => ({ type: 'wifi', isConnected: true, details: {} }),
-};
+});
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));

@@ -9,7 +9,7 @@ module.exports = async function startServer({ rootDir }) {
   const folder = mkdtempSync(join(tmpdir(), 'vouch-app-tests-'));
   const server = spawn(process.execPath, ['--import=tsx', 'main.ts', 'demo', '--port=0', `--data=${folder}`], {
     cwd: join(rootDir, '../server'),
-    env: { ...process.env, DATABASE_URL: undefined },
+    env: { ...process.env, DATABASE_URL: undefined, TSX_TSCONFIG_PATH: 'tsconfig.json' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   globalThis.demo = { server, folder };

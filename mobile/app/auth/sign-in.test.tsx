@@ -1,4 +1,4 @@
-import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { navigationRef } from '@/app/navigation/navigate';
 import { refreshReads } from '@/lib/query/cache';
 import { openApp, press, type } from '@/test/app';
@@ -29,8 +29,9 @@ it('takes a new person through a code and onboarding to the link that they opene
   await press('Finish');
 
   await screen.findByText(/Play money/);
-  await screen.findByRole('tab', { name: 'Home', includeHiddenElements: true });
-  expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(['Tabs', 'Settings']);
+  await waitFor(() =>
+    expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(['Tabs', 'Settings']),
+  );
   expect((await signIn(email)).user).toMatchObject({
     onboarded: true,
     type: 'business',

@@ -1,4 +1,5 @@
 import type { RefusalReply } from '@vouch/contract/api/fields';
+import { requestLineOf, type RequestParts } from '@vouch/contract/rules/requests';
 import { followServerClock } from '@/lib/clock';
 import { reportReachability } from '@/stores/connection';
 import { expireSession, useSession } from '@/stores/session';
@@ -8,19 +9,8 @@ import { ApiError, noAnswer } from './errors';
 const TIMEOUT_MS = 15_000;
 
 /** Any call's request, without its particular types. */
-export interface AnyRequest {
-  params?: Record<string, string>;
-  query?: Record<string, unknown>;
+export interface AnyRequest extends RequestParts {
   body?: Record<string, unknown>;
-}
-
-export function locate(name: string, { params = {}, query = {} }: AnyRequest): { method: string; path: string } {
-  const [method = '', pattern = ''] = name.split(' ');
-  const path = pattern.replace(/:(\w+)/g, (_, param: string) => encodeURIComponent(params[param] ?? ''));
-  const search = new URLSearchParams(
-    Object.entries(query).flatMap(([key, value]) => (value == null ? [] : [[key, String(value)]])),
-  ).toString();
-  return { method, path: search ? `${path}?${search}` : path };
 }
 
 export function authHeaders(token = useSession.getState().token): Record<string, string> {
@@ -46,7 +36,7 @@ export async function send<Result>(
   read: (response: Response) => Promise<Result>,
   key?: string,
 ): Promise<Result> {
-  const { method, path } = locate(name, request);
+  const { method, path } = requestLineOf(name, request);
   const { token } = useSession.getState();
   const hasBody = method !== 'GET';
   const timeout = new AbortController();

@@ -1,9 +1,10 @@
+import { requestLineOf } from '@vouch/contract/rules/requests';
 import { DAY_SECONDS } from '@vouch/contract/rules/time';
 import { create } from 'zustand';
 import { randomKey } from '@/lib/random-key';
 import { createAccountStore } from '@/lib/storage/account-store';
 import type { WriteName } from './client';
-import { type AnyRequest, locate } from './transport';
+import type { AnyRequest } from './transport';
 
 /** The server forgets a key after 30 days. */
 const KEY_LIFE_MS = 29 * DAY_SECONDS * 1000;
@@ -63,7 +64,10 @@ export async function beginWrite(name: WriteName, fullRequest: AnyRequest): Prom
 
 /** After follow (lost), unfollow, follow, the first key would replay and change nothing, so it has to go. */
 function isOvertaken(write: UnresolvedWrite, by: UnresolvedWrite): boolean {
-  return !write.name.startsWith('POST ') && locate(write.name, write.request).path === locate(by.name, by.request).path;
+  return (
+    !write.name.startsWith('POST ') &&
+    requestLineOf(write.name, write.request).path === requestLineOf(by.name, by.request).path
+  );
 }
 
 export async function endWrite(attempt: Attempt, outcome: 'succeeded' | 'refused' | 'unknown'): Promise<void> {
