@@ -1,5 +1,6 @@
 import type { Feature } from '../platform/feature';
 import { purgeSweep } from '../platform/sweeps';
+import { peopleRoutes } from './people-routes';
 import { accountRoutes } from './routes';
 import { codeHolders, tokens } from './tables';
 
@@ -7,6 +8,7 @@ export const accounts: Feature = {
   name: 'accounts',
   routes(routes) {
     accountRoutes(routes);
+    peopleRoutes(routes);
   },
   sweeps: [
     purgeSweep('purge lapsed tokens', tokens.hash, tokens.expiresAt),
