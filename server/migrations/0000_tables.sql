@@ -351,6 +351,62 @@ CREATE TABLE "tallies" (
 	"ends_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"post_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "post_likes" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "post_likes_post_id_user_id_pk" PRIMARY KEY("post_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "post_reactions" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"reaction" text NOT NULL,
+	CONSTRAINT "post_reactions_post_id_user_id_pk" PRIMARY KEY("post_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "post_topics" (
+	"feed" text NOT NULL,
+	"topic" text NOT NULL,
+	"post_id" uuid NOT NULL,
+	CONSTRAINT "post_topics_feed_topic_post_id_pk" PRIMARY KEY("feed","topic","post_id")
+);
+--> statement-breakpoint
+CREATE TABLE "post_views" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "post_views_post_id_user_id_pk" PRIMARY KEY("post_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"author_id" uuid,
+	"kind" text NOT NULL,
+	"feed" text NOT NULL,
+	"text" text NOT NULL,
+	"topics" text[] DEFAULT '{}' NOT NULL,
+	"media" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"group_id" uuid,
+	"status" text DEFAULT 'published' NOT NULL,
+	"is_paid" boolean DEFAULT false NOT NULL,
+	"like_count" integer DEFAULT 0 NOT NULL,
+	"view_count" integer DEFAULT 0 NOT NULL,
+	"comment_count" integer DEFAULT 0 NOT NULL,
+	"reaction_counts" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"search" "tsvector" GENERATED ALWAYS AS (setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("text", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]', ' \& ', 'g')), 'B')) STORED,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "uploads" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -360,6 +416,10 @@ CREATE TABLE "uploads" (
 	"size_bytes" integer NOT NULL,
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
+	"sent_digest" text NOT NULL,
+	"is_served" boolean DEFAULT false NOT NULL,
+	"use_count" integer DEFAULT 0 NOT NULL,
+	"discard_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "uploads_name_unique" UNIQUE("name")
 );
@@ -397,6 +457,17 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_target_owner_id_users_id_fk" FOREIGN KEY ("target_owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_likes" ADD CONSTRAINT "post_likes_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_likes" ADD CONSTRAINT "post_likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_reactions" ADD CONSTRAINT "post_reactions_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_reactions" ADD CONSTRAINT "post_reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_topics" ADD CONSTRAINT "post_topics_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_views" ADD CONSTRAINT "post_views_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_views" ADD CONSTRAINT "post_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "admin_actions_user_id_id_index" ON "admin_actions" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "business_profiles_search_index" ON "business_profiles" USING gin ("search") WITH (fastupdate=off);--> statement-breakpoint
@@ -457,4 +528,18 @@ CREATE INDEX "outbox_next_attempt_at_index" ON "outbox" USING btree ("next_attem
 CREATE INDEX "outbox_expires_at_index" ON "outbox" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "outbox_contact_hash_index" ON "outbox" USING btree ("contact_hash");--> statement-breakpoint
 CREATE INDEX "tallies_ends_at_index" ON "tallies" USING btree ("ends_at");--> statement-breakpoint
-CREATE INDEX "uploads_owner_id_id_index" ON "uploads" USING btree ("owner_id","id");
+CREATE INDEX "comments_post_id_id_index" ON "comments" USING btree ("post_id","id");--> statement-breakpoint
+CREATE INDEX "comments_author_id_id_index" ON "comments" USING btree ("author_id","id");--> statement-breakpoint
+CREATE INDEX "post_likes_user_id_post_id_index" ON "post_likes" USING btree ("user_id","post_id");--> statement-breakpoint
+CREATE INDEX "post_likes_created_at_index" ON "post_likes" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "post_reactions_user_id_post_id_index" ON "post_reactions" USING btree ("user_id","post_id");--> statement-breakpoint
+CREATE INDEX "post_reactions_created_at_index" ON "post_reactions" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "post_topics_post_id_index" ON "post_topics" USING btree ("post_id");--> statement-breakpoint
+CREATE INDEX "post_views_user_id_post_id_index" ON "post_views" USING btree ("user_id","post_id");--> statement-breakpoint
+CREATE INDEX "post_views_created_at_index" ON "post_views" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "posts_by_author_and_feed" ON "posts" USING btree ("author_id","feed","id","group_id") WHERE "posts"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "posts_author_id_kind_id_index" ON "posts" USING btree ("author_id","kind","id");--> statement-breakpoint
+CREATE INDEX "posts_group_id_id_index" ON "posts" USING btree ("group_id","id") WHERE "posts"."group_id" is not null;--> statement-breakpoint
+CREATE INDEX "posts_search_index" ON "posts" USING gin ("search") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "uploads_owner_id_id_index" ON "uploads" USING btree ("owner_id","id");--> statement-breakpoint
+CREATE INDEX "uploads_discard_at_index" ON "uploads" USING btree ("discard_at") WHERE "uploads"."discard_at" is not null;

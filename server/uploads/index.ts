@@ -1,3 +1,18 @@
+import multipart from '@fastify/multipart';
 import type { Feature } from '../platform/feature';
+import { discardSweep } from './discard-uploads';
+import { uploadData } from './personal-data';
+import { MULTIPART_LIMITS } from './receive-file';
+import { serveMedia } from './serve-media';
+import { storeUpload } from './store-upload';
 
-export const uploads: Feature = { name: 'uploads' };
+export const uploads: Feature = {
+  name: 'uploads',
+  routes(routes) {
+    routes.app.register(multipart, { limits: MULTIPART_LIMITS });
+    routes.write('POST /uploads', storeUpload);
+    serveMedia(routes);
+  },
+  sweeps: [discardSweep],
+  personalData: uploadData,
+};
