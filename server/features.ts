@@ -29,7 +29,7 @@ const owning = [
   uploads,
   accounts,
   activity,
-  wallet,
+  wallet(),
   groups,
   posts,
   asks,

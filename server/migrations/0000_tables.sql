@@ -424,6 +424,76 @@ CREATE TABLE "uploads" (
 	CONSTRAINT "uploads_name_unique" UNIQUE("name")
 );
 --> statement-breakpoint
+CREATE TABLE "bank_accounts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"sealed_payee" text NOT NULL,
+	"last_four" text NOT NULL,
+	"account_hash" text NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	"is_replacement" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cashouts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"coins" bigint NOT NULL,
+	"state" text DEFAULT 'requested' NOT NULL,
+	"is_closing" boolean DEFAULT false NOT NULL,
+	"sealed_payee" text NOT NULL,
+	"last_four" text NOT NULL,
+	"account_hash" text NOT NULL,
+	"batch_id" uuid,
+	"reference" text,
+	"rejection" text,
+	"reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"approved_at" timestamp (3) with time zone,
+	"paid_at" timestamp (3) with time zone,
+	"rejected_at" timestamp (3) with time zone,
+	CONSTRAINT "cashout_is_positive" CHECK ("cashouts"."coins" > 0),
+	CONSTRAINT "rejected_cashout_says_how" CHECK (("cashouts"."state" = 'rejected') = ("cashouts"."rejection" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"order_id" uuid,
+	"method" text NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"coins" bigint NOT NULL,
+	"received_coins" bigint,
+	"reference" text NOT NULL,
+	"checkout_url" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"reversed_at" timestamp (3) with time zone,
+	CONSTRAINT "payments_reference_unique" UNIQUE("reference"),
+	CONSTRAINT "payment_is_positive" CHECK ("payments"."coins" > 0 and "payments"."received_coins" > 0),
+	CONSTRAINT "paid_payment_has_amount" CHECK (("payments"."state" in ('paid', 'reversed')) = ("payments"."received_coins" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "payout_batches" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "wallet_devices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"secret_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "wallet_pins" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"hash" text NOT NULL,
+	"wrong_in_a_row" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp (3) with time zone,
+	"paused_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
 ALTER TABLE "admin_actions" ADD CONSTRAINT "admin_actions_admin_id_users_id_fk" FOREIGN KEY ("admin_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "admin_actions" ADD CONSTRAINT "admin_actions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -468,6 +538,12 @@ ALTER TABLE "post_views" ADD CONSTRAINT "post_views_post_id_posts_id_fk" FOREIGN
 ALTER TABLE "post_views" ADD CONSTRAINT "post_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_accounts" ADD CONSTRAINT "bank_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cashouts" ADD CONSTRAINT "cashouts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cashouts" ADD CONSTRAINT "cashouts_batch_id_payout_batches_id_fk" FOREIGN KEY ("batch_id") REFERENCES "public"."payout_batches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_devices" ADD CONSTRAINT "wallet_devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_pins" ADD CONSTRAINT "wallet_pins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "admin_actions_user_id_id_index" ON "admin_actions" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "business_profiles_search_index" ON "business_profiles" USING gin ("search") WITH (fastupdate=off);--> statement-breakpoint
@@ -542,4 +618,15 @@ CREATE INDEX "posts_author_id_kind_id_index" ON "posts" USING btree ("author_id"
 CREATE INDEX "posts_group_id_id_index" ON "posts" USING btree ("group_id","id") WHERE "posts"."group_id" is not null;--> statement-breakpoint
 CREATE INDEX "posts_search_index" ON "posts" USING gin ("search") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "uploads_owner_id_id_index" ON "uploads" USING btree ("owner_id","id");--> statement-breakpoint
-CREATE INDEX "uploads_discard_at_index" ON "uploads" USING btree ("discard_at") WHERE "uploads"."discard_at" is not null;
+CREATE INDEX "uploads_discard_at_index" ON "uploads" USING btree ("discard_at") WHERE "uploads"."discard_at" is not null;--> statement-breakpoint
+CREATE INDEX "bank_accounts_account_hash_index" ON "bank_accounts" USING btree ("account_hash");--> statement-breakpoint
+CREATE INDEX "cashouts_user_id_id_index" ON "cashouts" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "cashouts_user_id_created_at_index" ON "cashouts" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "cashouts_state_id_index" ON "cashouts" USING btree ("state","id");--> statement-breakpoint
+CREATE INDEX "cashouts_batch_id_id_index" ON "cashouts" USING btree ("batch_id","id");--> statement-breakpoint
+CREATE INDEX "cashouts_account_hash_index" ON "cashouts" USING btree ("account_hash");--> statement-breakpoint
+CREATE INDEX "payments_user_id_id_index" ON "payments" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "payments_state_method_id_index" ON "payments" USING btree ("state","method","id");--> statement-breakpoint
+CREATE INDEX "payments_pending_by_user" ON "payments" USING btree ("user_id") WHERE "payments"."state" = 'pending';--> statement-breakpoint
+CREATE INDEX "payments_expires_at_index" ON "payments" USING btree ("expires_at") WHERE "payments"."state" = 'pending';--> statement-breakpoint
+CREATE INDEX "wallet_devices_user_id_id_index" ON "wallet_devices" USING btree ("user_id","id");

@@ -1,3 +1,27 @@
+import { sql } from 'drizzle-orm';
+import { HOUSE } from '../ledger/house-accounts';
 import type { Feature } from '../platform/feature';
+import { notFound } from '../platform/refusal';
+import { cashoutRoutes } from './cashouts/routes';
+import { expirePayments } from './payments/cancel-payments';
+import type { CardOrders } from './payments/card-orders';
+import { paymentRoutes } from './payments/routes';
+import { walletRoutes } from './routes';
 
-export const wallet: Feature = { name: 'wallet' };
+const NO_ORDERS: CardOrders = { dueCents: () => Promise.reject(notFound('order')), takePayment: async () => false };
+
+export function wallet(orders = NO_ORDERS): Feature {
+  return {
+    name: 'wallet',
+    routes(routes) {
+      walletRoutes(routes);
+      cashoutRoutes(routes);
+      paymentRoutes(routes, orders);
+    },
+    sweeps: [expirePayments],
+    backings: [
+      sql`select id, coins from cashouts where state = 'requested'`,
+      sql`select ${HOUSE.payable}::uuid, coalesce(sum(coins), 0)::bigint from cashouts where state = 'approved'`,
+    ],
+  };
+}

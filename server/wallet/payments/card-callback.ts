@@ -1,0 +1,70 @@
+import { eq } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { Webhook } from 'standardwebhooks';
+import { notify } from '../../activity/notify';
+import { type Context, contextOf } from '../../platform/context';
+import { transact } from '../../platform/database/transact';
+import { done, type Routes } from '../../platform/http/routes';
+import { conflict, forbidden, invalid, notFound } from '../../platform/refusal';
+import { type PaymentRow, payments } from '../tables';
+import { worthOf } from '../worth';
+import type { CardOrders } from './card-orders';
+import { CALLBACK_PATH, cardHookOf, CardResult } from './gateway';
+import { lockPayment } from './payment-rows';
+import { creditPayment, isSettled, markPaid } from './settle-payment';
+
+/** Gives the JSON of a request that was signed with `secret` in the last five minutes. Its body must be unparsed. */
+export function readSigned(secret: string, { body, headers }: FastifyRequest): unknown {
+  try {
+    return new Webhook(secret).verify(String(body), headers as Record<string, string>);
+  } catch (error) {
+    if (error instanceof SyntaxError) throw invalid('bad_callback', 'The body is not JSON.');
+    throw forbidden('bad_signature', 'The signature is missing, wrong or too old.');
+  }
+}
+
+/** A target for signed requests, whose body is left as it was sent because the signature covers its bytes. */
+export function addSignedTarget(
+  { app }: Pick<Routes, 'app'>,
+  path: string,
+  handle: (request: FastifyRequest) => Promise<object>,
+): void {
+  void app.register(async (scope) => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', { parseAs: 'string' }, (_request, body, next) => next(null, body));
+    scope.post(path, { schema: { hide: true } }, handle);
+  });
+}
+
+async function decline(ctx: Context, { id, userId, coins, state }: PaymentRow): Promise<void> {
+  if (state !== 'pending') return;
+  await ctx.db.update(payments).set({ state: 'declined' }).where(eq(payments.id, id));
+  const text = `Your card payment for ${worthOf(ctx, coins)} was declined.`;
+  await notify(ctx, [{ userId, text, subjectType: 'payment', subjectId: id }]);
+}
+
+/** Success is final and counts once, so results may come twice, late or in any order. */
+async function applyResult(ctx: Context, orders: CardOrders, result: CardResult): Promise<void> {
+  const payment = await lockPayment(ctx, result.paymentId);
+  const { id, method, coins, orderId } = payment;
+  if (method !== 'card') throw notFound('payment');
+  if (result.amountCents !== coins || result.currency !== ctx.settings.CURRENCY) {
+    ctx.log.warn({ paymentId: id }, 'A card callback named another amount or currency, and was refused');
+    throw conflict('amount_mismatch', `That payment is for ${coins} cents in ${ctx.settings.CURRENCY}.`);
+  }
+  if (result.type === 'payment.failed') return decline(ctx, payment);
+  if (isSettled(payment)) return;
+  const isTaken = orderId !== null && (await orders.takePayment(ctx, orderId, coins));
+  await (isTaken ? markPaid(ctx, id, coins) : creditPayment(ctx, payment, coins));
+}
+
+export function addCardCallback(routes: Routes, orders: CardOrders): void {
+  addSignedTarget(routes, CALLBACK_PATH, async (request) => {
+    const hook = cardHookOf(routes.services);
+    if (!hook) throw notFound('address');
+    const { data } = CardResult.safeParse(readSigned(hook.secret, request));
+    if (!data) throw invalid('bad_callback', 'A callback has a type, a paymentId, an amountCents and a currency.');
+    await transact(contextOf(routes.services), (ctx) => applyResult(ctx, orders, data));
+    return done();
+  });
+}
