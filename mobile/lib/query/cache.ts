@@ -14,8 +14,10 @@ const aboutTheAccount = {
 };
 
 /** Fetches again what is on screen. Everything else goes stale, and is fetched when it is next shown. */
-export function refreshReads(): Promise<void> {
-  return queryClient.invalidateQueries(aboutTheAccount);
+export async function refreshReads(): Promise<void> {
+  // A first fetch that is under way would be left alone, and may have been answered before the write.
+  await queryClient.cancelQueries({ ...aboutTheAccount, type: 'active' });
+  await queryClient.invalidateQueries(aboutTheAccount);
 }
 
 export function dropReads(): void {
