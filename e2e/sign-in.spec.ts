@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { checkScreen, expect, test } from './support';
 
 const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+const codeField = (page: Page) => page.getByRole('textbox', { name: 'Code' });
 const homeTab = (page: Page) => page.getByRole('tab', { name: 'Home' });
 
 async function askForCode(page: Page, email: string) {
@@ -37,7 +38,7 @@ test('acceptance check 1: signing up with a code and three interests for each fe
   const code = await askForCode(page, ' Ana@Example.COM ');
   await expect(page.getByText('ana@example.com')).toBeVisible();
   await checkScreen(page, 'sign-in-code');
-  await page.getByLabel('Code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+  await codeField(page).fill(`${code.slice(0, 3)} ${code.slice(3)}`);
 
   await press(page, 'Continue');
   await expect(page.getByRole('alert')).toHaveText('Enter your name.');
@@ -75,7 +76,7 @@ test('a phone number signs in however it is written, and a bad one is named besi
 test('a wrong code is refused in place, and a new code then works', async ({ open }) => {
   const page = await open(null);
   const code = await askForCode(page, 'ana@example.com');
-  await page.getByLabel('Code').fill(code === '000000' ? '111111' : '000000');
+  await codeField(page).fill(code === '000000' ? '111111' : '000000');
   await expect(page.getByRole('alert')).toHaveText('That code is wrong or has expired.');
   await press(page, 'Send a new code');
   await expect(page.getByTestId('demo-code')).not.toHaveText(code);
@@ -91,7 +92,7 @@ test('five wrong codes show a wait that counts down, and signing in works after 
     .map((digit) => digit.repeat(6))
     .filter((typed) => typed !== code)
     .slice(0, 5)) {
-    await Promise.all([page.waitForResponse('**/auth/otp/verify'), page.getByLabel('Code').fill(wrong)]);
+    await Promise.all([page.waitForResponse('**/auth/otp/verify'), codeField(page).fill(wrong)]);
     await expect(page.getByRole('alert')).toBeVisible();
   }
   await expect(page.getByRole('timer')).toHaveText(/Try again in 1[45]:\d\d/);
@@ -146,7 +147,7 @@ test('a server that is down counts as offline, and the app recovers when it is b
   await demo.start();
   await expect(page.getByText('You’re offline')).toBeHidden();
   await press(page, 'Retry');
-  await expect(page.getByLabel('Code')).toBeVisible();
+  await expect(codeField(page)).toBeVisible();
 });
 
 test.describe('with the sample people', () => {

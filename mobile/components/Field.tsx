@@ -1,11 +1,9 @@
-import { type ComponentType, createContext, type ReactElement, useContext } from 'react';
-import { TextInput as NativeInput, type TextInputProps, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { type TextInputProps, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { paperTheme } from '@/constants/paper-theme';
+import { Input } from './Input';
 import { Text } from './Text';
-
-/** On phones a sheet swaps in its own input, which lifts the sheet above the keyboard. */
-export const InputContext = createContext<ComponentType<TextInputProps>>(NativeInput);
 
 export interface FieldProps extends Omit<
   TextInputProps,
@@ -27,7 +25,6 @@ export function FieldMessage({ error, hint }: Pick<FieldProps, 'error' | 'hint'>
 }
 
 export function Field({ label, error, hint, className = '', style, ...input }: FieldProps): ReactElement {
-  const Input = useContext(InputContext);
   return (
     <View className={`gap-1 ${className}`}>
       <TextInput

@@ -1,9 +1,9 @@
-import { type ReactElement, useContext } from 'react';
+import type { ReactElement } from 'react';
 import { type TextInputProps, View } from 'react-native';
 import { colors, fonts, sizes, textSizes } from '@/constants/tokens';
-import { InputContext } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Input } from './Input';
 
 interface SearchBoxProps extends TextInputProps {
   label: string;
@@ -23,7 +23,6 @@ const inputStyle = {
 } as const;
 
 export function SearchBox({ label, ...input }: SearchBoxProps): ReactElement {
-  const Input = useContext(InputContext);
   return (
     <View className="flex-row items-center gap-2 rounded-control border border-line bg-white pl-3">
       <Icon name="search-outline" color="muted" />

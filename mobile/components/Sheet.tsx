@@ -10,7 +10,7 @@ import { BackHandler } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii } from '@/constants/tokens';
 import { useIsOnScreen } from '@/hooks/useIsOnScreen';
-import { InputContext } from './Field';
+import { InputContext } from './Input';
 import { requestClose, SheetBody, type SheetProps } from './SheetBody';
 
 const backdrop = (pressBehavior: 'close' | 'none') =>

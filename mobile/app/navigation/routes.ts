@@ -57,7 +57,6 @@ export type StackParams = Omit<AllParams, TabName> & {
 };
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads the app's routes from here.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Only an interface can be merged into.
     interface RootParamList extends StackParams {}
