@@ -6,6 +6,7 @@ import { cashoutRoutes } from './cashouts/routes';
 import { expirePayments } from './payments/cancel-payments';
 import type { CardOrders } from './payments/card-orders';
 import { paymentRoutes } from './payments/routes';
+import { walletPersonalData } from './personal-data';
 import { walletRoutes } from './routes';
 
 const NO_ORDERS: CardOrders = { dueCents: () => Promise.reject(notFound('order')), takePayment: async () => false };
@@ -18,6 +19,7 @@ export function wallet(orders = NO_ORDERS): Feature {
       cashoutRoutes(routes);
       paymentRoutes(routes, orders);
     },
+    personalData: walletPersonalData,
     sweeps: [expirePayments],
     backings: [
       sql`select id, coins from cashouts where state = 'requested'`,

@@ -5,6 +5,7 @@ import { conflict, Refusal } from '../../platform/refusal';
 import type { PaymentRow } from '../tables';
 
 export const CALLBACK_PATH = '/hooks/card';
+export const RETURN_PATH = '/after-checkout';
 
 /** What this server sends to the operator's gateway. */
 export const CheckoutRequest = z.object({
@@ -48,7 +49,7 @@ export async function openCheckout(
     amountCents: coins,
     currency: ctx.settings.CURRENCY,
     description: `${ctx.settings.OPERATOR_NAME} ${orderId ? 'order' : 'coins'}`,
-    returnUrl: `${ctx.publicUrl()}/app/payments/${id}`,
+    returnUrl: `${ctx.publicUrl()}${RETURN_PATH}/${id}`,
     callbackUrl: ctx.publicUrl() + CALLBACK_PATH,
     expiresAt: expiresAt.toISOString(),
   };

@@ -3,6 +3,7 @@ import { cancelOwnPayment } from './cancel-payments';
 import { addCardCallback } from './card-callback';
 import type { CardOrders } from './card-orders';
 import { listPending, toPayment, viewPayment } from './payment-rows';
+import { addReturnPage } from './return-page';
 import { draftPayment, startPayment } from './start-payment';
 
 export function paymentRoutes(routes: Routes, orders: CardOrders): void {
@@ -21,4 +22,5 @@ export function paymentRoutes(routes: Routes, orders: CardOrders): void {
     reply: (ctx, { params }) => viewPayment(ctx, params.id),
   });
   addCardCallback(routes, orders);
+  addReturnPage(routes);
 }

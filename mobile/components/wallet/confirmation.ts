@@ -1,0 +1,67 @@
+import { create } from 'zustand';
+import { ApiError } from '@/lib/api/errors';
+import { dropDeviceSecret, unlockDeviceSecret } from './device-secret';
+
+export interface Proof {
+  pin?: string;
+  deviceSecret?: string;
+}
+
+export interface PinRequest {
+  /** What was wrong with the last PIN. */
+  problem?: string;
+  /** Missing while the last PIN is being checked. */
+  answer?: (pin: string | undefined) => void;
+}
+
+export const usePinRequest = create<{ current?: PinRequest }>(() => ({}));
+
+export function dismissPinRequest(): void {
+  usePinRequest.getState().current?.answer?.(undefined);
+  usePinRequest.setState({ current: undefined });
+}
+
+function askPin(problem?: string): Promise<string | undefined> {
+  return new Promise((answer) => usePinRequest.setState({ current: { problem, answer } }));
+}
+
+/** For `.catch`: gives the one refusal that the caller can answer, and lets any other error through. */
+function refusedWith(code: string): (error: unknown) => ApiError {
+  return (error) => {
+    if (error instanceof ApiError && error.code === code) return error;
+    throw error;
+  };
+}
+
+/** Asks for the PIN until `send` takes it. Gives undefined if the person backs out. */
+export async function withPin<Result>(send: (pin: string) => Promise<Result>): Promise<Result | undefined> {
+  try {
+    let pin = await askPin();
+    while (pin) {
+      usePinRequest.setState({ current: {} });
+      const outcome = await send(pin).catch(refusedWith('wrong_pin'));
+      if (!(outcome instanceof ApiError)) return outcome;
+      pin = await askPin(outcome.message);
+    }
+    return undefined;
+  } finally {
+    usePinRequest.setState({ current: undefined });
+  }
+}
+
+/**
+ * Sends with no proof first, so that the server names any other problem before the person is asked for anything.
+ * If it wants proof, biometrics come next, and then the PIN. Gives undefined if the person backs out.
+ */
+export async function withConfirmation<Result>(send: (proof: Proof) => Promise<Result>): Promise<Result | undefined> {
+  const unproven = await send({}).catch(refusedWith('pin_needed'));
+  if (!(unproven instanceof ApiError)) return unproven;
+
+  const deviceSecret = await unlockDeviceSecret();
+  if (deviceSecret) {
+    const byDevice = await send({ deviceSecret }).catch(refusedWith('device_revoked'));
+    if (!(byDevice instanceof ApiError)) return byDevice;
+    await dropDeviceSecret();
+  }
+  return withPin((pin) => send({ pin }));
+}
