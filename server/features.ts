@@ -11,7 +11,7 @@ import { groups } from './groups';
 import { landing } from './landing';
 import { ledger } from './ledger';
 import { links } from './links';
-import { market } from './market';
+import { cardOrders, market } from './market';
 import { moderation } from './moderation';
 import { platform } from './platform';
 import { posts } from './posts';
@@ -29,7 +29,7 @@ const owning = [
   uploads,
   accounts,
   activity,
-  wallet(),
+  wallet(cardOrders),
   groups,
   posts,
   asks,

@@ -1,3 +1,6 @@
 import type { Calls } from './call';
+import { listingCalls } from './listings';
+import { orderCalls } from './orders';
+import { reviewCalls } from './reviews';
 
-export const marketCalls = {} satisfies Calls;
+export const marketCalls = { ...listingCalls, ...reviewCalls, ...orderCalls } satisfies Calls;

@@ -15,6 +15,7 @@ export const MAX_LISTINGS = 200;
 /** For cashback and for commission, each. Together they can never pass the proceeds. */
 export const MAX_SHARE_PERCENT = 50;
 export const MATCHING_LISTINGS = 3;
+export const MAX_OFFERS_ON_ASK = 100;
 
 export const MAX_COUPONS = 50;
 export const DEFAULT_COUPON_DAYS = 30;

@@ -1,4 +1,5 @@
 import { CONFIRM_WITHIN_SECONDS, PAY_WITHIN_SECONDS, SEND_WITHIN_SECONDS } from './market';
+import { DAY_SECONDS, describeWait } from './time';
 
 /** An order's `status` is its stage, except that `sent` and `disputed` are both `paid`. */
 export const ORDER_STAGES = ['pending', 'paid', 'sent', 'disputed', 'fulfilled', 'cancelled', 'refunded'] as const;
@@ -47,4 +48,18 @@ export const STAGE_SECONDS: Partial<Record<OrderStage, number>> = {
 
 export function stepsOpenTo(actor: OrderActor, stage: OrderStage): OrderStep[] {
   return ORDER_STEPS.filter((step) => step.from === stage && step.by.includes(actor));
+}
+
+/** Why a cancelled or refunded order ended so. */
+export function describeUndoing({ stage, movedBy }: { stage: OrderStage; movedBy: OrderActor }): string {
+  const wasPaid = stage === 'refunded';
+  return {
+    buyer: 'The buyer cancelled it.',
+    seller: wasPaid ? 'The seller refunded it.' : 'The seller cancelled it.',
+    operator: 'The operator refunded it.',
+    timer: wasPaid
+      ? `It was not sent within ${SEND_WITHIN_SECONDS / DAY_SECONDS} days.`
+      : `It was not paid within ${describeWait(PAY_WITHIN_SECONDS)}.`,
+    deletion: 'One side asked to delete their account.',
+  }[movedBy];
 }

@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { amount, moment } from '../platform/database/columns';
+import { searchColumn, searchIndex } from '../platform/database/text-search';
 
 /** A deleted listing keeps its row, because orders point to it. */
 export const listings = pgTable(
@@ -27,9 +28,11 @@ export const listings = pgTable(
       .notNull()
       .default('active'),
     createdAt: moment().notNull(),
+    search: searchColumn({ title: ['title'], body: ['description'] }),
   },
   (table) => [
     check('no_negative_stock', sql`${table.stock} >= 0`),
+    searchIndex(table.search),
     index().on(table.sellerId, table.id),
     index()
       .on(table.type, table.id)
@@ -85,6 +88,7 @@ export const referralListings = pgTable(
   {
     /** No foreign key, so that Asks can erase a referral without knowing of this table. */
     referralId: uuid().primaryKey(),
+    askId: uuid().notNull(),
     referrerId: uuid()
       .notNull()
       .references(() => users.id),
@@ -93,7 +97,7 @@ export const referralListings = pgTable(
       .references(() => listings.id),
     createdAt: moment().notNull(),
   },
-  (table) => [index().on(table.listingId), index().on(table.referrerId)],
+  (table) => [index().on(table.askId), index().on(table.listingId), index().on(table.referrerId)],
 );
 
 /** The escrow of a paid order has the order's id. */
@@ -151,14 +155,17 @@ export const orders = pgTable(
       sql`${table.coinsUsed} between 0 and ${table.amountCents} and ${table.cashbackCoins} + ${table.commissionCoins} <= ${table.amountCents}`,
     ),
     index().on(table.buyerId, table.id),
+    index('orders_unpaid_index')
+      .on(table.buyerId)
+      .where(sql`${table.stage} = 'pending'`),
     index().on(table.sellerId, table.id),
     index().on(table.listingId, table.buyerId),
     index()
       .on(table.dueAt)
       .where(sql`${table.dueAt} is not null`),
-    index('orders_disputed_index')
-      .on(table.id)
-      .where(sql`${table.stage} = 'disputed'`),
+    index()
+      .on(table.stage, table.id)
+      .where(sql`${table.stage} in ('paid', 'sent', 'disputed')`),
     index()
       .on(table.shareLinkId, table.fulfilledAt)
       .where(sql`${table.shareLinkId} is not null`),
@@ -167,3 +174,8 @@ export const orders = pgTable(
       .where(sql`${table.referrerId} is not null`),
   ],
 );
+
+export type ListingRow = Omit<typeof listings.$inferSelect, 'search'>;
+export type CouponRow = typeof coupons.$inferSelect;
+export type ReviewRow = typeof reviews.$inferSelect;
+export type OrderRow = typeof orders.$inferSelect;

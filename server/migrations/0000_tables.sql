@@ -249,6 +249,7 @@ CREATE TABLE "listings" (
 	"commission_percent" integer DEFAULT 0 NOT NULL,
 	"status" text DEFAULT 'active' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"search" "tsvector" GENERATED ALWAYS AS (setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("title", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]', ' \& ', 'g')), 'A') || setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("description", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]', ' \& ', 'g')), 'B')) STORED,
 	CONSTRAINT "no_negative_stock" CHECK ("listings"."stock" >= 0)
 );
 --> statement-breakpoint
@@ -287,6 +288,7 @@ CREATE TABLE "orders" (
 --> statement-breakpoint
 CREATE TABLE "referral_listings" (
 	"referral_id" uuid PRIMARY KEY NOT NULL,
+	"ask_id" uuid NOT NULL,
 	"referrer_id" uuid NOT NULL,
 	"listing_id" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
@@ -582,15 +584,18 @@ CREATE INDEX "ledger_accounts_id_index" ON "ledger_accounts" USING btree ("id") 
 CREATE INDEX "ledger_transfers_from_id_id_index" ON "ledger_transfers" USING btree ("from_id","id");--> statement-breakpoint
 CREATE INDEX "ledger_transfers_to_id_id_index" ON "ledger_transfers" USING btree ("to_id","id");--> statement-breakpoint
 CREATE INDEX "coupons_listing_id_index" ON "coupons" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "listings_search_index" ON "listings" USING gin ("search") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "listings_seller_id_id_index" ON "listings" USING btree ("seller_id","id");--> statement-breakpoint
 CREATE INDEX "listings_type_id_index" ON "listings" USING btree ("type","id") WHERE "listings"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "orders_buyer_id_id_index" ON "orders" USING btree ("buyer_id","id");--> statement-breakpoint
+CREATE INDEX "orders_unpaid_index" ON "orders" USING btree ("buyer_id") WHERE "orders"."stage" = 'pending';--> statement-breakpoint
 CREATE INDEX "orders_seller_id_id_index" ON "orders" USING btree ("seller_id","id");--> statement-breakpoint
 CREATE INDEX "orders_listing_id_buyer_id_index" ON "orders" USING btree ("listing_id","buyer_id");--> statement-breakpoint
 CREATE INDEX "orders_due_at_index" ON "orders" USING btree ("due_at") WHERE "orders"."due_at" is not null;--> statement-breakpoint
-CREATE INDEX "orders_disputed_index" ON "orders" USING btree ("id") WHERE "orders"."stage" = 'disputed';--> statement-breakpoint
+CREATE INDEX "orders_stage_id_index" ON "orders" USING btree ("stage","id") WHERE "orders"."stage" in ('paid', 'sent', 'disputed');--> statement-breakpoint
 CREATE INDEX "orders_share_link_id_fulfilled_at_index" ON "orders" USING btree ("share_link_id","fulfilled_at") WHERE "orders"."share_link_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_referrer_id_index" ON "orders" USING btree ("referrer_id") WHERE "orders"."referrer_id" is not null;--> statement-breakpoint
+CREATE INDEX "referral_listings_ask_id_index" ON "referral_listings" USING btree ("ask_id");--> statement-breakpoint
 CREATE INDEX "referral_listings_listing_id_index" ON "referral_listings" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "referral_listings_referrer_id_index" ON "referral_listings" USING btree ("referrer_id");--> statement-breakpoint
 CREATE INDEX "reviews_target_id_id_index" ON "reviews" USING btree ("target_id","id");--> statement-breakpoint

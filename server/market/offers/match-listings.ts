@@ -1,0 +1,47 @@
+import { MATCHING_LISTINGS } from '@vouch/contract/rules/market';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { asks } from '../../asks/tables';
+import type { UserContext } from '../../platform/context';
+import { isAnyOf, queryRows } from '../../platform/database/queries';
+import type { Page } from '../../platform/paging';
+import { notFound } from '../../platform/refusal';
+import { isOnSaleTo, selectListings } from '../listings/find-listings';
+import { type ServedListing, viewListings } from '../listings/view-listings';
+import { listings } from '../tables';
+
+const MAX_WORDS = 24;
+const MAX_CANDIDATES = 500;
+
+/** Stems of words that any Ask may hold, and that say nothing of what is wanted. */
+const FILLER = (
+  'anybodi anyon ask best could day get good got great help ideal know like look love month near need new next one ' +
+  'peopl person pleas realli recommend someon someth thank time today two use want week without work would year'
+).split(' ');
+
+/** Any telling word of the Ask, cut to its stem so that "leaking" finds "leaks". Very short words must match whole. */
+function wantedWords(askId: string): SQL {
+  return sql`(
+    select string_agg(quote_literal(word) || case when length(word) > 3 then ':*' else '' end, ' | ')::tsquery from (
+      select case when starts_with(lexeme, stem) and length(stem) > 3 then stem else lexeme end as word
+      from posts, unnest(posts.search), unnest(ts_lexize('english_stem', lexeme)) as stem
+      where posts.id = ${askId} and length(lexeme) > 2 and lexeme !~ '^[0-9]+$' and not ${isAnyOf(sql`stem`, FILLER)}
+      order by positions[1] limit ${MAX_WORDS}) as words)`;
+}
+
+export async function matchListings(ctx: UserContext, askId: string): Promise<Page<ServedListing>> {
+  if ((await ctx.db.$count(asks, and(eq(asks.id, askId), eq(asks.ownerId, ctx.user.id)))) === 0) throw notFound('Ask');
+  const best = await queryRows<{ id: string }>(
+    ctx,
+    sql`
+      with wanted as materialized (select ${wantedWords(askId)} as words)
+      select id from (
+        select id, search from listings
+        where search @@ (select words from wanted) and seller_id <> ${ctx.user.id} and stock is distinct from 0 and ${isOnSaleTo(ctx.user.id)}
+        order by id desc limit ${MAX_CANDIDATES}) as candidates
+      order by ts_rank(search, (select words from wanted)) desc, id desc limit ${MATCHING_LISTINGS}`,
+  );
+  const ids = best.map(({ id }) => id);
+  const rows = await selectListings(ctx, isAnyOf(listings.id, ids));
+  rows.sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
+  return { items: await viewListings(ctx, rows), nextCursor: null };
+}
