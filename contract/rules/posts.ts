@@ -10,14 +10,6 @@ export const MAX_VIEWS_PER_CALL = 50;
 export const REACTIONS = ['celebrate', 'thanks', 'insightful', 'funny', 'wow'] as const;
 export type Reaction = (typeof REACTIONS)[number];
 
-export const REACTION_LOOKS: Record<Reaction, { emoji: string; label: string }> = {
-  celebrate: { emoji: '🎉', label: 'Celebrate' },
-  thanks: { emoji: '🙏', label: 'Thanks' },
-  insightful: { emoji: '💡', label: 'Insightful' },
-  funny: { emoji: '😂', label: 'Funny' },
-  wow: { emoji: '😮', label: 'Wow' },
-};
-
 /** Why a post or a clip cannot be published as it stands, if anything stops it. */
 export function findContentProblem(
   kind: 'post' | 'clip',

@@ -27,6 +27,8 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, PassedOn> {
   header?: ReactNode;
   flushHeader?: boolean;
   empty: ReactNode;
+  /** Under the last row of the last page. */
+  ending?: ReactNode;
   skeleton?: ReactNode;
   /** Between rows. */
   gap?: number;
@@ -34,7 +36,7 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, PassedOn> {
 
 /** A list with all its states. It goes in a `<Screen scroll={false}>`. Items are keyed by `id` unless told otherwise. */
 export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
-  const { list, renderItem, header, flushHeader, empty, skeleton, gap = 8, ...rest } = props;
+  const { list, renderItem, header, flushHeader, empty, ending, skeleton, gap = 8, ...rest } = props;
   const ref = useRef<FlashListRef<Item>>(null);
   const isOnline = useIsOnline();
   const pull = usePullToRefresh(list.refresh);
@@ -63,6 +65,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       ListFooterComponent={
         <View className="gap-3 py-3">
           {isLoaded && <RefreshProblem query={list} />}
+          {isLoaded && !list.hasMore && list.items.length > 0 && ending}
           {list.hasMore && isOnline && !list.error && (
             <ActivityIndicator aria-label="Loading more" color={colors.muted} />
           )}

@@ -1,0 +1,39 @@
+import type { ReactElement, Ref } from 'react';
+import { TextInput, View } from 'react-native';
+import { FieldMessage } from '@/components/Field';
+import { IconButton } from '@/components/IconButton';
+import { colors } from '@/constants/tokens';
+import type { FieldBinding } from '@/hooks/useForm';
+
+interface CommentBoxProps extends FieldBinding {
+  ref: Ref<TextInput>;
+  isBusy: boolean;
+  onSend: () => void;
+}
+
+export function CommentBox({ error, isBusy, onSend, ...input }: CommentBoxProps): ReactElement {
+  return (
+    <>
+      <FieldMessage error={error} />
+      <View className="flex-row items-center gap-2">
+        <TextInput
+          {...input}
+          aria-label="Add a comment"
+          placeholder="Add a comment"
+          placeholderTextColor={colors.muted}
+          readOnly={isBusy}
+          enterKeyHint="send"
+          onSubmitEditing={onSend}
+          className="min-h-11 min-w-0 flex-1 rounded-full bg-page px-4 font-regular text-[16px] text-heading"
+        />
+        <IconButton
+          icon="arrow-up"
+          label="Send comment"
+          surface="black"
+          disabled={isBusy || input.value.trim() === ''}
+          onPress={onSend}
+        />
+      </View>
+    </>
+  );
+}
