@@ -15,12 +15,14 @@ export const ShareLink = z.object({
   url: z.string(),
   /** One line about the item, to send with the address. */
   title: z.string(),
-  /** Where the link leads in the app. A coupon leads to its listing or, when it has none, to its seller. */
-  opens: z.object({
-    type: z.enum(['post', 'ask', 'collab', 'listing', 'user']),
-    id: z.string(),
-    couponCode: z.string().optional(),
-  }),
+  /** Where the link leads in the app. A coupon leads to its listing or, when it has none, to the shop. Null once the item is gone. */
+  opens: z
+    .object({
+      type: z.enum(['post', 'ask', 'collab', 'listing', 'shop']),
+      id: z.string(),
+      couponCode: z.string().optional(),
+    })
+    .nullable(),
 });
 export type ShareLink = Received<typeof ShareLink>;
 

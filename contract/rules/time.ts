@@ -18,3 +18,8 @@ export function describeWait(seconds: number): string {
   if (seconds <= HOUR_SECONDS) return countOf(Math.ceil(seconds / MINUTE_SECONDS), 'minute');
   return countOf(Math.ceil(seconds / HOUR_SECONDS), 'hour');
 }
+
+/** "20 January 2027", for pages and messages, whose reader's time zone is not known. */
+export function describeDay(moment: Date): string {
+  return moment.toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
+}

@@ -40,6 +40,7 @@ export const TRANSFER_REASONS = {
   cashoutApproved: { source: 'cashout' },
   cashoutPaid: { source: 'cashout' },
   cashoutBounced: { source: 'cashout', payee: { kind: 'refund', label: 'Cashout returned by the bank' } },
+  owedPaid: { source: 'cashout', payer: { kind: 'cashout', label: 'Paid after deletion' } },
 
   orderHold: { source: 'order', payer: { kind: 'purchase', label: 'Purchase' } },
   orderReleased: { source: 'order' },

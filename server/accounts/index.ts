@@ -1,6 +1,7 @@
 import type { Feature } from '../platform/feature';
 import { purgeSweep } from '../platform/sweeps';
 import { peopleRoutes } from './people-routes';
+import { accountData } from './personal-data';
 import { accountRoutes } from './routes';
 import { codeHolders, tokens } from './tables';
 
@@ -14,4 +15,5 @@ export const accounts: Feature = {
     purgeSweep('purge lapsed tokens', tokens.hash, tokens.expiresAt),
     purgeSweep('purge old codes', codeHolders.id, codeHolders.expiresAt),
   ],
+  personalData: accountData,
 };

@@ -409,6 +409,21 @@ CREATE TABLE "posts" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "deletions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"receipt" text NOT NULL,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"purge_at" timestamp (3) with time zone NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone,
+	"erased_at" timestamp (3) with time zone,
+	"contact_hash" text,
+	"hash_review_at" timestamp (3) with time zone,
+	CONSTRAINT "deletions_userId_unique" UNIQUE("user_id"),
+	CONSTRAINT "deletions_receipt_unique" UNIQUE("receipt")
+);
+--> statement-breakpoint
 CREATE TABLE "uploads" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -540,6 +555,7 @@ ALTER TABLE "post_views" ADD CONSTRAINT "post_views_post_id_posts_id_fk" FOREIGN
 ALTER TABLE "post_views" ADD CONSTRAINT "post_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletions" ADD CONSTRAINT "deletions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_accounts" ADD CONSTRAINT "bank_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cashouts" ADD CONSTRAINT "cashouts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cashouts" ADD CONSTRAINT "cashouts_batch_id_payout_batches_id_fk" FOREIGN KEY ("batch_id") REFERENCES "public"."payout_batches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -622,6 +638,9 @@ CREATE INDEX "posts_by_author_and_feed" ON "posts" USING btree ("author_id","fee
 CREATE INDEX "posts_author_id_kind_id_index" ON "posts" USING btree ("author_id","kind","id");--> statement-breakpoint
 CREATE INDEX "posts_group_id_id_index" ON "posts" USING btree ("group_id","id") WHERE "posts"."group_id" is not null;--> statement-breakpoint
 CREATE INDEX "posts_search_index" ON "posts" USING gin ("search") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "deletions_next_attempt_at_index" ON "deletions" USING btree ("next_attempt_at") WHERE "deletions"."next_attempt_at" is not null;--> statement-breakpoint
+CREATE INDEX "deletions_contact_hash_index" ON "deletions" USING btree ("contact_hash") WHERE "deletions"."contact_hash" is not null;--> statement-breakpoint
+CREATE INDEX "deletions_hash_review_at_index" ON "deletions" USING btree ("hash_review_at") WHERE "deletions"."hash_review_at" is not null;--> statement-breakpoint
 CREATE INDEX "uploads_owner_id_id_index" ON "uploads" USING btree ("owner_id","id");--> statement-breakpoint
 CREATE INDEX "uploads_discard_at_index" ON "uploads" USING btree ("discard_at") WHERE "uploads"."discard_at" is not null;--> statement-breakpoint
 CREATE INDEX "bank_accounts_account_hash_index" ON "bank_accounts" USING btree ("account_hash");--> statement-breakpoint

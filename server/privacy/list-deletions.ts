@@ -1,0 +1,88 @@
+import { Readable } from 'node:stream';
+import type { InputOf, OutputOf } from '@vouch/contract/api';
+import type { Served } from '@vouch/contract/api/call';
+import type { Deletion } from '@vouch/contract/api/privacy';
+import type { DeletionView } from '@vouch/contract/rules/privacy';
+import { and, asc, desc, eq, gt, isNotNull, lte, type SQL, sql } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { ledgerAccounts } from '../ledger/tables';
+import type { Context } from '../platform/context';
+import { onlyRow } from '../platform/database/queries';
+import type { Download } from '../platform/http/routes';
+import { newerThan, olderThan, PAGE_FETCH, toPage } from '../platform/paging';
+import { deletions } from './tables';
+
+type ServedDeletion = Served<typeof Deletion>;
+
+const FILE_BATCH_ROWS = 1000;
+
+const isOwed = sql`${ledgerAccounts.kind} = 'owed' and ${ledgerAccounts.balance} > 0`;
+
+function conditionOf(view: DeletionView, now: Date): SQL | undefined {
+  const isWaiting = isNotNull(deletions.nextAttemptAt);
+  return {
+    due: and(isWaiting, gt(deletions.purgeAt, now)),
+    overdue: and(isWaiting, lte(deletions.purgeAt, now)),
+    done: isNotNull(deletions.erasedAt),
+    owed: isOwed,
+  }[view];
+}
+
+async function selectDeletions(ctx: Context, where: SQL | undefined, order: SQL): Promise<ServedDeletion[]> {
+  const rows = await ctx.db
+    .select({ deletion: deletions, frozenReason: users.frozenReason, balance: ledgerAccounts.balance })
+    .from(deletions)
+    .innerJoin(users, eq(users.id, deletions.userId))
+    .innerJoin(ledgerAccounts, eq(ledgerAccounts.id, deletions.userId))
+    .where(where)
+    .orderBy(order)
+    .limit(PAGE_FETCH);
+  return rows.map(({ deletion, frozenReason, balance }) => ({
+    ...deletion,
+    failedAttempts: deletion.erasedAt ? 0 : deletion.attempts,
+    isFrozen: frozenReason !== null,
+    owedCoins: deletion.erasedAt ? balance : 0,
+  }));
+}
+
+export async function viewDeletion(ctx: Context, id: string): Promise<ServedDeletion> {
+  return onlyRow(await selectDeletions(ctx, eq(deletions.id, id), asc(deletions.id)));
+}
+
+/** What waits for something comes oldest first, and history newest first. */
+export async function listDeletions(
+  ctx: Context,
+  { view, receipt, cursor }: InputOf<'GET /admin/deletions'>['query'],
+): Promise<OutputOf<'GET /admin/deletions'>> {
+  const isHistory = !view || view === 'done';
+  const where = and(
+    view && conditionOf(view, ctx.now),
+    receipt ? eq(deletions.receipt, receipt) : undefined,
+    (isHistory ? olderThan : newerThan)(deletions.id, cursor),
+  );
+  return {
+    ...toPage(await selectDeletions(ctx, where, (isHistory ? desc : asc)(deletions.id))),
+    overdueCount: await ctx.db.$count(deletions, conditionOf('overdue', ctx.now)),
+    owedCount: await ctx.db.$count(ledgerAccounts, isOwed),
+  };
+}
+
+/** No cell is typed by a user, so none needs quoting. */
+async function* fileLines(ctx: Context): AsyncIterable<string> {
+  yield 'receipt,account,erasure\r\n';
+  let cursor: string | undefined;
+  do {
+    const rows = await ctx.db
+      .select()
+      .from(deletions)
+      .where(newerThan(deletions.id, cursor))
+      .orderBy(deletions.id)
+      .limit(FILE_BATCH_ROWS);
+    for (const { receipt, userId, purgeAt } of rows) yield `${receipt},${userId},${purgeAt.toISOString()}\r\n`;
+    cursor = rows.at(-1)?.id;
+  } while (cursor);
+}
+
+export async function downloadDeletions(ctx: Context): Promise<Download> {
+  return { fileName: 'deletions.csv', content: Readable.from(fileLines(ctx), { objectMode: false }) };
+}

@@ -1,0 +1,50 @@
+import { randomInt } from 'node:crypto';
+import { RECEIPT_ALPHABET, RECEIPT_CHARACTERS } from '@vouch/contract/rules/privacy';
+import { hideAccount } from '../accounts/deletion-state';
+import { revokeAllTokens } from '../accounts/tokens';
+import type { Context } from '../platform/context';
+import { onlyRow } from '../platform/database/queries';
+import { newId } from '../platform/ids';
+import type { PersonalData } from '../platform/personal-data';
+import { lockDeletion } from './find-deletion';
+import { sendReceipt } from './messages';
+import { purgeDateFrom } from './preview';
+import { type DeletionRow, deletions } from './tables';
+
+function makeReceipt(): string {
+  const characters = Array.from(
+    { length: RECEIPT_CHARACTERS },
+    () => RECEIPT_ALPHABET[randomInt(RECEIPT_ALPHABET.length)],
+  );
+  return `DEL${characters.join('').replace(/.{4}/g, '-$&')}`;
+}
+
+export async function windDown(ctx: Context, parts: PersonalData[], userId: string): Promise<void> {
+  for (const part of parts.toReversed()) await part.windDown?.(ctx, userId);
+}
+
+/** Runs in the caller's transaction. A second request keeps the first one's receipt and day. */
+export async function requestDeletion(
+  ctx: Context,
+  parts: PersonalData[],
+  userId: string,
+  { receipt = makeReceipt(), purgeAt = purgeDateFrom(ctx.now) }: { receipt?: string; purgeAt?: Date } = {},
+): Promise<DeletionRow> {
+  const earlier = await lockDeletion(ctx, userId);
+  await revokeAllTokens(ctx, userId);
+  if (earlier) return earlier;
+
+  // Hidden first, so that nothing which the wind-down sends to others carries the name.
+  const contact = await hideAccount(ctx, userId, purgeAt);
+  await windDown(ctx, parts, userId);
+  const deletion = onlyRow(
+    await ctx.db
+      .insert(deletions)
+      .values({ id: newId(), userId, receipt, requestedAt: ctx.now, purgeAt, nextAttemptAt: purgeAt })
+      .returning(),
+  );
+  await sendReceipt(ctx, contact, deletion);
+  // The log outlives a restored backup, and tells the operator which deletions to apply again.
+  ctx.afterCommit?.push(() => ctx.log.info({ userId, receipt, purgeAt }, 'Deletion requested'));
+  return deletion;
+}
