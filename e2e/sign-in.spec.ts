@@ -33,7 +33,9 @@ async function finishFromProfessionalFeed(page: Page) {
   await press(page, 'Finish');
 }
 
-test('acceptance check 1: signing up with a code and three interests for each feed opens Home', async ({ open }) => {
+test('acceptance check 1: signing up with a code and three interests for each feed opens Home with matching posts', async ({
+  open,
+}) => {
   const page = await open(null);
   const code = await askForCode(page, ' Ana@Example.COM ');
   await expect(page.getByText('ana@example.com')).toBeVisible();
@@ -55,6 +57,11 @@ test('acceptance check 1: signing up with a code and three interests for each fe
 
   await expect(homeTab(page)).toHaveAttribute('aria-selected', 'true');
   await expect(page.getByText('Play money')).toBeVisible();
+  // The starter posts on food, pets and cars, and not the one on music.
+  for (const words of ['restaurant tip', 'new sitter', 'good mechanic'])
+    await expect(page.getByText(words)).toBeVisible();
+  await expect(page.getByText('music teacher')).toHaveCount(0);
+  await checkScreen(page, 'first-home');
 });
 
 test('a phone number signs in however it is written, and a bad one is named beside its field', async ({
