@@ -94,3 +94,16 @@ export async function startLocalPostgres(settings: string[] = []): Promise<Local
     },
   };
 }
+
+/** Runs one statement on a connection of its own. */
+export async function runSql(url: string, statement: string, values?: unknown[]): Promise<pg.QueryResult> {
+  const client = new pg.Client(url);
+  await client.connect();
+  return client.query(statement, values).finally(() => client.end());
+}
+
+/** Gives the new database's address. */
+export async function createDatabase(url: string, name: string): Promise<string> {
+  await runSql(url, `create database ${name}`);
+  return Object.assign(new URL(url), { pathname: name }).href;
+}

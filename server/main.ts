@@ -3,6 +3,8 @@ import { Command, InvalidArgumentError } from 'commander';
 import type { ListenFlags } from './commands/run-server';
 import { OperatorError } from './platform/operator-error';
 
+type DataFlags = Pick<ListenFlags, 'data'>;
+
 const LIVE_FOLDER = 'vouch-data';
 const DEMO_FOLDER = 'vouch-demo-data';
 
@@ -30,6 +32,25 @@ serverCommand('demo', 'Run with play money and sample content', DEMO_FOLDER)
 
 serverCommand('serve', 'Run the real service', LIVE_FOLDER).action(async (flags: ListenFlags) =>
   (await import('./commands/serve')).serve(flags),
+);
+
+function dataCommand(usage: string, description: string): Command {
+  return program
+    .command(usage)
+    .description(description)
+    .option('--data <folder>', 'where the database and media are kept', LIVE_FOLDER);
+}
+
+dataCommand('books', 'Check the ledger against its entries').action(async ({ data }: DataFlags) =>
+  (await import('./commands/books')).books(data),
+);
+
+dataCommand('backup <file>', 'Save the database and media to one file').action(
+  async (file: string, { data }: DataFlags) => (await import('./commands/backup')).backup(file, data),
+);
+
+dataCommand('restore <file>', 'Bring a backup into an empty data folder or database').action(
+  async (file: string, { data }: DataFlags) => (await import('./commands/restore')).restore(file, data),
 );
 
 try {

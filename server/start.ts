@@ -1,5 +1,4 @@
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { findCaller } from './accounts/tokens';
 import { features } from './features';
@@ -7,6 +6,7 @@ import { MIGRATIONS_FOLDER, WEB_APP_FOLDER } from './paths';
 import { type Clock, systemClock } from './platform/clock';
 import { type Context, contextOf, type Services } from './platform/context';
 import type { Database } from './platform/database/database';
+import { migrateUpTo } from './platform/database/migrations';
 import { openDatabase } from './platform/database/open';
 import { takeTurn } from './platform/database/queries';
 import { transact } from './platform/database/transact';
@@ -16,7 +16,7 @@ import { createApp } from './platform/http/app';
 import { Routes } from './platform/http/routes';
 import { serveWebApp } from './platform/http/web-app';
 import { createLog, type Log } from './platform/log';
-import { openFolderStore } from './platform/media-store';
+import { openMediaStore } from './platform/media-store';
 import { type Courier, createCourier } from './platform/messages/courier';
 import { OperatorError } from './platform/operator-error';
 import { createSecrets } from './platform/secrets';
@@ -64,7 +64,7 @@ async function assemble(options: ServerOptions, database: Database, log: Log): P
     clock: options.clock ?? systemClock,
     courier: options.courier ?? createCourier(settings),
     secrets: createSecrets(settings.SECRET),
-    media: await openFolderStore(join(dataFolder, 'media')),
+    media: await openMediaStore(settings, dataFolder),
     publicUrl: () => settings.PUBLIC_URL ?? localUrl,
     wake: (sweepName) => void sweeper.run(sweepName),
   };
@@ -73,7 +73,7 @@ async function assemble(options: ServerOptions, database: Database, log: Log): P
     allFeatures.flatMap((feature) => feature.sweeps ?? []),
   );
 
-  await database.migrate(MIGRATIONS_FOLDER);
+  await migrateUpTo(database, MIGRATIONS_FOLDER);
   const { isNew } = await transact(contextOf(services), (ctx) => setUpDatabase(ctx, allFeatures));
 
   const app = await createApp(services);

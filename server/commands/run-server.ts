@@ -1,3 +1,4 @@
+import { takeChores } from './chores';
 import type { Server } from '../start';
 
 export interface ListenFlags {
@@ -9,16 +10,17 @@ export interface ListenFlags {
 const SHUTDOWN_GRACE_MS = 20_000;
 
 /** Listens until a signal asks for a clean stop. Gives the local address. */
-export async function runServer(server: Server, { host, port }: ListenFlags): Promise<string> {
+export async function runServer(server: Server, { host, port, data }: ListenFlags): Promise<string> {
   const url = await server.listen(host, port).catch(async (error: unknown) => {
     await server.close();
     throw error;
   });
+  const stopChores = server.services.settings.DATABASE_URL ? undefined : await takeChores(server.services, data);
   let closing: Promise<void> | undefined;
   function stop(): void {
     // A client that never finishes its request must not keep the database open.
     setTimeout(() => server.app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
-    closing ??= server.close();
+    closing ??= Promise.resolve(stopChores?.()).then(server.close);
   }
   process.on('SIGINT', stop).on('SIGTERM', stop);
   return url;

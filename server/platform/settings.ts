@@ -35,13 +35,23 @@ function hasTwoDecimals(currency: string): boolean {
   );
 }
 
-const Environment = z.object({
-  SECRET: secret,
+/** Where the data is. The commands that only read or move it need no more than this. */
+const Storage = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
   DATABASE_CONNECTIONS: count.default(16),
+  S3_URL: webAddress.optional(),
+  S3_ACCESS_KEY: z.string().default(''),
+  S3_SECRET_KEY: z.string().default(''),
+  S3_REGION: z.string().default('us-east-1'),
+});
+
+export type StorageSettings = z.output<typeof Storage>;
+
+const Environment = Storage.extend({
+  SECRET: secret,
   PUBLIC_URL: webAddress.transform((url) => url.replace(/\/+$/, '')).optional(),
   TRUSTED_PROXIES: list.default(['loopback']),
   REQUESTS_PER_MINUTE: count.default(1200),
@@ -74,22 +84,41 @@ const Environment = z.object({
 export type Settings = z.output<typeof Environment> & { mode: Mode };
 
 const NEEDED_TOGETHER = [
+  ['S3_URL', 'S3_ACCESS_KEY'],
+  ['S3_URL', 'S3_SECRET_KEY'],
   ['TEXT_HOOK_URL', 'TEXT_HOOK_SECRET'],
   ['CARD_HOOK_URL', 'CARD_HOOK_SECRET'],
 ] as const;
 
-/** Checks every setting, and names all that are wrong at once. */
-export function readSettings(mode: Mode, environment: NodeJS.ProcessEnv): Settings {
+function check<Checked>(
+  schema: z.ZodType<Checked>,
+  environment: NodeJS.ProcessEnv,
+): { data?: Checked; problems: string[] } {
   const given = Object.fromEntries(
     Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
   );
-  const { data, error } = Environment.safeParse(given);
+  const { data, error } = schema.safeParse(given);
   const problems = error?.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`) ?? [];
-
   for (const [setting, companion] of NEEDED_TOGETHER) {
     if (given[setting] && !given[companion]) problems.push(`${companion} is missing, and ${setting} needs it`);
   }
-  if (mode === 'live' && !given.SMTP_URL && !given.TEXT_HOOK_URL) {
+  return { data, problems };
+}
+
+function settingsError(problems: string[]): OperatorError {
+  return new OperatorError(['The settings need attention:', ...problems].join('\n  - '));
+}
+
+export function readStorageSettings(environment: NodeJS.ProcessEnv): StorageSettings {
+  const { data, problems } = check(Storage, environment);
+  if (!data || problems.length > 0) throw settingsError(problems);
+  return data;
+}
+
+/** Checks every setting, and names all that are wrong at once. */
+export function readSettings(mode: Mode, environment: NodeJS.ProcessEnv): Settings {
+  const { data, problems } = check(Environment, environment);
+  if (mode === 'live' && !environment.SMTP_URL?.trim() && !environment.TEXT_HOOK_URL?.trim()) {
     problems.push('There is no way to deliver sign-in codes. Set SMTP_URL for email, or TEXT_HOOK_URL for texts');
   }
   const admins = (data?.ADMIN_CONTACTS ?? []).flatMap((typed) => {
@@ -97,9 +126,6 @@ export function readSettings(mode: Mode, environment: NodeJS.ProcessEnv): Settin
     if (problem) problems.push(`ADMIN_CONTACTS holds “${typed}”. ${problem}`);
     return value ?? [];
   });
-
-  if (!data || problems.length > 0) {
-    throw new OperatorError(['The settings need attention:', ...problems].join('\n  - '));
-  }
+  if (!data || problems.length > 0) throw settingsError(problems);
   return { ...data, ADMIN_CONTACTS: admins, mode };
 }

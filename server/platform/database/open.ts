@@ -1,13 +1,9 @@
 import type { Log } from '../log';
-import type { Settings } from '../settings';
+import type { StorageSettings } from '../settings';
 import type { Database } from './database';
 
 /** Each driver is loaded only when it is used: the embedded one alone takes hundreds of megabytes. */
-export async function openDatabase(
-  settings: Pick<Settings, 'DATABASE_URL' | 'DATABASE_CONNECTIONS'>,
-  dataFolder: string,
-  log: Log,
-): Promise<Database> {
+export async function openDatabase(settings: StorageSettings, dataFolder: string, log: Log): Promise<Database> {
   if (settings.DATABASE_URL) {
     const { openPostgres } = await import('./postgres');
     return openPostgres(settings.DATABASE_URL, settings.DATABASE_CONNECTIONS, log);
