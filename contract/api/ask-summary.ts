@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { ASK_STATUSES } from '../rules/asks-states';
+import { FEEDS } from '../rules/topics';
+import { Person } from './accounts';
 import type { Received } from './call';
 
 /** What everyone may see of an Ask, and what a post's card shows in its strip. */
@@ -19,3 +21,13 @@ export const AskSummary = z.object({
   referralCount: z.number(),
 });
 export type AskSummary = Received<typeof AskSummary>;
+
+export const AskCard = AskSummary.extend({
+  /** False, with no text, once the Ask is removed or hidden from the caller. Those in its referrals still see the rest. */
+  isAvailable: z.boolean(),
+  text: z.string(),
+  feed: z.enum(FEEDS),
+  author: Person,
+  createdAt: z.date(),
+});
+export type AskCard = Received<typeof AskCard>;

@@ -1,3 +1,4 @@
+import type { Rejection } from './asks-states';
 import { formatCoinsWithWorth } from './coins';
 import { countOf } from './text';
 import { DAY_SECONDS, secondsAfter } from './time';
@@ -14,6 +15,8 @@ export const ASK_LIMITS = {
   noteCharacters: 500,
   /** How long contacts and notes outlive their Ask. */
   keepDetailsDays: 30,
+  /** A score counts at least this many referrals, so that one lucky referral is not 100. */
+  minScoredReferrals: 5,
 } as const;
 
 export function defaultOpenDays(isJob: boolean): number {
@@ -27,10 +30,6 @@ export function daysAfter(moment: Date, days: number): Date {
 /** When the owner is next reminded. Null once the last reminder's time has passed. */
 export function nextReminderAt(expiresAt: Date, now: Date): Date | null {
   return ASK_LIMITS.reminderDays.map((days) => daysAfter(expiresAt, -days)).find((moment) => moment > now) ?? null;
-}
-
-export function conversionScoreOf(converted: number, made: number): number {
-  return Math.round((100 * converted) / Math.max(made, 5));
 }
 
 export function describeReward(rewardCoins: number, currency: string): string {
@@ -47,3 +46,14 @@ export function describePayRecord({ contactAsks, paidAsks }: PayRecord): string 
   if (contactAsks === 0) return 'No pay record yet';
   return `Paid on ${paidAsks.toLocaleString('en-US')} of ${countOf(contactAsks, 'Ask')} where they took a contact`;
 }
+
+export const REJECTION_WORDS: Record<Rejection, string> = {
+  byAsker: 'The asker turned it down.',
+  withdrawn: 'It was withdrawn.',
+  declined: 'The person referred is not interested.',
+  detailsRemoved: 'The person referred had their details removed.',
+  anotherChosen: 'Another was chosen.',
+  askClosed: 'The Ask was closed with nobody chosen.',
+  askExpired: 'The Ask expired with nobody chosen.',
+  askRemoved: 'The Ask was taken down.',
+};

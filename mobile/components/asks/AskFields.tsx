@@ -1,0 +1,41 @@
+import { ASK_LIMITS, daysAfter } from '@vouch/contract/rules/asks';
+import { formatCoins } from '@vouch/contract/rules/coins';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { CoinsField } from '@/components/AmountFields';
+import { Notice } from '@/components/Notice';
+import { useConfig } from '@/hooks/useConfig';
+import { useRead } from '@/hooks/useRead';
+import { serverNow } from '@/lib/clock';
+import { explainHold } from './ask-words';
+import { DaysField } from './DaysField';
+import { Shortfall } from './Shortfall';
+import { TermsFields } from './TermsFields';
+import type { AskForm } from './useAskForm';
+
+/** What Compose shows under the text of an Ask. */
+export function AskFields({ form }: { form: AskForm }): ReactElement {
+  const { currency } = useConfig();
+  const availableCoins = useRead('GET /wallet').data?.available;
+  const { rewardCoins, openDays, values } = form;
+  return (
+    <View className="gap-3">
+      <TermsFields form={form} />
+      <DaysField label="Days open" maxDays={ASK_LIMITS.maxOpenDays} {...form.field('openDays')} />
+      <CoinsField
+        label="Reward in coins"
+        placeholder="0"
+        hint={availableCoins === undefined ? undefined : `You have ${formatCoins(availableCoins)} available`}
+        {...form.field('rewardCoins')}
+      />
+      <Shortfall neededCoins={rewardCoins ?? 0} availableCoins={availableCoins} />
+      {rewardCoins !== undefined && openDays !== undefined && (
+        <Notice
+          tone={rewardCoins > 0 ? 'coin' : 'info'}
+          icon={rewardCoins > 0 ? 'lock-closed-outline' : undefined}
+          text={explainHold(rewardCoins, values.isJob, daysAfter(serverNow(), openDays), currency)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import type { AskSummary } from '@vouch/contract/api/ask-summary';
+import { statusAt } from '@vouch/contract/rules/asks-states';
+import { countOf } from '@vouch/contract/rules/text';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { openScreen } from '@/app/navigation/navigate';
+import { IconDisc } from '@/components/Badge';
+import { Strip } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { useConfig } from '@/hooks/useConfig';
+import { serverNow } from '@/lib/clock';
+import { useMe } from '@/stores/session';
+import { describeAskState, describeEscrow } from './ask-words';
+
+/** The offer inside an Ask's card. It opens the Ask, so that nobody refers before seeing the asker's pay record. */
+export function AskStrip({ ask }: { ask: AskSummary }): ReactElement {
+  const isOpen = statusAt(ask, serverNow()) === 'open';
+  const canRefer = ask.ownerId !== useMe().id && isOpen;
+  const isFunded = isOpen && ask.rewardCoins > 0;
+  const { reward, fate } = describeEscrow(ask, useConfig().currency);
+  const facts = [fate, describeAskState(ask), countOf(ask.referralCount, 'referral')].filter(Boolean).join(' · ');
+  return (
+    <Strip
+      aria-label={`${canRefer ? 'Refer' : 'Open Ask'}: ${reward}, ${facts}`}
+      onPress={() => openScreen('AskDetail', { id: ask.id })}
+    >
+      <IconDisc icon={ask.isJob ? 'briefcase-outline' : 'megaphone-outline'} tone={isFunded ? 'coin' : 'neutral'} />
+      <View className="flex-1">
+        <Text weight="bold" color={isFunded ? 'coin' : 'heading'}>
+          {reward}
+        </Text>
+        <Text variant="meta">{facts}</Text>
+      </View>
+      {canRefer ? (
+        <View className="rounded-full bg-ink px-4 py-2">
+          <Text variant="small" weight="semibold" color="white">
+            Refer
+          </Text>
+        </View>
+      ) : (
+        <Icon name="chevron-forward" size={18} color="faint" />
+      )}
+    </Strip>
+  );
+}

@@ -1,0 +1,40 @@
+import { ASK_TRANSITIONS, type AskEnding } from '@vouch/contract/rules/asks-states';
+import { sql } from 'drizzle-orm';
+import type { Posting, Transfer } from '../ledger/post';
+import type { AskRow } from './tables';
+
+type Parties = Pick<AskRow, 'id' | 'ownerId'> & { referrerId?: string };
+
+/** The transfer that the table of transitions gives for an action. */
+export function transferFor(
+  action: 'post' | 'raise' | AskEnding,
+  { id, ownerId, referrerId }: Parties,
+  coins: number,
+): Transfer {
+  switch (ASK_TRANSITIONS[action].coins) {
+    case 'ownerToEscrow':
+      return { from: ownerId, to: id, coins, reason: 'askEscrow', refId: id };
+    case 'escrowToOwner':
+      return { from: id, to: ownerId, coins, reason: 'askRefund', refId: id };
+    case 'escrowToReferrer':
+      if (!referrerId) throw new Error('A reward was paid with no referrer');
+      return { from: id, to: referrerId, coins, reason: 'askReward', refId: id };
+  }
+}
+
+/** An Ask with no reward has an escrow too, so that raising it later is only a transfer. */
+export function openingOf(ask: Parties, rewardCoins: number): Posting {
+  return {
+    opens: [{ id: ask.id, kind: 'escrow', ownerId: ask.ownerId, purpose: 'ask' }],
+    transfers: [transferFor('post', ask, rewardCoins)],
+  };
+}
+
+export function endingOf(ended: AskRow[], ending: AskEnding, referrerId?: string): Posting {
+  return {
+    transfers: ended.map((ask) => transferFor(ending, { ...ask, referrerId }, ask.rewardCoins)),
+    ends: ended.map(({ id }) => ({ id, ending: referrerId ? 'paid' : 'returned' })),
+  };
+}
+
+export const escrowBacking = sql`select id, reward_coins from asks where status = 'open'`;

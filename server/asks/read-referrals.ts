@@ -1,0 +1,102 @@
+import type { InputOf } from '@vouch/contract/api';
+import { LIVE_STATUSES } from '@vouch/contract/rules/asks-states';
+import { desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { NIL } from 'uuid';
+import type { Context, UserContext } from '../platform/context';
+import { prepared } from '../platform/database/queries';
+import { LAST_ID } from '../platform/ids';
+import { type Page, PAGE_FETCH, PAGE_SIZE } from '../platform/paging';
+import { notFound } from '../platform/refusal';
+import { type AskRow, asks, referrals } from './tables';
+import { roleIn } from './transitions';
+import type { ReadReferral } from './view-referrals';
+
+type Filter = InputOf<'GET /asks/:id/referrals'>['query']['only'];
+
+const value = sql.placeholder;
+
+const hasDuplicates = sql<boolean>`exists (
+  select from referrals as other
+  where other.ask_id = ${referrals.askId} and other.group_id = ${referrals.groupId} and other.id <> ${referrals.id} offset 0)`;
+
+function selectWhere(
+  which: SQL,
+  ...order: SQL[]
+): (ctx: Context, values: Record<string, unknown>) => Promise<ReadReferral[]> {
+  return prepared((db) =>
+    db
+      .select({ referral: referrals, ask: asks, hasDuplicates })
+      .from(referrals)
+      .innerJoin(asks, eq(asks.id, referrals.askId))
+      .where(which)
+      .orderBy(...order)
+      .limit(PAGE_FETCH),
+  );
+}
+
+function cut(rows: ReadReferral[]): Page<ReadReferral> {
+  const items = rows.slice(0, PAGE_SIZE);
+  return { items, nextCursor: rows.length > PAGE_SIZE ? (items.at(-1)?.referral.id ?? null) : null };
+}
+
+const selectById = selectWhere(eq(referrals.id, value('id')));
+
+export async function readReferral(ctx: UserContext, id: string): Promise<ReadReferral> {
+  const [row] = await selectById(ctx, { id });
+  if (!row || !roleIn(ctx.user.id, row.ask, row.referral)) throw notFound('referral');
+  return row;
+}
+
+const onAsk = eq(referrals.askId, value('askId'));
+const isLive = inArray(referrals.status, LIVE_STATUSES);
+const shortlistOrder = sql`${referrals.groupId}, ${referrals.id}`;
+const afterCursor = sql`(${shortlistOrder}) > (
+  coalesce((select group_id from referrals as last where last.id = ${value('cursor')}), ${value('cursor')}), ${value('cursor')})`;
+
+function selectEachFilter(whose: SQL): Record<NonNullable<Filter> | 'all', ReturnType<typeof selectWhere>> {
+  const where = (filter: SQL): ReturnType<typeof selectWhere> =>
+    selectWhere(sql`${whose} and ${filter}`, shortlistOrder);
+  return { all: where(sql`true`), live: where(isLive), accepted: where(sql`${referrals.status} = 'accepted'`) };
+}
+
+const selectShortlist = selectEachFilter(sql`${onAsk} and ${afterCursor}`);
+const selectOwnOnAsk = selectEachFilter(sql`${onAsk} and ${eq(referrals.referrerId, value('userId'))}`);
+
+/** The owner's shortlist, or a referrer's own few, which always fit one page. */
+export async function readReferralsOnAsk(
+  ctx: UserContext,
+  ask: AskRow,
+  only?: Filter,
+  cursor: string = NIL,
+): Promise<Page<ReadReferral>> {
+  if (ask.referralCount === 0) return { items: [], nextCursor: null };
+  const values = { askId: ask.id, userId: ctx.user.id, cursor };
+  if (ask.ownerId === ctx.user.id) return cut(await selectShortlist[only ?? 'all'](ctx, values));
+  // The order of groups would tell a referrer that someone else had named the same person.
+  const own = await selectOwnOnAsk[only ?? 'all'](ctx, values);
+  return cut(own.sort((one, other) => (one.referral.id < other.referral.id ? -1 : 1)));
+}
+
+const selectNamingOnAsk = selectWhere(
+  sql`${onAsk} and ${eq(referrals.refereeUserId, value('userId'))}`,
+  sql`${referrals.status} = 'rejected', ${referrals.answer} is not null, ${referrals.status} = 'pending', ${referrals.id}`,
+);
+
+/** Of the referrals that name the caller, the one that matters most: a live one, and first one that awaits their answer. */
+export async function readReferralOfCaller(ctx: UserContext, ask: AskRow): Promise<ReadReferral[]> {
+  if (ask.referralCount === 0 || ask.ownerId === ctx.user.id) return [];
+  return (await selectNamingOnAsk(ctx, { askId: ask.id, userId: ctx.user.id })).slice(0, 1);
+}
+
+const beforeCursor = sql`${referrals.id} < ${value('cursor')}`;
+const selectMine = {
+  referrer: selectWhere(sql`${eq(referrals.referrerId, value('userId'))} and ${beforeCursor}`, desc(referrals.id)),
+  referee: selectWhere(sql`${eq(referrals.refereeUserId, value('userId'))} and ${beforeCursor}`, desc(referrals.id)),
+};
+
+export async function readMyReferrals(
+  ctx: UserContext,
+  { as, cursor = LAST_ID }: InputOf<'GET /me/referrals'>['query'],
+): Promise<Page<ReadReferral>> {
+  return cut(await selectMine[as](ctx, { userId: ctx.user.id, cursor }));
+}

@@ -1,0 +1,95 @@
+import type { Served } from '@vouch/contract/api/call';
+import type { Referral } from '@vouch/contract/api/referrals';
+import { describeConnection } from '@vouch/contract/rules/people';
+import { loadConnections } from '../accounts/network';
+import { loadPeople, type ServedUser } from '../accounts/people';
+import type { UserContext } from '../platform/context';
+import type { ReferralOnAsk } from './locks';
+import { invitePathOf, inviteTokenOf, maskContact } from './referee-contacts';
+import type { ReferralRow } from './tables';
+import { referralActionsOf, type Role, roleIn } from './transitions';
+
+export type ServedReferral = Served<typeof Referral>;
+export type ReadReferral = ReferralOnAsk & { hasDuplicates: boolean };
+
+type Details = Pick<
+  ServedReferral,
+  'refereeName' | 'refereeContact' | 'maskedContact' | 'note' | 'inviteUrl' | 'rejectionReason'
+>;
+
+const NO_DETAILS: Details = {
+  refereeName: null,
+  refereeContact: null,
+  maskedContact: null,
+  note: '',
+  inviteUrl: null,
+  rejectionReason: null,
+};
+
+/** Who sees what of the person referred. Every reply gets these fields from here and nowhere else. */
+function detailsFor(ctx: UserContext, role: Role, referral: ReferralRow): Details {
+  const { id, refereeUserId, refereeName, refereeContact, note, rejectionReason, status, erasedAt } = referral;
+  const shared = { ...NO_DETAILS, refereeName, note, rejectionReason };
+  switch (role) {
+    case 'owner':
+      return status === 'accepted' || status === 'converted'
+        ? { ...shared, refereeContact }
+        : { ...shared, maskedContact: refereeContact && maskContact(refereeContact) };
+    case 'referrer':
+      // A contact that a member gave is for the owner alone.
+      if (refereeUserId || erasedAt) return shared;
+      return { ...shared, refereeContact, inviteUrl: ctx.publicUrl() + invitePathOf(inviteTokenOf(ctx, id)) };
+    case 'referee':
+      return { ...NO_DETAILS, refereeContact };
+  }
+}
+
+function toReferral(
+  ctx: UserContext,
+  { ask, referral, hasDuplicates }: ReadReferral,
+  person: (id: string) => ServedUser,
+): ServedReferral {
+  const role = roleIn(ctx.user.id, ask, referral);
+  if (!role) throw new Error('A referral was read for someone with no part in it');
+  const {
+    id,
+    askId,
+    groupId,
+    referrerId,
+    refereeUserId,
+    answer,
+    status,
+    rejection,
+    createdAt,
+    acceptedAt,
+    settledAt,
+    erasedAt,
+  } = referral;
+  const referrer = person(referrerId);
+  const referee = refereeUserId ? person(refereeUserId) : null;
+  // What a person wrote, and what was written about them, is hidden from their deletion request on.
+  const isHidden = referrer.status === 'deleted' || referee?.status === 'deleted';
+  return {
+    ...{ id, askId, role, referrerId, referrer, refereeUserId, referee, answer, status, rejection },
+    ...{ createdAt, acceptedAt, settledAt, erasedAt },
+    ...(isHidden ? NO_DETAILS : detailsFor(ctx, role, referral)),
+    ...(person(ask.ownerId).status === 'deleted' && { rejectionReason: null }),
+    connection: null,
+    duplicate: role === 'owner' && hasDuplicates ? { groupId, isEarliest: groupId === id } : null,
+    actions: ctx.user.status === 'active' ? referralActionsOf(ctx, ask, referral, role) : [],
+  };
+}
+
+/** Referrals as the caller, who has a part in each, may see them. */
+export async function viewReferrals(ctx: UserContext, rows: ReadReferral[]): Promise<ServedReferral[]> {
+  const userIds = rows.flatMap(({ ask, referral }) => [ask.ownerId, referral.referrerId, referral.refereeUserId]);
+  const person = await loadPeople(ctx, userIds);
+  const served = rows.map((row) => toReferral(ctx, row, person));
+  const received = served.filter(({ role, referrer }) => role === 'owner' && referrer.status !== 'deleted');
+  const connectionTo = await loadConnections(
+    ctx,
+    received.map(({ referrerId }) => referrerId),
+  );
+  for (const referral of received) referral.connection = describeConnection(connectionTo(referral.referrerId)) ?? null;
+  return served;
+}
