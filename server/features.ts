@@ -8,6 +8,7 @@ import { desk } from './desk';
 import { earnings } from './earnings';
 import { feed } from './feed';
 import { groups } from './groups';
+import { holdings } from './holdings';
 import { landing } from './landing';
 import { ledger } from './ledger';
 import { links } from './links';
@@ -40,6 +41,6 @@ const owning = [
 ];
 
 /** Features that span the others. Nothing imports them, and their reads may join any table. */
-const spanning = [feed, profile, search, landing, dashboard, desk, books(owning), moderation(owning)];
+const spanning = [feed, holdings, profile, search, landing, dashboard, desk, books(owning), moderation(owning)];
 
 export const features: Feature[] = [...owning, ...spanning, privacy([...owning, ...spanning])];

@@ -3,7 +3,7 @@ import { MAX_HOLDER_CHARACTERS, parseAccountNumber, parseIban, parseRoutingNumbe
 import { COIN_TXN_KINDS } from '../rules/transfers';
 import { Person } from './accounts';
 import type { Calls, Received } from './call';
-import { amount, code, confirmation, Done, id, line, PageQuery, pin, text, typed } from './fields';
+import { amount, code, confirmation, Done, id, line, pageOf, PageQuery, pin, text, typed } from './fields';
 
 export const CoinTxn = z.object({
   id: z.string(),
@@ -30,6 +30,18 @@ export const Wallet = z.object({
   nextCursor: z.string().nullable(),
 });
 export type Wallet = Received<typeof Wallet>;
+
+/** Coins that are out of a wallet's reach for now, and what they are kept for. */
+export const Holding = z.object({
+  id: z.string(),
+  purpose: z.enum(['ask', 'cashout', 'order', 'collab']),
+  refId: z.string(),
+  /** The text of the Ask or collaboration, or the title of the listing. */
+  title: z.string().nullable(),
+  coins: z.number(),
+  createdAt: z.date(),
+});
+export type Holding = Received<typeof Holding>;
 
 export const BankAccount = z.object({
   holderName: z.string(),
@@ -62,6 +74,14 @@ export const walletCalls = {
     access: 'member',
     query: PageQuery,
     reply: Wallet,
+  },
+  'GET /wallet/holdings': {
+    summary: 'List what holds your coins in escrow, or as pending',
+    access: 'member',
+    query: PageQuery.extend({
+      kind: z.enum(['escrow', 'hold'], { error: 'The kind is escrow or hold.' }).default('escrow'),
+    }),
+    reply: pageOf(Holding),
   },
   'POST /wallet/send': {
     summary: 'Send coins to another user',

@@ -2,7 +2,7 @@ import type { Paths } from '@/app/navigation/area';
 
 export type WalletParams = {
   Wallet: undefined;
-  Escrow: undefined;
+  Escrow: { kind?: 'escrow' | 'hold' } | undefined;
   AddCoins: { coins?: number } | undefined;
   Payment: { id: string };
   Send: { userId?: string } | undefined;

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { CodeField } from '@/components/CodeField';
 import { Sheet } from '@/components/Sheet';
 import { useMe } from '@/stores/session';
-import { dismissPinRequest, type PinRequest, usePinRequest } from './confirmation';
+import { dismissPinRequest, type PinRequest, usePinRequest } from '@/stores/wallet';
 
 function PinEntry({ problem, answer }: PinRequest): ReactElement {
   const [digits, setDigits] = useState('');

@@ -1,28 +1,10 @@
-import { create } from 'zustand';
 import { ApiError } from '@/lib/api/errors';
+import { askPin, dismissPinRequest } from '@/stores/wallet';
 import { dropDeviceSecret, unlockDeviceSecret } from './device-secret';
 
 export interface Proof {
   pin?: string;
   deviceSecret?: string;
-}
-
-export interface PinRequest {
-  /** What was wrong with the last PIN. */
-  problem?: string;
-  /** Missing while the last PIN is being checked. */
-  answer?: (pin: string | undefined) => void;
-}
-
-export const usePinRequest = create<{ current?: PinRequest }>(() => ({}));
-
-export function dismissPinRequest(): void {
-  usePinRequest.getState().current?.answer?.(undefined);
-  usePinRequest.setState({ current: undefined });
-}
-
-function askPin(problem?: string): Promise<string | undefined> {
-  return new Promise((answer) => usePinRequest.setState({ current: { problem, answer } }));
 }
 
 /** For `.catch`: gives the one refusal that the caller can answer, and lets any other error through. */
@@ -38,14 +20,13 @@ export async function withPin<Result>(send: (pin: string) => Promise<Result>): P
   try {
     let pin = await askPin();
     while (pin) {
-      usePinRequest.setState({ current: {} });
       const outcome = await send(pin).catch(refusedWith('wrong_pin'));
       if (!(outcome instanceof ApiError)) return outcome;
       pin = await askPin(outcome.message);
     }
     return undefined;
   } finally {
-    usePinRequest.setState({ current: undefined });
+    dismissPinRequest();
   }
 }
 

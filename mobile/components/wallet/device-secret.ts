@@ -1,9 +1,6 @@
 import { passBiometrics } from '@/lib/biometrics';
 import { accountSecrets } from '@/lib/storage/account';
-import { createAccountStore } from '@/lib/storage/account-store';
-
-/** Which of the account's enrolled devices this one is. */
-export const thisDevice = createAccountStore<string | null>('wallet-device', null);
+import { thisDevice } from '@/stores/wallet';
 
 export async function keepDeviceSecret(id: string, secret: string): Promise<void> {
   await accountSecrets().setItem('deviceSecret', secret);

@@ -1,0 +1,17 @@
+import type { TransferSource } from '@vouch/contract/rules/transfers';
+import { openScreen } from '@/app/navigation/navigate';
+
+const SCREENS = {
+  user: 'UserProfile',
+  payment: 'Payment',
+  ask: 'AskDetail',
+  cashout: 'Cashout',
+  order: 'Order',
+  collab: 'Collab',
+} as const;
+
+/** Opens what coins moved for, or are held for. */
+export function openSource(source: TransferSource, id: string): void {
+  if (source === 'pool') openScreen('CreatorEarnings');
+  else openScreen(SCREENS[source], { id });
+}
