@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openScreen } from '@/app/navigation/navigate';
 import { Button } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
+import { DraftsStrip } from '@/components/compose/DraftsStrip';
 import { EmptyState } from '@/components/EmptyState';
 import { ComposeButton } from '@/components/posts/ComposeButton';
 import { HOME_HEADER_HEIGHT, HomeHeader } from '@/components/posts/HomeHeader';
@@ -32,6 +33,7 @@ function FeedList({ feed }: { feed: Feed }): ReactElement {
         <Chip icon="megaphone-outline" label="Post an Ask" onPress={() => openScreen('Compose', { kind: 'ask' })} />
         <Chip icon="people-outline" label="Groups" onPress={() => openScreen('Groups')} />
       </ChipRow>
+      <DraftsStrip />
     </View>
   );
   return (

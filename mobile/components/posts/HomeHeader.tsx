@@ -1,4 +1,3 @@
-import { FEED_NAMES, FEEDS } from '@vouch/contract/rules/topics';
 import type { ReactElement } from 'react';
 import { Animated, View } from 'react-native';
 import { Bell } from '@/components/activity/Bell';
@@ -7,10 +6,10 @@ import { Wordmark } from '@/components/Wordmark';
 import { barsHidden } from '@/hooks/useHideOnScroll';
 import { haptics } from '@/lib/haptics';
 import { useFeedChoice } from '@/stores/feed';
+import { FEED_OPTIONS } from './looks';
 
 export const HOME_HEADER_HEIGHT = 105;
 
-const FEED_OPTIONS = FEEDS.map((value) => ({ value, label: FEED_NAMES[value] }));
 const translateY = barsHidden.interpolate({ inputRange: [0, 1], outputRange: [0, -HOME_HEADER_HEIGHT] });
 
 /** Lies over the top of the feed, and slides away with the tab bar. */

@@ -1,7 +1,9 @@
 import type { FeedPost } from '@vouch/contract/api/feed';
 import type { ReactElement } from 'react';
+import { AskStrip } from '@/components/asks/AskStrip';
 
 /** What a post has on offer, if anything. */
-export function PostStrip(_props: { post: FeedPost }): ReactElement | null {
+export function PostStrip({ post }: { post: FeedPost }): ReactElement | null {
+  if (post.ask) return <AskStrip ask={post.ask} />;
   return null;
 }

@@ -1,5 +1,8 @@
 import type { Reaction } from '@vouch/contract/rules/posts';
+import { FEED_NAMES, FEEDS } from '@vouch/contract/rules/topics';
 import type { IconName } from '@/components/Icon';
+
+export const FEED_OPTIONS = FEEDS.map((value) => ({ value, label: FEED_NAMES[value] }));
 
 export const REACTION_LOOKS = {
   celebrate: { icon: 'sparkles', label: 'Celebrate' },

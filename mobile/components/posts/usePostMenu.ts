@@ -25,12 +25,16 @@ export function usePostMenu(post: FeedPost): { openMenu: () => void; share?: () 
   const report = useReport();
   const shareItem = useShare();
   const share = group?.isPrivate ? undefined : (): void => shareItem(kind === 'clip' ? 'post' : kind, id);
-  const remove = useAction((doomed: FeedPost) => call('DELETE /posts/:id', { params: { id: doomed.id } }), {
-    onSuccess() {
-      toast('Deleted');
-      if (navigationRef.getCurrentRoute()?.name === 'PostDetail') goBack();
+  const remove = useAction(
+    (doomed: FeedPost) =>
+      call(doomed.kind === 'ask' ? 'DELETE /asks/:id' : 'DELETE /posts/:id', { params: { id: doomed.id } }),
+    {
+      onSuccess() {
+        toast('Deleted');
+        if (navigationRef.getCurrentRoute()?.name === 'PostDetail') goBack();
+      },
     },
-  });
+  );
 
   async function askToDelete(): Promise<void> {
     const question = { title: `Delete this ${noun}?`, message: describeDeletion(post), confirmLabel: `Delete ${noun}` };

@@ -16,7 +16,7 @@ import { Linking, Platform } from 'react-native';
 import { confirm } from '@/stores/dialog';
 import { toast } from '@/stores/toast';
 
-export async function offerSettings(title: string, message: string): Promise<void> {
+async function offerSettings(title: string, message: string): Promise<void> {
   if (await confirm({ title, message, confirmLabel: 'Open Settings', cancelLabel: 'Not now' })) {
     await Linking.openSettings();
   }
