@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import {
+  DEFAULT_COUPON_DAYS,
   LISTING_TYPES,
+  MAX_COUPON_DAYS,
   MAX_DESCRIPTION_CHARACTERS,
   MAX_LISTING_IMAGES,
   MAX_SHARE_PERCENT,
@@ -122,6 +124,8 @@ export const listingCalls = {
       code: couponCode,
       percentOff: wholeNumber('The percentage off', 1, 100),
       listingId: id.nullish(),
+      /** `expiresAt` wins over `days`. */
+      days: wholeNumber('The number of days', 1, MAX_COUPON_DAYS).default(DEFAULT_COUPON_DAYS),
       expiresAt: moment('The expiry').optional(),
     }),
     reply: Coupon,

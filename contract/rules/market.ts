@@ -43,21 +43,28 @@ export function parseCouponCode(typed: string): Parsed<string> {
     : { problem: 'A coupon code has 3 to 24 letters, digits or dashes.' };
 }
 
+function readWhole(text: string, least: number, most: number, problem: string): Parsed<number> {
+  const value = Number(text.replace(/[, ]/g, ''));
+  return /^(\d+|\d{1,3}([, ]\d{3})+)$/.test(text) && value >= least && value <= most ? { value } : { problem };
+}
+
 /** Reads "15", "15%" or "15 %". */
 export function parsePercent(typed: string, least: number, most: number): Parsed<number> {
   const digits = typed.normalize('NFKC').trim().replace(/\s*%$/, '');
-  const value = Number(digits);
-  const isInRange = /^\d+$/.test(digits) && value >= least && value <= most;
-  return isInRange ? { value } : { problem: `Enter a whole percentage from ${least} to ${most}.` };
+  return readWhole(digits, least, most, `Enter a whole percentage from ${least} to ${most}.`);
 }
 
 /** Left empty, a listing has no limit. */
 export function parseStock(typed: string): Parsed<number | null> {
-  const text = typed.normalize('NFKC').trim();
-  if (text === '') return { value: null };
-  const value = Number(text.replace(/[, ]/g, ''));
-  const isInRange = /^(\d+|\d{1,3}([, ]\d{3})+)$/.test(text) && value <= MAX_STOCK;
-  return isInRange
-    ? { value }
-    : { problem: `Enter a whole number up to ${MAX_STOCK.toLocaleString('en-US')}, or leave it empty for no limit.` };
+  const digits = typed.normalize('NFKC').trim();
+  const problem = `Enter a whole number up to ${MAX_STOCK.toLocaleString('en-US')}, or leave it empty for no limit.`;
+  return digits === '' ? { value: null } : readWhole(digits, 0, MAX_STOCK, problem);
+}
+
+export function parseCouponDays(typed: string): Parsed<number> {
+  const digits = typed
+    .normalize('NFKC')
+    .trim()
+    .replace(/\s*days?$/i, '');
+  return readWhole(digits, 1, MAX_COUPON_DAYS, `Enter a number of days from 1 to ${MAX_COUPON_DAYS}.`);
 }

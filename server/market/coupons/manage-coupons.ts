@@ -1,5 +1,5 @@
 import type { BodyOf } from '@vouch/contract/api';
-import { DEFAULT_COUPON_DAYS, MAX_COUPON_DAYS, MAX_COUPONS } from '@vouch/contract/rules/market';
+import { MAX_COUPON_DAYS, MAX_COUPONS } from '@vouch/contract/rules/market';
 import { DAY_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
 import { and, eq } from 'drizzle-orm';
 import type { UserContext } from '../../platform/context';
@@ -11,7 +11,7 @@ import { lockOwnListing } from '../listings/find-listings';
 import { coupons } from '../tables';
 
 export async function createCoupon(ctx: UserContext, body: BodyOf<'POST /coupons'>): Promise<string> {
-  const { expiresAt = secondsAfter(ctx.now, DEFAULT_COUPON_DAYS * DAY_SECONDS) } = body;
+  const { expiresAt = secondsAfter(ctx.now, body.days * DAY_SECONDS) } = body;
   if (expiresAt <= ctx.now || expiresAt > secondsAfter(ctx.now, MAX_COUPON_DAYS * DAY_SECONDS)) {
     throw invalid('bad_expiry', `A coupon expires in the future, at most ${MAX_COUPON_DAYS} days ahead.`, 'expiresAt');
   }
