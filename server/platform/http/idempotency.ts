@@ -10,7 +10,7 @@ const KEY_LIFE_SECONDS = 30 * DAY_SECONDS;
 const MAX_KEY_CHARACTERS = 255;
 
 /** A retry may confirm itself afresh, so these are no part of what makes two requests the same. */
-const PROOFS = new Set(['pin', 'code', 'deviceSecret']);
+const PROOFS = new Set(['pin', 'code', 'newCode', 'deviceSecret']);
 
 export interface IdempotencyKey {
   id: string;

@@ -1,0 +1,79 @@
+import type { SearchType } from '@vouch/contract/rules/search';
+import { FEEDS } from '@vouch/contract/rules/topics';
+import { type SQL, sql } from 'drizzle-orm';
+import { isVisibleTo } from '../accounts/people';
+import { isPostVisibleTo } from '../posts/visibility';
+import { LIMITS } from './limits';
+
+export const viewer = sql.placeholder('viewerId');
+export const typedHandle = sql.placeholder('handle');
+
+/** Rows that one filter searches. */
+export interface Source {
+  type: SearchType;
+  /** A subquery of `(id, owner_id, search)`, which one index gives in the order of `id`. */
+  rows: SQL;
+  /** Ids that the ranking would raise, apart from those reviewed or liked. It may read `network`. */
+  favoured: SQL;
+}
+
+function madeByNetwork(newestOfOne: SQL): SQL {
+  return sql`select made.id from network, lateral (${newestOfOne}) as made limit ${LIMITS.fromNetwork}`;
+}
+
+function accounts(type: SearchType, accountType: 'member' | 'business'): Source {
+  return {
+    type,
+    rows: sql`(select id, id as owner_id, search from users where type = '${sql.raw(accountType)}' and onboarded_at is not null)`,
+    favoured: sql`select id from network union all select id from users where handle = ${typedHandle}`,
+  };
+}
+
+function listings(type: SearchType, listingType: 'product' | 'service'): Source {
+  return {
+    type,
+    rows: sql`(select id, seller_id as owner_id, search from listings where type = '${sql.raw(listingType)}' and status = 'active')`,
+    favoured: madeByNetwork(
+      sql`select id from listings where seller_id = network.id order by id desc limit ${LIMITS.listingsByPerson}`,
+    ),
+  };
+}
+
+const posts: Source = {
+  type: 'posts',
+  rows: sql`(select id, author_id as owner_id, search from posts where status = 'published')`,
+  favoured: madeByNetwork(
+    sql.join(
+      FEEDS.map(
+        (feed) => sql`(
+          select id from posts where author_id = network.id and feed = '${sql.raw(feed)}' and status = 'published'
+          order by id desc limit ${LIMITS.postsByPersonAndFeed})`,
+      ),
+      sql` union all `,
+    ),
+  ),
+};
+
+const businessProfiles: Source = {
+  type: 'businesses',
+  rows: sql`(
+    select user_id as id, user_id as owner_id, search from business_profiles
+    where (select type from users where users.id = user_id) = 'business')`,
+  favoured: sql`select id from network`,
+};
+
+export const SOURCES: Source[] = [
+  accounts('people', 'member'),
+  accounts('businesses', 'business'),
+  businessProfiles,
+  posts,
+  listings('products', 'product'),
+  listings('services', 'service'),
+];
+
+/** Whether the viewer may see a row of `ranked`. A frozen seller's listings are off sale. */
+export const isRankedVisible = sql`case
+  when ranked.type = 'posts' then exists (select from posts where posts.id = ranked.id and ${isPostVisibleTo(viewer)} offset 0)
+  else ${isVisibleTo(viewer, sql`ranked.owner_id`)} and (
+    ranked.type in ('people', 'businesses') or (select status from users where users.id = ranked.owner_id) = 'active')
+  end`;
