@@ -1,8 +1,9 @@
 import type { Me, Person, User } from '@vouch/contract/api/accounts';
 import type { Served } from '@vouch/contract/api/call';
 import { DELETED_USER_NAME } from '@vouch/contract/rules/accounts';
-import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Context, UserContext } from '../platform/context';
+import { batchedLookup } from '../platform/database/batches';
 import { isAnyOf, onlyRow, prepared } from '../platform/database/queries';
 import { notFound } from '../platform/refusal';
 import { users } from './tables';
@@ -97,13 +98,15 @@ export function isVisibleTo(viewerId: string | SQLWrapper, userId: SQLWrapper): 
       union all select blocker_id from blocks where blocked_id = ${viewerId}))`;
 }
 
+function isCounterpart(viewerId: SQLWrapper, id: SQLWrapper): SQL {
+  return sql`${users.id} = ${id} and ${users.onboardedAt} is not null and ${isVisibleTo(viewerId, users.id)}`;
+}
+
 const selectVisibleUser = prepared((db) =>
   db
     .select()
     .from(users)
-    .where(
-      sql`${eq(users.id, sql.placeholder('id'))} and ${users.onboardedAt} is not null and ${isVisibleTo(sql.placeholder('viewerId'), users.id)}`,
-    ),
+    .where(isCounterpart(sql.placeholder('viewerId'), sql.placeholder('id'))),
 );
 
 /** Someone whom the caller can see and deal with. They may be frozen. */
@@ -111,4 +114,16 @@ export async function requireUser(ctx: UserContext, id: string): Promise<UserRow
   const [row] = await selectVisibleUser(ctx, { id, viewerId: ctx.user.id });
   if (!row) throw notFound('person');
   return row;
+}
+
+const selectStatus = batchedLookup<{ id: string; viewerId: string }, Pick<UserRow, 'status'>>(
+  'id uuid, "viewerId" uuid',
+  sql`select status from users where ${isCounterpart(sql`asked."viewerId"`, sql`asked.id`)}`,
+);
+
+/** `requireUser` for busy calls that need no more than this. */
+export async function requireStatus(ctx: UserContext, id: string): Promise<UserRow['status']> {
+  const row = await selectStatus(ctx, { id, viewerId: ctx.user.id });
+  if (!row) throw notFound('person');
+  return row.status;
 }

@@ -38,6 +38,8 @@ export interface Caller {
   status: 'active' | 'frozen' | 'deleted';
   onboarded: boolean;
   tokenHash: string;
+  /** Whether the request's idempotency key had a result when the request came in. */
+  hasUsedKey: boolean;
 }
 
 export interface UserContext extends Context {

@@ -6,14 +6,15 @@ import { toBankDetails } from './bank/payee';
 import { checkConfirmation } from './pin/confirmation';
 import { enrolDevice, revokeDevice } from './pin/devices';
 import { setPin } from './pin/set-pin';
-import { sendCoins } from './send-coins';
+import { passCoinsOn, planSend, sendCoins } from './send-coins';
 import { viewSecurity, viewWallet } from './view-wallet';
 
 export function walletRoutes(routes: Routes): void {
   routes.read('GET /wallet', (ctx, { query }) => viewWallet(ctx, ctx.user.id, query.cursor));
-  routes.write('POST /wallet/send', {
-    prepare: (ctx, { body }) => checkConfirmation(ctx, body),
-    act: (ctx, { body }, confirmation) => sendCoins(ctx, body, confirmation),
+  routes.writeTogether('POST /wallet/send', {
+    plan: (ctx, { body }) => planSend(ctx, body),
+    actOnAll: sendCoins,
+    clashes: passCoinsOn,
     reply: async (_ctx, { body }, id) => ({ id, toUserId: body.toUserId, coins: body.coins }),
   });
 

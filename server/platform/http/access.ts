@@ -1,17 +1,14 @@
+import type { IncomingHttpHeaders } from 'node:http';
 import type { Call } from '@vouch/contract/api/call';
 import type { Caller, Context } from '../context';
 import { forbidden, Refusal } from '../refusal';
 
-export type FindCaller = (ctx: Context, token: string) => Promise<Caller | undefined>;
+export type FindCaller = (ctx: Context, token: string, idempotencyKey?: string) => Promise<Caller | undefined>;
 
 /** The only source of a 401, because the app signs out on one. */
-export async function identify(
-  ctx: Context,
-  authorization: string | undefined,
-  findCaller: FindCaller,
-): Promise<Caller> {
-  const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
-  const caller = token ? await findCaller(ctx, token) : undefined;
+export async function identify(ctx: Context, headers: IncomingHttpHeaders, findCaller: FindCaller): Promise<Caller> {
+  const token = /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
+  const caller = token ? await findCaller(ctx, token, headers['idempotency-key']?.toString()) : undefined;
   if (!caller) throw new Refusal(401, { code: 'signed_out', message: 'Sign in to go on.' });
   return caller;
 }

@@ -1,14 +1,29 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { secondsAfter } from '@vouch/contract/rules/time';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Services } from '../context';
 import { notFound, type Refusal, tooSoon } from '../refusal';
 import { asRefusal, validatorFor } from './errors';
 
 const MAX_JSON_BYTES = 256 * 1024;
+
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      // Photos and clips are previewed from memory before they are uploaded.
+      'img-src': ["'self'", 'data:', 'blob:'],
+      'media-src': ["'self'", 'data:', 'blob:'],
+      'connect-src': ["'self'", 'data:', 'blob:'],
+      'font-src': ["'self'"],
+      'style-src': ["'self'", "'unsafe-inline'"],
+      // The demo is opened over plain HTTP on a local network.
+      'upgrade-insecure-requests': null,
+    },
+  },
+});
 
 /** Fastify with everything that all routes share. Its own logger is off, because it would log query strings. */
 export async function createApp({ settings, clock, log }: Services): Promise<FastifyInstance> {
@@ -41,10 +56,10 @@ export async function createApp({ settings, clock, log }: Services): Promise<Fas
     body === '' ? done(null) : parseJson(request, body, done),
   );
 
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
     // The app reads the server's clock from Date, so that time left is right on a phone whose clock is not.
     reply.headers({ 'cache-control': 'no-store', date: clock.now().toUTCString() });
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   if (log.isLevelEnabled('debug')) {
     app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
@@ -52,20 +67,6 @@ export async function createApp({ settings, clock, log }: Services): Promise<Fas
     });
   }
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        // Photos and clips are previewed from memory before they are uploaded.
-        'img-src': ["'self'", 'data:', 'blob:'],
-        'media-src': ["'self'", 'data:', 'blob:'],
-        'connect-src': ["'self'", 'data:', 'blob:'],
-        'font-src': ["'self'"],
-        'style-src': ["'self'", "'unsafe-inline'"],
-        // The demo is opened over plain HTTP on a local network.
-        'upgrade-insecure-requests': null,
-      },
-    },
-  });
   if (settings.mode === 'live') {
     await app.register(rateLimit, {
       max: settings.REQUESTS_PER_MINUTE,

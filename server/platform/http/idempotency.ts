@@ -1,8 +1,8 @@
 import { DAY_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Context, UserContext } from '../context';
-import { prepared } from '../database/queries';
+import { prepared, preparedSql } from '../database/queries';
 import { invalid, Refusal } from '../refusal';
 import { idempotencyKeys } from '../tables';
 
@@ -17,7 +17,7 @@ export interface IdempotencyKey {
   fingerprint: string;
 }
 
-export function readKey(ctx: UserContext, request: FastifyRequest): IdempotencyKey | undefined {
+function readKey(ctx: UserContext, request: FastifyRequest): IdempotencyKey | undefined {
   const key = request.headers['idempotency-key'];
   if (key === undefined) return undefined;
   if (key.length === 0 || key.length > MAX_KEY_CHARACTERS) {
@@ -36,7 +36,7 @@ const selectKey = prepared((db) =>
 );
 
 /** The result of the first success under this key, if there was one. */
-export async function findResult(ctx: Context, key: IdempotencyKey): Promise<string | undefined> {
+async function findResult(ctx: Context, key: IdempotencyKey): Promise<string | undefined> {
   const [stored] = await selectKey(ctx, { id: key.id });
   if (stored && stored.fingerprint !== key.fingerprint) {
     throw new Refusal(422, {
@@ -47,18 +47,40 @@ export async function findResult(ctx: Context, key: IdempotencyKey): Promise<str
   return stored?.resultId;
 }
 
-const insertKey = prepared((db) =>
-  db.insert(idempotencyKeys).values({
-    id: sql.placeholder('id'),
-    fingerprint: sql.placeholder('fingerprint'),
-    resultId: sql.placeholder('resultId'),
-    expiresAt: sql.placeholder('expiresAt'),
-  }),
-);
+export function isKeyUsed(userId: SQL, key: SQL): SQL {
+  return sql`(select true from idempotency_keys as used where used.id = ${userId} || ':' || ${key}) is not null`;
+}
 
-/** Throws when a twin of this request got there first, which rolls this one's effect back. */
-export async function storeResult(ctx: Context, key: IdempotencyKey, resultId: string): Promise<void> {
-  await insertKey(ctx, { ...key, resultId, expiresAt: secondsAfter(ctx.now, KEY_LIFE_SECONDS) });
+// In the order of ids, so that two batches with the same keys cannot deadlock.
+const insertKeys = preparedSql(sql`
+  insert into idempotency_keys (id, fingerprint, result_id, expires_at)
+  select *, ${sql.placeholder('expiresAt')}
+  from jsonb_to_recordset(${sql.placeholder('results')}::text::jsonb) as result (id text, fingerprint text, "resultId" text)
+  order by id`);
+
+/** Throws when a twin of a request got there first, which rolls the transaction back. */
+export async function storeResults(ctx: Context, results: (IdempotencyKey & { resultId: string })[]): Promise<void> {
+  if (results.length === 0) return;
+  await insertKeys(ctx, { results: JSON.stringify(results), expiresAt: secondsAfter(ctx.now, KEY_LIFE_SECONDS) });
+}
+
+/** Runs `act` unless the request's key has a result already, and gives the one result that the key ever has. */
+export async function actOnce(
+  ctx: UserContext,
+  request: FastifyRequest,
+  act: (key?: IdempotencyKey) => Promise<string>,
+): Promise<string> {
+  const key = readKey(ctx, request);
+  const earlier = key && ctx.user.hasUsedKey ? await findResult(ctx, key) : undefined;
+  if (earlier !== undefined) return earlier;
+  try {
+    return await act(key);
+  } catch (error) {
+    // A twin that ran beside this request may be why it failed: it took the key, or spent the coins.
+    const twins = key && (await findResult(ctx, key));
+    if (twins === undefined) throw error;
+    return twins;
+  }
 }
 
 export async function eraseIdempotencyKeys(ctx: Context, userId: string): Promise<void> {

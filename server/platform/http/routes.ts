@@ -5,8 +5,9 @@ import type { Readable } from 'node:stream';
 import { type Context, contextOf, type Services, type UserContext } from '../context';
 import { transact } from '../database/transact';
 import { type FindCaller, identify, requireAccess } from './access';
-import { findResult, readKey, storeResult } from './idempotency';
+import { actOnce, storeResults } from './idempotency';
 import { schemaOfCall } from './schema-of-call';
+import { type SharedCommit, shareCommits } from './shared-commit';
 
 export type Input<Name extends CallName> = InputOf<Name> & { request: FastifyRequest };
 
@@ -17,6 +18,12 @@ export interface Write<Name extends CallName, Prepared> {
   act(ctx: UserContext, input: Input<Name>, prepared: Prepared): Promise<string | void>;
   /** Runs after the commit, and again for each replay. */
   reply(ctx: UserContext, input: Input<Name>, resultId: string): Promise<OutputOf<Name>>;
+}
+
+export interface SharedWrite<Name extends CallName, Plan>
+  extends SharedCommit<Plan>, Pick<Write<Name, never>, 'reply'> {
+  /** Checks one request, outside any transaction, and says what is to be done. The plan's id is the result's. */
+  plan(ctx: UserContext, input: Input<Name>): Promise<Plan>;
 }
 
 export interface Download {
@@ -64,7 +71,26 @@ export class Routes {
   }
 
   write<Name extends CallName, Prepared = undefined>(name: Name, write: Write<Name, Prepared>): void {
-    this.add(name, false, async (ctx, input) => write.reply(ctx, input, await actOnce(ctx, input, write)));
+    this.add(name, false, async (ctx, input) => {
+      const resultId = await actOnce(ctx, input.request, async (key) => {
+        const prepared = (await write.prepare?.(ctx, input)) as Prepared;
+        return transact(ctx, async (inside) => {
+          const madeId = (await write.act(inside, input, prepared)) ?? '';
+          await storeResults(inside, key ? [{ ...key, resultId: madeId }] : []);
+          return madeId;
+        });
+      });
+      return write.reply(ctx, input, resultId);
+    });
+  }
+
+  /** A write for a busy call: the requests that arrive together share one transaction. */
+  writeTogether<Name extends CallName, Plan extends { id: string }>(name: Name, write: SharedWrite<Name, Plan>): void {
+    const commit = shareCommits(write);
+    this.add(name, false, async (ctx, input) => {
+      const resultId = await actOnce(ctx, input.request, async (key) => commit(ctx, await write.plan(ctx, input), key));
+      return write.reply(ctx, input, resultId);
+    });
   }
 
   private add<Name extends CallName>(
@@ -84,7 +110,7 @@ export class Routes {
       onRequest: async (request) => {
         if (isPublic) return;
         const ctx = contextOf(this.services);
-        const caller = await identify(ctx, request.headers.authorization, this.findCaller);
+        const caller = await identify(ctx, request.headers, this.findCaller);
         requireAccess(caller, call, method !== 'GET');
         request.setDecorator('caller', caller);
       },
@@ -96,28 +122,5 @@ export class Routes {
         return handle(ctx, { params, query, body, request } as Input<Name>, reply);
       },
     });
-  }
-}
-
-async function actOnce<Name extends CallName, Prepared>(
-  ctx: UserContext,
-  input: Input<Name>,
-  write: Write<Name, Prepared>,
-): Promise<string> {
-  const key = readKey(ctx, input.request);
-  const earlier = key && (await findResult(ctx, key));
-  if (earlier !== undefined) return earlier;
-  try {
-    const prepared = (await write.prepare?.(ctx, input)) as Prepared;
-    return await transact(ctx, async (inside) => {
-      const resultId = (await write.act(inside, input, prepared)) ?? '';
-      if (key) await storeResult(inside, key, resultId);
-      return resultId;
-    });
-  } catch (error) {
-    // A twin that ran beside this request may be why it failed: it took the key, or spent the coins.
-    const twins = key && (await findResult(ctx, key));
-    if (twins === undefined) throw error;
-    return twins;
   }
 }

@@ -1,9 +1,8 @@
-import { secondsAfter } from '@vouch/contract/rules/time';
 import { countOf } from '@vouch/contract/rules/text';
 import { PIN_LIMITS } from '@vouch/contract/rules/wallet';
 import { sql } from 'drizzle-orm';
 import type { UserContext } from '../../platform/context';
-import { preparedSql } from '../../platform/database/queries';
+import { askedTable, batchedSql } from '../../platform/database/batches';
 import { transact } from '../../platform/database/transact';
 import { forbidden, type Refusal, tooSoon } from '../../platform/refusal';
 import { sendSecurityNotice } from './security-notice';
@@ -24,7 +23,7 @@ export interface Confirmation {
 interface Attempt {
   isRight: boolean | null;
   isEnrolled: boolean;
-  wasLocked: boolean;
+  hasJustLocked: boolean;
   wrongInARow: number;
   lockedUntil: string | null;
   pausedUntil: string | null;
@@ -35,30 +34,43 @@ export function hashProof(ctx: UserContext, kind: keyof Proof, proof: string): s
   return ctx.secrets.digest(kind, ctx.user.id, proof);
 }
 
+interface Guess {
+  userId: string;
+  pinHash: string | null;
+  secretHash: string | null;
+  now: Date;
+}
+
 // A right guess queues for the row as wrong ones do, or guesses sent side by side would all see a count of 0.
-// Its lock changes no data, so its commit need not wait for the disk.
-const attemptProof = preparedSql<Attempt>(sql`
-  with attempt as (
-    select *, hash = ${sql.placeholder('pinHash')} as is_right,
-      coalesce(locked_until > ${sql.placeholder('now')}, false) as was_locked,
-      wrong_in_a_row + 1 >= ${sql.raw(String(PIN_LIMITS.wrongTriesBeforeLock))} as is_last_try
-    from wallet_pins where user_id = ${sql.placeholder('userId')} for no key update
+// Locks alone change no data, so a batch that counts nothing need not wait for the disk.
+const attemptProof = batchedSql<Guess, Attempt>(
+  sql`
+  with asked as (select * from ${askedTable('"userId" uuid, "pinHash" text, "secretHash" text, now timestamptz')}),
+  attempt as (
+    select pin.*, first, now, hash = "pinHash" as is_right, coalesce(locked_until > now, false) as was_locked,
+      wrong_in_a_row + tries as if_wrong, wrong_in_a_row + tries >= ${PIN_LIMITS.wrongTriesBeforeLock} as is_last_try
+    from (select "userId", "pinHash", count(*) as tries, min(position) as first, max(now) as now from asked group by 1, 2 order by 1) as guess,
+      lateral (select * from wallet_pins where user_id = "userId" for no key update) as pin
   ), counted as (
     update wallet_pins set
-      wrong_in_a_row = case when is_right or is_last_try then 0 else attempt.wrong_in_a_row + 1 end,
-      locked_until = case when is_last_try and not is_right then ${sql.placeholder('lockEnd')}::timestamptz end
+      wrong_in_a_row = case when is_right or is_last_try then 0 else if_wrong end,
+      locked_until = case when is_last_try and not is_right then now + make_interval(secs => ${PIN_LIMITS.lockSeconds}) end
     from attempt
     where wallet_pins.user_id = attempt.user_id and not was_locked
       and (not is_right or (is_right and attempt.wrong_in_a_row > 0))
-    returning wallet_pins.wrong_in_a_row, wallet_pins.locked_until
+      and wallet_pins.user_id = any (array (select user_id from attempt where not is_right or wrong_in_a_row > 0))
+    returning wallet_pins.user_id, wallet_pins.wrong_in_a_row, wallet_pins.locked_until
   )
-  select is_right as "isRight", was_locked as "wasLocked", paused_until as "pausedUntil",
+  select position, is_right as "isRight", paused_until as "pausedUntil",
+    counted.locked_until is not null and position = first as "hasJustLocked",
     coalesce(counted.wrong_in_a_row, 0) as "wrongInARow",
     case when was_locked then attempt.locked_until else counted.locked_until end as "lockedUntil",
-    exists (select from wallet_devices
-      where user_id = attempt.user_id and secret_hash = ${sql.placeholder('secretHash')}) as "isEnrolled",
-    case when counted is null then set_config('synchronous_commit', 'off', true) end
-  from attempt left join counted on true`);
+    (select true from wallet_devices where user_id = "userId" and secret_hash = "secretHash" limit 1) is not null as "isEnrolled",
+    case when not exists (select from counted) then set_config('synchronous_commit', 'off', true) end
+  from asked join attempt on user_id = "userId" left join counted using (user_id)`,
+  // One person's different guesses are judged one after the other.
+  (one, other) => one.userId === other.userId && one.pinHash !== other.pinHash,
+);
 
 function complaintAbout(ctx: UserContext, attempt: Attempt, { pin, deviceSecret }: Proof): Refusal | undefined {
   if (attempt.lockedUntil) {
@@ -80,16 +92,15 @@ function complaintAbout(ctx: UserContext, attempt: Attempt, { pin, deviceSecret 
  */
 export async function checkConfirmation(ctx: UserContext, proof: Proof): Promise<Confirmation> {
   if (ctx.afterCommit) throw new Error('A PIN must be checked outside a transaction');
-  const [attempt] = await attemptProof(ctx, {
+  const attempt = await attemptProof(ctx, {
     userId: ctx.user.id,
     pinHash: proof.pin ? hashProof(ctx, 'pin', proof.pin) : null,
     secretHash: proof.deviceSecret ? hashProof(ctx, 'deviceSecret', proof.deviceSecret) : null,
     now: ctx.now,
-    lockEnd: secondsAfter(ctx.now, PIN_LIMITS.lockSeconds),
   });
   if (!attempt) return { hasPin: false };
 
-  if (attempt.lockedUntil && !attempt.wasLocked) {
+  if (attempt.hasJustLocked) {
     const news = `Your wallet PIN was locked after ${PIN_LIMITS.wrongTriesBeforeLock} wrong tries.`;
     await transact(ctx, (inside) => sendSecurityNotice(inside, ctx.user.id, 'Your wallet PIN was locked', news));
   }
