@@ -1,10 +1,15 @@
 import type { InputOf, OutputOf } from '@vouch/contract/api';
-import { and, asc, desc, eq, isNotNull } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import { loadPeople } from '../accounts/people';
 import type { Context } from '../platform/context';
 import { newerThan, olderThan, PAGE_FETCH, toPage } from '../platform/paging';
 import { reports } from './tables';
 import type { Targets } from './targets';
+
+const isUnpaidContact = sql<boolean>`coalesce((
+  select true from asks join referrals on referrals.ask_id = asks.id
+  where asks.id = reports.target_id and asks.status <> 'open' and asks.closed_referral_id is null
+    and referrals.referrer_id = reports.reporter_id and referrals.accepted_at is not null limit 1), false)`;
 
 export async function listReports(
   ctx: Context,
@@ -13,7 +18,7 @@ export async function listReports(
 ): Promise<OutputOf<'GET /admin/reports'>> {
   const [pastCursor, inOrder] = state === 'open' ? [newerThan, asc] : [olderThan, desc];
   const rows = await ctx.db
-    .select()
+    .select({ ...getTableColumns(reports), isUnpaidContact })
     .from(reports)
     .where(and(eq(reports.state, state), isNotNull(reports.ownerId), pastCursor(reports.id, cursor)))
     .orderBy(inOrder(reports.id))
@@ -30,7 +35,6 @@ export async function listReports(
       reporter: person(report.reporterId),
       owner: person(report.ownerId ?? ''),
       isRemovable: targets.isRemovable(report.targetType),
-      isUnpaidContact: false,
     })),
   };
 }

@@ -1,0 +1,57 @@
+import type { InputOf } from '@vouch/contract/api';
+import type { Served } from '@vouch/contract/api/call';
+import type { DeskUser, DeskUserDetail } from '@vouch/contract/api/desk';
+import { id as anId } from '@vouch/contract/api/fields';
+import { parseContact } from '@vouch/contract/rules/contacts';
+import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { toUser, type UserRow } from '../accounts/people';
+import { businessProfiles, users } from '../accounts/tables';
+import type { Context } from '../platform/context';
+import { matchesWords } from '../platform/database/text-search';
+import { olderThan, type Page, PAGE_FETCH, toPage } from '../platform/paging';
+import { notFound } from '../platform/refusal';
+import { viewBank } from '../wallet/bank/bank-account';
+
+const FILTERS = { frozen: isNotNull(users.frozenReason), business: eq(users.type, 'business') };
+
+function toDeskUser(ctx: Context, row: UserRow): Served<typeof DeskUser> {
+  return { ...toUser(ctx, row), contact: row.contact, frozenReason: row.frozenReason };
+}
+
+function isFoundBy(ctx: Context, typed: string): SQL {
+  const id = anId.safeParse(typed).data;
+  if (id) return eq(users.id, id);
+  const contact = parseContact(typed, ctx.settings.DEFAULT_COUNTRY).value;
+  return contact ? eq(users.contact, contact) : matchesWords(users.search, typed);
+}
+
+export async function findUsers(
+  ctx: Context,
+  { q, only, cursor }: InputOf<'GET /admin/users'>['query'],
+): Promise<Page<Served<typeof DeskUser>>> {
+  const rows = await ctx.db
+    .select()
+    .from(users)
+    .where(and(q ? isFoundBy(ctx, q) : undefined, only && FILTERS[only], olderThan(users.id, cursor)))
+    .orderBy(desc(users.id))
+    .limit(PAGE_FETCH);
+  return toPage(rows.map((row) => toDeskUser(ctx, row)));
+}
+
+/** Any account, also a deleted one. */
+export async function requireAccount(ctx: Context, id: string): Promise<UserRow> {
+  const [row] = await ctx.db.select().from(users).where(eq(users.id, id));
+  if (!row) throw notFound('person');
+  return row;
+}
+
+export async function viewDeskUser(
+  ctx: Context,
+  { params: { id } }: { params: { id: string } },
+): Promise<Served<typeof DeskUserDetail>> {
+  const row = await requireAccount(ctx, id);
+  const [profile] = await ctx.db.select().from(businessProfiles).where(eq(businessProfiles.userId, id));
+  const isBusiness = row.type === 'business' && row.status !== 'deleted';
+  const business = isBusiness ? (profile ?? { name: row.displayName, verified: false }) : null;
+  return { ...toDeskUser(ctx, row), purgeAt: row.purgeAt, business, bank: await viewBank(ctx, id) };
+}
