@@ -1,7 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { HOUSE } from '../ledger/house-accounts';
 import type { Feature } from '../platform/feature';
-import { notFound } from '../platform/refusal';
 import { cashoutRoutes } from './cashouts/routes';
 import { expirePayments } from './payments/cancel-payments';
 import type { CardOrders } from './payments/card-orders';
@@ -9,9 +8,7 @@ import { paymentRoutes } from './payments/routes';
 import { walletPersonalData } from './personal-data';
 import { walletRoutes } from './routes';
 
-const NO_ORDERS: CardOrders = { dueCents: () => Promise.reject(notFound('order')), takePayment: async () => false };
-
-export function wallet(orders = NO_ORDERS): Feature {
+export function wallet(orders: CardOrders): Feature {
   return {
     name: 'wallet',
     routes(routes) {

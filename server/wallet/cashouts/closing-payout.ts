@@ -1,12 +1,29 @@
 import type { BankDetails } from '@vouch/contract/rules/bank';
-import { eq } from 'drizzle-orm';
+import { ERASURE_WAIT_DAYS } from '@vouch/contract/rules/privacy';
+import { and, eq, gte, isNotNull, sql, sum } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import { lockBalance } from '../../ledger/wallets';
 import type { Context } from '../../platform/context';
 import { onlyRow } from '../../platform/database/queries';
 import { findBank } from '../bank/bank-account';
 import { sealPayee } from '../bank/payee';
+import { cashouts } from '../tables';
 import { openCashout } from './open-cashout';
+
+export async function isFrozen(ctx: Context, userId: string): Promise<boolean> {
+  return (await ctx.db.$count(users, and(eq(users.id, userId), isNotNull(users.frozenReason)))) > 0;
+}
+
+/** What the bank sent back after the deletion request is owed, and is not sent to that bank again unasked. */
+async function countBouncedSinceRequest(ctx: Context, userId: string): Promise<number> {
+  const requestedAt = sql`${users.purgeAt} - make_interval(hours => ${ERASURE_WAIT_DAYS * 24})`;
+  const rows = await ctx.db
+    .select({ coins: sum(cashouts.coins) })
+    .from(cashouts)
+    .innerJoin(users, eq(users.id, cashouts.userId))
+    .where(and(eq(cashouts.userId, userId), eq(cashouts.rejection, 'bounced'), gte(cashouts.rejectedAt, requestedAt)));
+  return Number(onlyRow(rows).coins);
+}
 
 /**
  * Queues what is left in a deleted user's wallet, of any size, for `claimedTo` or else their linked account. Gives the
@@ -17,9 +34,8 @@ export async function startClosingPayout(
   userId: string,
   claimedTo?: BankDetails,
 ): Promise<string | undefined> {
-  const { frozenReason } = onlyRow(await ctx.db.select().from(users).where(eq(users.id, userId)));
   const payee = claimedTo ? sealPayee(ctx, claimedTo) : await findBank(ctx, userId);
-  const coins = await lockBalance(ctx, userId);
-  if (coins <= 0 || !payee || frozenReason !== null) return undefined;
-  return (await openCashout(ctx, { userId, coins, isClosing: true }, payee)).id;
+  if (!payee || (await isFrozen(ctx, userId))) return undefined;
+  const coins = (await lockBalance(ctx, userId)) - (claimedTo ? 0 : await countBouncedSinceRequest(ctx, userId));
+  return coins > 0 ? (await openCashout(ctx, { userId, coins, isClosing: true }, payee)).id : undefined;
 }

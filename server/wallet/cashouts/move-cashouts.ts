@@ -13,6 +13,14 @@ import { type CashoutRow, cashouts } from '../tables';
 import { cashoutNotice } from './notices';
 import { CASHOUT_TRANSITIONS, type CashoutMove, COINS_ARE_IN, type Transition } from './transitions';
 
+interface MoveDetails {
+  /** These two are shown to the cashout's owner. */
+  reason?: string;
+  reference?: string;
+  /** For the audit log alone. */
+  whyOf?: (id: string) => string;
+}
+
 const TIME_COLUMNS = {
   requested: 'createdAt',
   approved: 'approvedAt',
@@ -75,7 +83,7 @@ export async function moveCashouts(
   ctx: UserContext,
   move: CashoutMove,
   ids: string[],
-  { reason, reference }: { reason?: string; reference?: string } = {},
+  { reason, reference, whyOf = () => reason ?? reference ?? '' }: MoveDetails = {},
 ): Promise<CashoutRow[]> {
   const transition: Transition = CASHOUT_TRANSITIONS[move];
   const { to, transfer, rejection, news, action } = transition;
@@ -106,10 +114,9 @@ export async function moveCashouts(
     moved.map((row) => cashoutNotice(ctx, row, news)),
   );
   if (action) {
-    const why = reason ?? reference ?? '';
     await logAdminActions(
       ctx,
-      rows.map(({ id, userId }) => ({ action, userId, targetId: id, reason: why })),
+      rows.map(({ id, userId }) => ({ action, userId, targetId: id, reason: whyOf(id) })),
     );
   }
   return moved;

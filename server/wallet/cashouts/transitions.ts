@@ -61,6 +61,15 @@ export const CASHOUT_TRANSITIONS = {
     news: 'was paid',
     action: 'Marked a cashout paid',
   },
+  // A restored backup shows as requested what the bank has since paid.
+  reconcile: {
+    from: ['requested'],
+    to: 'paid',
+    by: 'otherAdmin',
+    transfer: 'cashoutPaid',
+    news: 'was paid',
+    action: 'Marked a cashout paid after a restore',
+  },
   bounce: {
     from: ['approved', 'paid'],
     to: 'rejected',
