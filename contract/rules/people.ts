@@ -1,3 +1,4 @@
+import type { Score } from '../api/accounts';
 import { countOf } from './text';
 
 /** Feeds and search look at everyone whom a person follows, so this bounds their work. */
@@ -19,4 +20,11 @@ export function describeConnection({ isFollowed, followsYou, mutualCount }: Conn
   if (isFollowed) return followsYou ? 'You follow each other' : 'You follow them';
   if (mutualCount > 0) return `Followed by ${countOf(mutualCount, 'person', 'people')} you follow`;
   return followsYou ? 'Follows you' : undefined;
+}
+
+/** "3 of 7 converted, for 2 different askers", so that two friends who farm the score are visible. */
+export function describeScore({ referralsMade, referralsConverted, convertedAskers }: Score): string {
+  if (referralsMade === 0) return 'No referrals yet';
+  const converted = `${referralsConverted} of ${referralsMade} converted`;
+  return referralsConverted === 0 ? converted : `${converted}, for ${countOf(convertedAskers, 'asker', 'different askers')}`;
 }

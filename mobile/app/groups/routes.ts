@@ -4,6 +4,7 @@ export type GroupParams = {
   Groups: undefined;
   Group: { id: string };
   NewGroup: undefined;
+  GroupMembers: { id: string };
   GroupRequests: { id: string };
 };
 
@@ -11,5 +12,6 @@ export const groupPaths: Paths<GroupParams> = {
   Groups: 'groups',
   Group: 'groups/:id',
   NewGroup: 'groups/new',
+  GroupMembers: 'groups/:id/members',
   GroupRequests: 'groups/:id/requests',
 };

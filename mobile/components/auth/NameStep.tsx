@@ -1,24 +1,13 @@
 import { MAX_NAME_CHARACTERS, parseHandle } from '@vouch/contract/rules/accounts';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Capsules } from '@/components/Capsules';
-import { Field, FieldMessage } from '@/components/Field';
+import { Field } from '@/components/Field';
 import { Problem } from '@/components/Notice';
 import { useForm } from '@/hooks/useForm';
 import { useSaveProfile } from '@/hooks/useSaveProfile';
 import { optional, requiredText } from '@/lib/field-rules';
 import { useMe } from '@/stores/session';
-
-const TYPES = [
-  { value: 'member', label: 'Member', icon: 'person-outline' },
-  { value: 'business', label: 'Business', icon: 'storefront-outline' },
-] as const;
-
-const TYPE_HINTS = {
-  member: 'Ask, refer, buy and earn.',
-  business: 'All that a member does, with leads and paid collaborations too.',
-};
+import { AccountTypeChoice } from './AccountTypeChoice';
 
 export function NameStep({ onDone }: { onDone: () => void }): ReactElement {
   const me = useMe();
@@ -47,12 +36,7 @@ export function NameStep({ onDone }: { onDone: () => void }): ReactElement {
         onSubmitEditing={send}
         {...form.field('handle')}
       />
-      {type && (
-        <View className="gap-1.5">
-          <Capsules label="Account type" options={TYPES} value={type} onChange={setType} />
-          <FieldMessage hint={TYPE_HINTS[type]} />
-        </View>
-      )}
+      {type && <AccountTypeChoice value={type} onChange={setType} />}
       <Problem error={form.error} onRetry={send} />
       <Button label="Continue" isBusy={save.isBusy} onPress={send} />
     </>
