@@ -1,3 +1,4 @@
+import { postAsk, refer } from '../asks/testing';
 import type { Client, Demo } from '../testing/client';
 import { finishCheckout } from '../wallet/testing';
 
@@ -37,13 +38,22 @@ export async function openShop(demo: Demo, fields: object = {}) {
 
 /** An Ask of `asker`'s with a referral of an outside contact, which carries the listing. */
 export async function referListing(asker: Client, referrer: Client, listing: { id: string }) {
-  const { postId } = await asker.call('POST /asks', {
-    body: { text: 'Who makes a sturdy board?', feed: 'social', category: 'Food', isJob: false, rewardCoins: 0 },
-  });
-  const referral = await referrer.call('POST /asks/:id/referrals', {
-    params: { id: postId },
-    body: { refereeContact: 'maker@example.com', refereeName: 'Mo Maker', note: 'Made mine.' },
-  });
+  const ask = await postAsk(asker, { rewardCoins: 0 });
+  const referral = await refer(referrer, ask);
   await referrer.call('PUT /referrals/:id/listing', { params: { id: referral.id }, body: { listingId: listing.id } });
-  return { askId: postId, referralId: referral.id };
+  return { askId: ask.id, referralId: referral.id };
+}
+
+export async function balanceOf(user: Client): Promise<number> {
+  return (await user.call('GET /wallet')).balance;
+}
+
+export function readListing(user: Client, { id }: { id: string }) {
+  return user.call('GET /listings/:id', { params: { id } });
+}
+
+export function review(author: Client, listing: { id: string }, fields: object = {}) {
+  return author.call('POST /reviews', {
+    body: { targetType: 'listing', targetId: listing.id, rating: 5, text: 'Solid.', ...fields },
+  });
 }
