@@ -1,6 +1,7 @@
 import { ASK_LIMITS, daysAfter } from '@vouch/contract/rules/asks';
 import { formatMoney } from '@vouch/contract/rules/coins';
 import { channelOf } from '@vouch/contract/rules/contacts';
+import { describeDay } from '@vouch/contract/rules/time';
 import type { VNode } from 'preact';
 import type { Context } from '../platform/context';
 import type { InviteAnswer } from './answer-referral';
@@ -20,8 +21,6 @@ interface Props {
   ctx: Context;
   invite: Invite;
 }
-
-const longDate = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 
 function AnswerButton({ answer, label, look }: { answer: InviteAnswer; label: string; look?: string }): VNode {
   return (
@@ -69,7 +68,7 @@ function Answer({ ctx, invite: { ask, referral, askerName } }: Props): VNode {
 function StoredDetails({ invite: { ask, referral, askerName, referrerName } }: Props): VNode {
   const contact = channelOf(referral.refereeContact ?? '') === 'email' ? 'email address' : 'phone number';
   const days = ASK_LIMITS.keepDetailsDays;
-  const eraseDate = longDate.format(ask.eraseAt ?? daysAfter(ask.expiresAt, days));
+  const eraseDate = describeDay(ask.eraseAt ?? daysAfter(ask.expiresAt, days));
   const wasRevealed = referral.acceptedAt !== null || referral.status === 'converted';
   return (
     <section class="card">

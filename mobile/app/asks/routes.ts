@@ -2,6 +2,9 @@ import type { Paths } from '@/app/navigation/area';
 
 export type AskParams = {
   AskDetail: { id: string };
+  Shortlist: { id: string };
+  CloseAsk: { id: string; referralId?: string };
+  EditAsk: { id: string };
   OpenAsks: undefined;
   MyAsks: undefined;
   MyReferrals: undefined;
@@ -10,6 +13,9 @@ export type AskParams = {
 
 export const askPaths: Paths<AskParams> = {
   AskDetail: 'asks/:id',
+  Shortlist: 'asks/:id/referrals',
+  CloseAsk: 'asks/:id/close',
+  EditAsk: 'asks/:id/edit',
   OpenAsks: 'asks',
   MyAsks: 'my-asks',
   MyReferrals: 'my-referrals',

@@ -1,7 +1,8 @@
 import type { AskSummary } from '@vouch/contract/api/ask-summary';
-import { describeReward } from '@vouch/contract/rules/asks';
+import type { Ask } from '@vouch/contract/api/asks';
+import { describePayRecord, describeReward } from '@vouch/contract/rules/asks';
 import { statusAt } from '@vouch/contract/rules/asks-states';
-import { formatCoinsWithWorth } from '@vouch/contract/rules/coins';
+import { formatCoins, formatCoinsWithWorth } from '@vouch/contract/rules/coins';
 import { serverNow } from '@/lib/clock';
 import { formatDate, formatTimeLeft } from '@/lib/dates';
 
@@ -31,4 +32,25 @@ export function explainHold(rewardCoins: number, isJob: boolean, expiresAt: Date
   return rewardCoins === 1
     ? `${amount} is held now. It goes to ${winner}, or comes back on ${date}.`
     : `${amount} are held now. They go to ${winner}, or come back on ${date}.`;
+}
+
+function tookContact(ask: Ask): boolean {
+  return ask.timeline.some(({ event }) => event === 'firstAccept');
+}
+
+/** What follows from ending an open Ask with nobody chosen, said before it is done. */
+export function explainUnpaidEnd(ask: Ask): string {
+  const { contactAsks, paidAsks } = ask.payRecord;
+  const hasReward = ask.rewardCoins > 0;
+  const record = describePayRecord({ contactAsks: contactAsks + 1, paidAsks });
+  return [
+    hasReward &&
+      tookContact(ask) &&
+      `You took a contact, so your Asks will show “${record}”, and its referrer can report it.`,
+    hasReward && `The reward of ${formatCoins(ask.rewardCoins)} comes back to your wallet.`,
+    ask.referralCount > 0 && 'Referrers are told.',
+    'This cannot be undone.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
