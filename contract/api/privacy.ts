@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DELETION_VIEWS, FATES, MAX_REAPPLIED_AT_ONCE, parseReceipt } from '../rules/privacy';
+import { DELETION_VIEWS, FATES, MAX_REAPPLIED_AT_ONCE, MAX_REFERENCE_CHARACTERS, parseReceipt } from '../rules/privacy';
 import { Me } from './accounts';
 import type { Calls, Received } from './call';
 import { code, id, line, moment, pageOf, PageQuery, reason, typed } from './fields';
@@ -10,6 +10,9 @@ export const DeletionPreview = z.object({
   availableCoins: z.number(),
   /** What comes back to the wallet from escrows and holds that end. */
   returnedCoins: z.number(),
+  canCashOut: z.boolean(),
+  /** What becomes of those coins, in words. Null when there are none. */
+  coinsNotice: z.object({ title: z.string(), text: z.string() }).nullable(),
   lines: z.array(z.object({ fate: z.enum(FATES), title: z.string(), detail: z.string().optional() })),
 });
 export type DeletionPreview = Received<typeof DeletionPreview>;
@@ -78,7 +81,7 @@ export const privacyCalls = {
       coins: z
         .int({ error: 'Give the number of coins that you paid.' })
         .positive('Give the number of coins that you paid.'),
-      reference: line('The bank’s reference', 100),
+      reference: line('The bank’s reference', MAX_REFERENCE_CHARACTERS),
     }),
     reply: Deletion,
   },

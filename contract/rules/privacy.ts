@@ -3,6 +3,7 @@ import type { Parsed } from './parsed';
 export const ERASURE_WAIT_DAYS = 14;
 export const BACKUP_KEEP_DAYS = 14;
 export const MAX_REAPPLIED_AT_ONCE = 100;
+export const MAX_REFERENCE_CHARACTERS = 100;
 
 export const FATES = ['ends', 'erased', 'kept'] as const;
 export type Fate = (typeof FATES)[number];

@@ -1,5 +1,5 @@
 import { countOf } from '@vouch/contract/rules/text';
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { onlyRow } from '../platform/database/queries';
 import { dropMessagesTo } from '../platform/messages/outbox';
@@ -30,6 +30,11 @@ const BLANK_USER = {
   termsAcceptedAt: null,
   onboardedAt: null,
 } satisfies Partial<UserRow>;
+
+/** Also for a feature whose admin actions concern two people, and are filed under one of them. */
+export async function eraseAdminReasons(ctx: Context, which: SQL): Promise<void> {
+  await ctx.db.update(adminActions).set({ reason: ERASED_REASON }).where(which);
+}
 
 async function readUser(ctx: Context, userId: string): Promise<UserRow> {
   return onlyRow(await ctx.db.select().from(users).where(eq(users.id, userId)));
@@ -69,7 +74,7 @@ async function erase(ctx: Context, userId: string): Promise<void> {
     .update(users)
     .set({ ...BLANK_USER, frozenReason: frozenReason === null ? null : ERASED_REASON, erasedAt: ctx.now })
     .where(eq(users.id, userId));
-  await db.update(adminActions).set({ reason: ERASED_REASON }).where(eq(adminActions.userId, userId));
+  await eraseAdminReasons(ctx, eq(adminActions.userId, userId));
   await db.delete(businessProfiles).where(eq(businessProfiles.userId, userId));
   await db
     .delete(codeHolders)

@@ -1,4 +1,7 @@
 import type { Screens } from '@/app/navigation/area';
+import { ActivityScreen } from './ActivityScreen';
 import type { ActivityParams } from './routes';
 
-export const activityScreens: Screens<ActivityParams> = {};
+export const activityScreens: Screens<ActivityParams> = {
+  Activity: () => ActivityScreen,
+};

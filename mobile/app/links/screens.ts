@@ -1,4 +1,7 @@
 import type { Screens } from '@/app/navigation/area';
+import { SharedLinkScreen } from './SharedLinkScreen';
 import type { LinkParams } from './routes';
 
-export const linkScreens: Screens<LinkParams> = {};
+export const linkScreens: Screens<LinkParams> = {
+  SharedLink: () => SharedLinkScreen,
+};

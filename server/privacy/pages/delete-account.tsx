@@ -35,7 +35,7 @@ export function addDeletionPages(routes: Routes, parts: PersonalData[]): void {
     const userId = await findUserId(ctx, contact);
     if (!userId) return noAccountPage(ctx, proof, totalOf(await findOwed(ctx, contact)));
     const deletion = await findDeletion(ctx, userId);
-    return deletion ? receiptPage(deletion) : previewPage(ctx, proof, await previewDeletion(ctx, parts, userId));
+    return deletion ? receiptPage(deletion) : previewPage(proof, await previewDeletion(ctx, parts, userId));
   };
 
   const confirm: ProvenStep = (outside, proof, request) =>

@@ -42,8 +42,8 @@ function PreviewLines({ preview }: { preview: Preview }): VNode[] {
   });
 }
 
-export function previewPage(ctx: Context, proof: Proof, preview: Preview): PageContent {
-  const { availableCoins, returnedCoins, purgeAt } = preview;
+export function previewPage(proof: Proof, preview: Preview): PageContent {
+  const { coinsNotice, canCashOut, purgeAt } = preview;
   return cardPage(
     'Before you delete your account',
     <>
@@ -51,16 +51,15 @@ export function previewPage(ctx: Context, proof: Proof, preview: Preview): PageC
         The account of <b>{proof.checked.contact}</b> is hidden at once, and erased on {describeDay(purgeAt)}. Until
         then you can sign in and restore it.
       </p>
-      {availableCoins + returnedCoins > 0 && (
+      {coinsNotice && (
         <p class="notice">
-          You lose no coins. You have {worthOf(ctx, availableCoins)} available
-          {returnedCoins > 0 && `, and ${worthOf(ctx, returnedCoins)} will come back from what ends`}.
+          <b>{coinsNotice.title}.</b> {coinsNotice.text}
         </p>
       )}
       <a class="button grey" href="/app/delete-account">
         Sign in to download my data
       </a>
-      {availableCoins > 0 && (
+      {canCashOut && (
         <a class="button grey" href="/app/wallet/cash-out">
           Sign in to cash out first
         </a>
