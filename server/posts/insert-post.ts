@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
+import { preparedSql } from '../platform/database/queries';
 import { newId } from '../platform/ids';
 import { posts, postTopics } from './tables';
 import type { PostRow } from './visibility';
@@ -7,19 +8,20 @@ import type { PostRow } from './visibility';
 export type NewPost = Pick<PostRow, 'authorId' | 'kind' | 'feed' | 'text' | 'topics'> &
   Partial<Pick<PostRow, 'media' | 'groupId'>>;
 
-async function indexTopics(
-  ctx: Context,
-  postId: string,
-  { feed, topics }: Pick<NewPost, 'feed' | 'topics'>,
-): Promise<void> {
-  if (topics.length > 0) await ctx.db.insert(postTopics).values(topics.map((topic) => ({ feed, topic, postId })));
-}
+const value = sql.placeholder;
+
+const insertWithTopics = preparedSql(sql`
+  with post as (
+    insert into posts (id, author_id, kind, feed, text, topics, media, group_id, created_at)
+    values (${value('id')}, ${value('authorId')}, ${value('kind')}, ${value('feed')}, ${value('text')},
+      ${value('topics')}::text[], ${value('media')}::text::jsonb, ${value('groupId')}, ${value('now')})
+    returning id, feed, topics)
+  insert into post_topics (feed, topic, post_id) select feed, unnest(topics), id from post`);
 
 /** Publishes a post of any kind, and gives its id. The caller has checked what is in it. */
-export async function insertPost(ctx: Context, post: NewPost): Promise<string> {
+export async function insertPost(ctx: Context, { media = [], groupId = null, ...post }: NewPost): Promise<string> {
   const id = newId();
-  await ctx.db.insert(posts).values({ ...post, id, createdAt: ctx.now });
-  await indexTopics(ctx, id, post);
+  await insertWithTopics(ctx, { ...post, id, groupId, media: JSON.stringify(media), now: ctx.now });
   return id;
 }
 
@@ -29,5 +31,5 @@ export async function revisePost(ctx: Context, id: string, changes: Pick<NewPost
   if (post?.status !== 'published') return;
   await ctx.db.update(posts).set(changes).where(eq(posts.id, id));
   await ctx.db.delete(postTopics).where(eq(postTopics.postId, id));
-  await indexTopics(ctx, id, { ...post, ...changes });
+  for (const topic of changes.topics) await ctx.db.insert(postTopics).values({ feed: post.feed, topic, postId: id });
 }

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import type { Client } from '../testing/client';
 
@@ -18,4 +19,20 @@ export function blankImage(width = 64, height = 48, background = 'teal') {
 /** Gives the address. */
 export async function uploadImage(owner: Client): Promise<string> {
   return (await owner.call('POST /uploads', { body: asForm(await blankImage().jpeg().toBuffer()) })).url;
+}
+
+export function readFixture(name: string) {
+  return readFileSync(new URL(`../uploads/fixtures/${name}`, import.meta.url));
+}
+
+export async function uploadClip(owner: Client): Promise<string> {
+  return (await owner.call('POST /uploads', { body: asForm(readFixture('geotagged.webm')) })).url;
+}
+
+export function about({ id }: { id: string }, body?: object) {
+  return { params: { id }, body };
+}
+
+export async function askForDeletion(user: Client) {
+  await user.call('DELETE /me', { body: { code: await user.freshCode('delete') } });
 }
