@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { Client, TEST_PIN } from '../testing/client';
 import { startVouch, type VouchProcess } from '../testing/process';
@@ -50,11 +51,14 @@ describe.runIf(POSTGRES_URL)('two server processes on one PostgreSQL', () => {
   }
 
   afterAll(async () => {
-    const books = await first.books().finally(async () => {
-      await Promise.all(servers.map((server) => server.stop()));
-      await storage.remove();
-    });
-    expect(books).toMatchObject({ balanced: true });
+    const books = await first.books().finally(() => Promise.all(servers.map((server) => server.stop())));
+    // The server retries after a deadlock, so only PostgreSQL's own count, complete once the processes are gone, shows one.
+    const database = new pg.Client(storage.databaseUrl);
+    await database.connect();
+    const { rows } = await database.query('select deadlocks::int from pg_stat_database where datname = current_database()');
+    await database.end();
+    await storage.remove();
+    expect([books.balanced, rows]).toEqual([true, [{ deadlocks: 0 }]]);
     for (const server of servers) expect(server.output()).not.toContain('"level":50');
   });
 

@@ -26,7 +26,7 @@ export async function openWorld(demo: Demo, startingCoins: number[]) {
     const { by, call, request } = step;
     // The key changes only after a success, which shows that a refusal does not use one up.
     const key = request.key ?? `${world.holders[0]!.client.id} ${world.history.length}`;
-    const refusals = { ...step.refusals, account_frozen: by !== 'admin' && by.isFrozen };
+    const refusals: Record<string, boolean> = { ...step.refusals, account_frozen: by !== 'admin' && by.isFrozen };
     const expected = Object.keys(refusals).filter((code) => refusals[code]);
     const { status, body } = await (by === 'admin' ? admin : by.client).attempt(call, { ...request, key });
     const outcome = status === 200 ? 'ok' : body.code;
@@ -63,7 +63,7 @@ export async function openWorld(demo: Demo, startingCoins: number[]) {
       let cursor;
       do {
         const page = await client.call('GET /wallet', { query: { cursor } });
-        for (const { state, amount } of page.transactions) sums[state] += amount;
+        for (const { state, amount } of page.transactions) sums[state as keyof typeof sums] += amount;
         cursor = page.nextCursor;
       } while (cursor);
       expect([sums.settled, sums.pending + pending]).toEqual([available + pending, 0]);
