@@ -95,6 +95,12 @@ export const payoutCalls = {
     body: z.object({ ids, reason }),
     reply: Decided,
   },
+  'POST /admin/cashouts/already-paid': {
+    summary: 'While payouts are paused after a restore, record that the bank has paid cashouts that show as requested',
+    access: 'admin',
+    body: z.object({ ids, reference }),
+    reply: Decided,
+  },
   'POST /admin/payout-batches': {
     summary: 'Make a batch of the approved cashouts that are in none, leaving out frozen users',
     access: 'admin',

@@ -78,7 +78,7 @@ export const deskCalls = {
     reply: DeskPayment,
   },
   'GET /admin/users': {
-    summary: 'Find users by name, handle, contact or id, newest first',
+    summary: 'Find users by name, handle, contact, id or the id of a cashout, newest first',
     access: 'admin',
     query: PageQuery.extend({
       q: search,

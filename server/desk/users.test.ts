@@ -20,7 +20,7 @@ it('finds a user by name, handle, contact or id, as an operator would type them'
 
 it('shows a user’s ledger as they see it, and their bank by its last digits', async () => {
   const user = await signUpPayee(vouch, { bank: { accountNumber: '8675309' } });
-  await cashOut(user, 600);
+  expect(await find({ q: (await cashOut(user, 600)).id })).toEqual([user.id]);
   const params = { id: user.id };
   expect(await admin.call('GET /admin/users/:id/wallet', { params })).toEqual(await user.call('GET /wallet'));
   const account = await admin.call('GET /admin/users/:id', { params });

@@ -3,7 +3,7 @@ import type { Served } from '@vouch/contract/api/call';
 import type { DeskUser, DeskUserDetail } from '@vouch/contract/api/desk';
 import { id as anId } from '@vouch/contract/api/fields';
 import { parseContact } from '@vouch/contract/rules/contacts';
-import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { toUser, type UserRow } from '../accounts/people';
 import { businessProfiles, users } from '../accounts/tables';
 import type { Context } from '../platform/context';
@@ -20,7 +20,8 @@ function toDeskUser(ctx: Context, row: UserRow): Served<typeof DeskUser> {
 
 function isFoundBy(ctx: Context, typed: string): SQL {
   const id = anId.safeParse(typed).data;
-  if (id) return eq(users.id, id);
+  // A bank names a returned payout by the cashout's id, so that finds its user too.
+  if (id) return sql`${users.id} = coalesce((select user_id from cashouts where id = ${id}), ${id})`;
   const contact = parseContact(typed, ctx.settings.DEFAULT_COUNTRY).value;
   return contact ? eq(users.contact, contact) : matchesWords(users.search, typed);
 }

@@ -1,13 +1,14 @@
+import type { CashoutState } from '@vouch/contract/rules/cashouts';
 import type { Paths } from '@/app/navigation/area';
 
 export type AdminParams = {
   Admin: undefined;
-  AdminCashouts: undefined;
+  AdminCashouts: { state?: CashoutState; userId?: string; batchId?: string } | undefined;
   AdminBatches: undefined;
-  AdminPayments: undefined;
+  AdminPayments: { userId?: string } | undefined;
   AdminUsers: undefined;
   AdminUser: { id: string };
-  AdminAudit: undefined;
+  AdminAudit: { userId?: string } | undefined;
   AdminBooks: undefined;
 };
 

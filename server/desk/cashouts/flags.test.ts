@@ -87,6 +87,7 @@ it('flags card money for 30 days, and logs the flag when the cashout is approved
   expect(await flagsOfNewCashout(user)).toEqual(['cardMoney']);
   const admin = await vouch.admin();
   await decide(admin, 'approve', await latestRowOf(user));
+  expect((await auditOf(admin, user))[0].reason).toBe('Chosen despite: Recent card money');
   expect(JSON.stringify(await user.call('GET /cashouts'))).not.toContain('card');
   await vouch.advance(2 * DAY_SECONDS);
   expect(await flagsOfNewCashout(user)).toEqual([]);

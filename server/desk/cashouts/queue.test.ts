@@ -84,3 +84,38 @@ it('refuses every admin call to a member and to a visitor', async () => {
     expect(await vouch.visitor.refused(name, request), name).toMatchObject({ status: 401 });
   }
 });
+
+describe('after a restore', () => {
+  it('sends out no money until the operator confirms both checks, but records what the bank has paid', async () => {
+    const user = await signUpPayee(vouch);
+    const batched = await approvedCashout(admin, user, 500);
+    const params = { id: (await admin.call('POST /admin/payout-batches')).id };
+    const [revived, waiting] = [await cashOut(user, 600), await cashOut(user, 700)];
+    const alreadyPaid = { body: { ids: [revived.id], reference: 'RUN-2' } };
+    expect(await admin.refused('POST /admin/cashouts/already-paid', alreadyPaid)).toMatchObject({
+      code: 'payouts_running',
+    });
+    await vouch.query(`update deployment set payouts_paused_at = '2027-01-01'`);
+
+    expect((await admin.call('GET /admin/overview')).payoutsPausedAt).not.toBeNull();
+    for (const name of ['POST /admin/cashouts/approve', 'POST /admin/payout-batches'] as const)
+      expect(await admin.refused(name, { body: { ids: [waiting.id] } })).toMatchObject({ code: 'payouts_paused' });
+    expect(await admin.refused('GET /admin/payout-batches/:id/file', { params })).toMatchObject({
+      code: 'payouts_paused',
+    });
+    await decide(admin, 'paid', batched);
+    expect((await admin.call('POST /admin/cashouts/already-paid', alreadyPaid)).items).toMatchObject([
+      { state: 'paid' },
+    ]);
+    expect(await user.call('GET /wallet')).toMatchObject({ balance: 3_900, pending: 700 });
+
+    const halfDone = await admin.refused('POST /admin/payouts/resume', { body: { bankChecked: true } });
+    expect(halfDone.message).toContain('deletions');
+    await admin.call('POST /admin/payouts/resume', { body: { bankChecked: true, deletionsApplied: true } });
+    expect((await auditOf(admin))[0]).toMatchObject({
+      action: 'Resumed payouts after a restore',
+      admin: { id: admin.id },
+    });
+    expect((await decide(admin, 'approve', waiting)).items).toMatchObject([{ state: 'approved' }]);
+  });
+});

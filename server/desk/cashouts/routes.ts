@@ -1,6 +1,6 @@
 import { done, type Routes } from '../../platform/http/routes';
 import { moveCashouts } from '../../wallet/cashouts/move-cashouts';
-import { approveCashouts, viewDecided } from './decide-cashouts';
+import { approveCashouts, recordAlreadyPaid, viewDecided } from './decide-cashouts';
 import { listQueue } from './list-queue';
 import { listUnflagged } from './list-unflagged';
 import { resumePayouts } from './resume-payouts';
@@ -22,6 +22,10 @@ export function queueRoutes(routes: Routes): void {
   });
   routes.write('POST /admin/cashouts/bounced', {
     act: async (ctx, { body }) => void (await moveCashouts(ctx, 'bounce', body.ids, { reason: body.reason })),
+    reply: viewDecided,
+  });
+  routes.write('POST /admin/cashouts/already-paid', {
+    act: (ctx, { body }) => recordAlreadyPaid(ctx, body.ids, body.reference),
     reply: viewDecided,
   });
   routes.write('POST /admin/payouts/resume', { act: resumePayouts, reply: done });
