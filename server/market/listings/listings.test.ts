@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { uploadImage } from '../../posts/testing';
 import type { Client } from '../../testing/client';
 import { serverForFile } from '../../testing/server';
-import { buy, list, openShop, readListing, step } from '../testing';
+import { buy, list, openShop, readListing, review, step } from '../testing';
 
 const vouch = await serverForFile();
 
@@ -103,4 +103,17 @@ test('a block hides a seller’s listings', async () => {
   await seller.call('PUT /users/:id/block', { params: { id: buyer.id } });
   expect(await titlesFor(buyer, { sellerId: seller.id })).toEqual([]);
   expect((await buyer.refused('POST /orders', { body: { listingId: listing.id, coinsUsed: 1000 } })).status).toBe(404);
+});
+
+test('a moderator can remove a reported review and a reported listing', async () => {
+  const { seller, buyer, listing } = await openShop(vouch);
+  const admin = await vouch.admin();
+  async function reportAndRemove(reporter: Client, targetType: string, targetId: string) {
+    const { id } = await reporter.call('POST /reports', { body: { targetType, targetId, reason: 'Spam' } });
+    await admin.call('POST /admin/reports/:id/decide', { params: { id }, body: { outcome: 'remove', reason: 'Spam' } });
+  }
+  await reportAndRemove(seller, 'review', (await review(buyer, listing)).id);
+  expect((await readListing(buyer, listing)).reviewCount).toBe(0);
+  await reportAndRemove(buyer, 'listing', listing.id);
+  expect((await seller.call('GET /me/listings')).items).toEqual([]);
 });
