@@ -2,6 +2,7 @@ import type { Referral } from '@vouch/contract/api/referrals';
 import { type ReactElement, useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/navigate';
 import { CloseBar } from '@/components/asks/CloseBar';
+import { NotClosable } from '@/components/asks/NotClosable';
 import { preselect, WinnerChoice } from '@/components/asks/WinnerChoice';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
@@ -37,7 +38,7 @@ export function CloseAskScreen({ route }: ScreenProps<'CloseAsk'>): ReactElement
       footer={closable && list.data && <CloseBar ask={closable} winner={winner} />}
     >
       <Loaded query={query}>
-        {({ isJob }) =>
+        {(ask) =>
           closable ? (
             <PagedList
               list={list}
@@ -46,7 +47,7 @@ export function CloseAskScreen({ route }: ScreenProps<'CloseAsk'>): ReactElement
                 list.items.length > 0 && (
                   <>
                     <Text role="heading" variant="title">
-                      {isJob ? 'Who did you hire?' : 'Who did you go with?'}
+                      {ask.isJob ? 'Who did you hire?' : 'Who did you go with?'}
                     </Text>
                     <Text color="muted">
                       Their referrer gets the credit. Everyone else hears that another was chosen.
@@ -65,11 +66,7 @@ export function CloseAskScreen({ route }: ScreenProps<'CloseAsk'>): ReactElement
               }
             />
           ) : (
-            <EmptyState
-              icon="lock-closed-outline"
-              title="This Ask cannot be closed"
-              text="It has ended, or it is not yours to close."
-            />
+            <NotClosable ask={ask} />
           )
         }
       </Loaded>
