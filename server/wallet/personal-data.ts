@@ -1,26 +1,15 @@
 import { countOf } from '@vouch/contract/rules/text';
 import { and, count, eq, inArray, isNotNull, sum } from 'drizzle-orm';
-import { readHoldings } from '../ledger/wallets';
 import type { Context } from '../platform/context';
 import { onlyRow } from '../platform/database/queries';
 import { exportRows, type PersonalData, type PreviewLine } from '../platform/personal-data';
 import { viewBank } from './bank/bank-account';
-import { isFrozen, startClosingPayout } from './cashouts/closing-payout';
+import { startClosingPayout } from './cashouts/closing-payout';
 import { cancelPending } from './payments/cancel-payments';
 import { listPending } from './payments/payment-rows';
 import { bankAccounts, cashouts, payments, payoutBatches, walletDevices, walletPins } from './tables';
 import { viewSecurity } from './view-wallet';
 import { worthOf } from './worth';
-
-async function previewRemainder(ctx: Context, userId: string, lastFour?: string): Promise<PreviewLine | false> {
-  const { available, escrow } = await readHoldings(ctx, userId);
-  if (available + escrow === 0) return false;
-  const detail =
-    lastFour && !(await isFrozen(ctx, userId))
-      ? `What is left on the day of erasure, of any size, is paid to your bank account ending in ${lastFour}.`
-      : 'What is left on the day of erasure is recorded as owed to you. Claim it with your receipt, or on the deletion page.';
-  return { fate: 'kept', title: 'Your coins are never forfeited', detail };
-}
 
 async function preview(ctx: Context, userId: string): Promise<PreviewLine[]> {
   const { hasPin, bank } = await viewSecurity(ctx, userId);
@@ -34,7 +23,6 @@ async function preview(ctx: Context, userId: string): Promise<PreviewLine[]> {
       .where(and(own, inArray(cashouts.state, ['requested', 'approved']))),
   );
   const lines: (PreviewLine | false)[] = [
-    await previewRemainder(ctx, userId, bank?.lastFour),
     topUps > 0 && {
       fate: 'ends',
       title: countOf(topUps, 'unconfirmed top-up'),

@@ -5,6 +5,7 @@ import { NotLoaded } from '@/components/Loaded';
 import { PersonPicker } from '@/components/PersonPicker';
 import { Screen } from '@/components/Screen';
 import { SendForm } from '@/components/wallet/SendForm';
+import { UnresolvedPayments } from '@/components/wallet/UnresolvedPayments';
 import { useRead } from '@/hooks/useRead';
 
 export function SendScreen({ route }: ScreenProps<'Send'>): ReactElement {
@@ -17,6 +18,8 @@ export function SendScreen({ route }: ScreenProps<'Send'>): ReactElement {
   if (recipient) return <SendForm recipient={recipient} onChange={() => setPicked(null)} />;
   return (
     <Screen title="Send coins">
+      <UnresolvedPayments />
+
       {picked === null ? <PersonPicker onPick={setPicked} /> : <NotLoaded query={named} />}
     </Screen>
   );

@@ -63,7 +63,7 @@ export function SetPinScreen(): ReactElement {
         </>
       ) : (
         <>
-          <Text color="muted">Choose six digits that nobody would guess. You enter them whenever coins leave you.</Text>
+          <Text color="muted">Choose six digits that nobody would guess. You enter them whenever you pay someone.</Text>
           <CodeField isPin autoFocus label="New PIN" {...choice.field('pin')} />
           <CodeField isPin label="Repeat it" {...repeat.field('pin')} />
         </>

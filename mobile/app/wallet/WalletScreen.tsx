@@ -41,14 +41,11 @@ export function WalletScreen(): ReactElement {
         flushHeader
         extraData={items}
         header={
-          <View>
+          <View className="gap-3 px-3">
             {wallet && <WalletPanel wallet={wallet} />}
-            <View className="gap-3 px-3">
-              <View />
-              <UnresolvedPayments />
-              <PauseNotice />
-              <WaitingTopUps />
-            </View>
+            <UnresolvedPayments />
+            <PauseNotice />
+            <WaitingTopUps />
           </View>
         }
         renderItem={(txn, index) => <TransactionRow txn={txn} newer={items[index - 1]} older={items[index + 1]} />}

@@ -13,6 +13,7 @@ import { thisDevice } from '@/stores/wallet';
 import { withPin } from './confirmation';
 import { dropDeviceSecret, keepDeviceSecret } from './device-secret';
 
+const ROW = { icon: 'finger-print', label: 'Face or fingerprint' } as const;
 const DEVICE_NAME = Platform.OS === 'ios' ? 'iPhone or iPad' : 'Android device';
 
 async function enrol(): Promise<void> {
@@ -37,18 +38,20 @@ export function BiometricsGroup({ hasPin, devices }: WalletSecurity): ReactEleme
   const own = devices.find(({ id }) => id === ownId);
   const turnOn = useAction(enrol);
   const remove = useAction(revoke);
-  const offer = hasPin ? 'Confirm payments without typing your PIN' : 'Set a PIN first';
 
   return (
     <Group title="Biometrics" note="Resetting your PIN turns biometrics off on every device.">
-      <SwitchRow
-        icon="finger-print"
-        label="Face or fingerprint"
-        detail={isSupported ? offer : 'Not available on this device'}
-        value={!!own}
-        disabled={(!own && !(isSupported && hasPin)) || turnOn.isBusy || remove.isBusy}
-        onChange={() => void (own ? remove.run(own.id) : turnOn.run())}
-      />
+      {isSupported || own ? (
+        <SwitchRow
+          {...ROW}
+          detail={hasPin ? 'Confirm payments without typing your PIN' : 'Set a PIN first'}
+          value={!!own}
+          disabled={!hasPin || turnOn.isBusy || remove.isBusy}
+          onChange={() => void (own ? remove.run(own.id) : turnOn.run())}
+        />
+      ) : (
+        <Row {...ROW} detail="Not available on this device" />
+      )}
       {devices
         .filter((device) => device !== own)
         .map(({ id, name, createdAt }) => (

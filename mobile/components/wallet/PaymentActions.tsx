@@ -1,7 +1,8 @@
+import { StackActions } from '@react-navigation/native';
 import type { Payment } from '@vouch/contract/api/payments';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { goBack, openScreen, replaceScreen } from '@/app/navigation/navigate';
+import { goBack, navigationRef, replaceScreen } from '@/app/navigation/navigate';
 import { Button, MoneyButton } from '@/components/Button';
 import { useWrite } from '@/hooks/useWrite';
 import { confirm } from '@/stores/dialog';
@@ -36,14 +37,14 @@ export function PaymentActions({ id, state, method, coins, orderId, checkoutUrl 
         <Button
           variant={state === 'paid' ? 'black' : 'grey'}
           label="View order"
-          onPress={() => (state === 'pending' ? openScreen : replaceScreen)('Order', { id: orderId })}
+          onPress={() => navigationRef.dispatch(StackActions.popTo('Order', { id: orderId }))}
         />
+      )}
+      {!orderId && !checkoutUrl && (
+        <Button variant={state === 'declined' ? 'grey' : 'black'} label="Done" onPress={goBack} />
       )}
       {!orderId && state === 'pending' && (
         <MoneyButton variant="grey" label="Cancel this payment" isBusy={cancel.isBusy} onPress={askToCancel} />
-      )}
-      {!orderId && state !== 'pending' && (
-        <Button variant={state === 'declined' ? 'grey' : 'black'} label="Done" onPress={goBack} />
       )}
     </>
   );

@@ -39,7 +39,7 @@ function Part({ label, coins, onPress }: { label: string; coins: number; onPress
 export function WalletPanel({ wallet }: { wallet: Wallet }): ReactElement {
   const canMoveCoins = useCanMoveCoins();
   return (
-    <View className="gap-4 rounded-b-sheet bg-white px-3 pb-4">
+    <View className="-mx-3 gap-4 rounded-b-sheet bg-white px-3 pb-4">
       <View className="flex-row flex-wrap gap-2">
         <Part label="Available" coins={wallet.available} />
         <Part label="Pending" coins={wallet.pending} onPress={() => openScreen('Escrow', { kind: 'hold' })} />

@@ -10,7 +10,7 @@ import { sealPayee } from '../bank/payee';
 import { cashouts } from '../tables';
 import { openCashout } from './open-cashout';
 
-export async function isFrozen(ctx: Context, userId: string): Promise<boolean> {
+async function isFrozen(ctx: Context, userId: string): Promise<boolean> {
   return (await ctx.db.$count(users, and(eq(users.id, userId), isNotNull(users.frozenReason)))) > 0;
 }
 
