@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { approvedCashout, decide, setFrozen, signUpPayee } from '../server/desk/testing';
-import { cashOut, finishCheckout, linkBank } from '../server/wallet/testing';
+import { cashOut, finishCheckout, linkBank, TEST_IBAN } from '../server/wallet/testing';
 import { checkScreen, expect, test } from './support';
 
 const WIDE = { viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false };
@@ -17,7 +17,7 @@ async function signUpFlagged(demo) {
   const user = await signUpPayee(demo, { displayName: 'Maximiliana Featherstonehaugh-Cholmondeley', coins: 300 });
   const payment = await user.call('POST /payments', { body: { method: 'card', coins: 45_000 } });
   await finishCheckout(payment.checkoutUrl, 'approve');
-  await linkBank(user, { holderName: 'M. Featherstonehaugh' });
+  await linkBank(user, { holderName: 'M. Featherstonehaugh', iban: TEST_IBAN });
   return user;
 }
 

@@ -4,9 +4,9 @@ import { checkScreen, expect, test } from './support';
 test('a member reports a post, and an admin removes it and freezes its author', async ({ demo, open }) => {
   const author = await demo.signUp({ displayName: 'Rex Spammer' });
   const reader = await demo.signUp({ displayName: 'Ana Ruiz' });
-  const { id } = await publish(author, { text: 'Double your coins overnight. Send me 500 and see.' });
+  const { id } = await publish(author, { text: 'Double your coins overnight. Send me 500 and see.', topics: ['Food'] });
 
-  const phone = await open(reader, `/app/posts/${id}`);
+  const phone = await open(reader);
   await phone
     .getByRole('button', { name: /More|options/i })
     .first()
