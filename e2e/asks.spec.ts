@@ -78,7 +78,7 @@ test('a plumber is asked for, referred, answers on the invite page, and is chose
   await card.scrollIntoViewIfNeeded();
   await checkScreen(ana, 'shortlist-pending');
   await press(ana, 'Accept Pat Novak');
-  await expect(card).toContainText(/\+14155552671.*Call.*Text/);
+  await expect(card).toContainText(/\+1 415 555 2671.*Call.*Text/);
   await checkScreen(ana, 'shortlist-accepted');
   await press(ana, 'Choose Pat Novak');
   await press(ana, 'Close without choosing');
@@ -244,6 +244,7 @@ test('a close whose reply is lost shows that it was paid, and nothing can be pai
   await press(page, 'Close and pay');
   await press(page, 'Pay 200 coins');
   await sees(page, 'This Ask is closed');
+  await checkScreen(page, 'close-already');
   await sees(page, 'The reward was paid.');
   expect(await referrer.call('GET /wallet')).toMatchObject({ balance: 200 });
 

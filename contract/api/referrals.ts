@@ -21,6 +21,8 @@ export const Referral = z.object({
   referee: Person.nullable(),
   refereeName: z.string().nullable(),
   refereeContact: z.string().nullable(),
+  /** The same contact, spaced for reading. */
+  contactLabel: z.string(),
   /** What the owner sees in place of the contact, unless the referral is accepted or chosen. */
   maskedContact: z.string().nullable(),
   note: z.string(),

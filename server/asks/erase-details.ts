@@ -3,11 +3,26 @@ import type { Context } from '../platform/context';
 import { lockAsksOfReferrals } from './locks';
 import { hashContact } from './referee-contacts';
 import { rejectReferrals } from './reject-referrals';
-import { referrals } from './tables';
+import { type ReferralRow, referrals } from './tables';
 
 const NO_CONTACT = { refereeContact: null, contactHash: null };
 
-/** Leaves the outcome and nothing about the person, not even which other referrals named them. Gives the count. */
+/** Where an erased referral was the earliest of several, the next becomes the earliest. */
+async function regroup(ctx: Context, erased: Pick<ReferralRow, 'id' | 'askId'>[]): Promise<void> {
+  await ctx.db.execute(sql`
+    update referrals set group_id = remaining.earliest_id
+    from (
+      select referrals.id, first_value(referrals.id) over (partition by group_id order by referrals.id) as earliest_id
+      from jsonb_to_recordset(${JSON.stringify(erased)}::text::jsonb) as erased (id uuid, "askId" uuid)
+      join referrals on ask_id = erased."askId" and group_id = erased.id and erased_at is null
+    ) as remaining
+    where referrals.id = remaining.id`);
+}
+
+/**
+ * Leaves the outcome and nothing about the person, not even which other referrals named them. Gives the count.
+ * Their Asks are locked.
+ */
 export async function eraseDetails(ctx: Context, which: SQL): Promise<number> {
   const erased = await ctx.db
     .update(referrals)
@@ -20,7 +35,8 @@ export async function eraseDetails(ctx: Context, which: SQL): Promise<number> {
       erasedAt: ctx.now,
     })
     .where(and(which, isNull(referrals.erasedAt)))
-    .returning({ id: referrals.id });
+    .returning({ id: referrals.id, askId: referrals.askId });
+  if (erased.length > 0) await regroup(ctx, erased);
   return erased.length;
 }
 

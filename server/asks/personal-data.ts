@@ -70,6 +70,7 @@ async function windDown(ctx: Context, userId: string): Promise<void> {
 
 async function erase(ctx: Context, userId: string): Promise<void> {
   const ownAsks = eq(asks.ownerId, userId);
+  await lockAsksOfReferrals(ctx, sql`${involving(userId)} and ${isNull(referrals.erasedAt)}`);
   await eraseDetails(ctx, involving(userId));
   await ctx.db
     .update(referrals)

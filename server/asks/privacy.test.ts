@@ -29,7 +29,7 @@ const SECRETS = {
 };
 const secretsIn = (text) =>
   Object.keys(SECRETS)
-    .filter((name) => text.includes(SECRETS[name]))
+    .filter((name) => text.replace(/(?<=\d) (?=\d)/g, '').includes(SECRETS[name]))
     .sort();
 const storedText = async () => JSON.stringify(await vouch.dump());
 
@@ -158,9 +158,13 @@ describe('the invite page', () => {
     const rival = await vouch.signUp();
     const [first, second] = [await refer(referrer, ask), await refer(rival, ask)];
     expect(await answerInvite(first, 'removeDetails')).toContain('Your details are removed');
-    const gone = { refereeName: null, refereeContact: null, maskedContact: null, note: '' };
+    const gone = { refereeName: null, refereeContact: null, maskedContact: null, note: '', duplicate: null };
     expect(await readReferral(owner, first)).toMatchObject({ ...gone, rejection: 'detailsRemoved' });
-    expect(await readReferral(owner, second)).toMatchObject({ status: 'pending', refereeName: 'Pat Plumber' });
+    expect(await readReferral(owner, second)).toMatchObject({
+      status: 'pending',
+      refereeName: 'Pat Plumber',
+      duplicate: null,
+    });
 
     await closeAsk(owner, ask, { referralId: second.id });
     await answerInvite(second, 'removeDetails');

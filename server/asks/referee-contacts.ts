@@ -1,4 +1,5 @@
 import { channelOf, inboxOf } from '@vouch/contract/rules/contacts';
+import { formatIncompletePhoneNumber } from 'libphonenumber-js/min';
 import type { Context } from '../platform/context';
 
 const INVITE_TOKEN_CHARACTERS = 24;
@@ -11,6 +12,10 @@ export function hashContact(ctx: Context, contact: string): string {
 /** Says what kind of contact it is, and too little to guess it from a name. */
 export function maskContact(contact: string): string {
   return channelOf(contact) === 'email' ? `${contact.slice(0, 1)}•••@•••` : `••• ••• ••${contact.slice(-2)}`;
+}
+
+export function labelContact(contact: string): string {
+  return channelOf(contact) === 'email' ? contact : formatIncompletePhoneNumber(contact);
 }
 
 /** Derived rather than stored, so that the referrer can have the link again and a copy of the database cannot. */

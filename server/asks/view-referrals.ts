@@ -5,7 +5,7 @@ import { loadConnections } from '../accounts/network';
 import { loadPeople, type ServedUser } from '../accounts/people';
 import type { UserContext } from '../platform/context';
 import type { ReferralOnAsk } from './locks';
-import { invitePathOf, inviteTokenOf, maskContact } from './referee-contacts';
+import { invitePathOf, inviteTokenOf, labelContact, maskContact } from './referee-contacts';
 import type { ReferralRow } from './tables';
 import { referralActionsOf, type Role, roleIn } from './transitions';
 
@@ -69,10 +69,12 @@ function toReferral(
   const referee = refereeUserId ? person(refereeUserId) : null;
   // What a person wrote, and what was written about them, is hidden from their deletion request on.
   const isHidden = referrer.status === 'deleted' || referee?.status === 'deleted';
+  const details = isHidden ? NO_DETAILS : detailsFor(ctx, role, referral);
   return {
     ...{ id, askId, role, referrerId, referrer, refereeUserId, referee, answer, status, rejection },
     ...{ createdAt, acceptedAt, settledAt, erasedAt },
-    ...(isHidden ? NO_DETAILS : detailsFor(ctx, role, referral)),
+    ...details,
+    contactLabel: details.refereeContact ? labelContact(details.refereeContact) : '',
     ...(person(ask.ownerId).status === 'deleted' && { rejectionReason: null }),
     connection: null,
     duplicate: role === 'owner' && hasDuplicates ? { groupId, isEarliest: groupId === id } : null,

@@ -47,7 +47,7 @@ export function AskDetailScreen({ route: { params } }: ScreenProps<'AskDetail'>)
               <Row
                 icon="chatbubbles-outline"
                 label="Comments"
-                detail={isOwner ? 'Consult friends before you decide' : 'Everyone can read them, so leave contacts out'}
+                detail={isOwner ? 'Consult friends before you decide' : 'Public, so leave contacts out'}
                 onPress={() => openScreen('PostDetail', { id })}
               />
             </Group>

@@ -16,7 +16,7 @@ import { describeOutcome, statusBadgeOf } from './referral-words';
 
 /** A referral as the member whom it names sees it. */
 export function AnswerCard({ referral, ask }: { referral: Referral; ask: AskSummary }): ReactElement {
-  const { id, referrer, answer, refereeContact } = referral;
+  const { id, referrer, answer, contactLabel } = referral;
   const { currency } = useConfig();
   const [isAnswering, setIsAnswering] = useState(false);
   const decline = useWrite('POST /referrals/:id/decline');
@@ -45,8 +45,8 @@ export function AnswerCard({ referral, ask }: { referral: Referral; ask: AskSumm
       {canAnswer && (
         <>
           <Text variant="small">
-            {refereeContact
-              ? `You are interested, and gave ${refereeContact} for the asker.`
+            {contactLabel
+              ? `You are interested, and gave ${contactLabel} for the asker.`
               : 'The asker sees your profile, and no contact until you give one.'}
             {ask.rewardCoins > 0 &&
               ` ${referrer.displayName} is rewarded if you are ${ask.isJob ? 'hired' : 'chosen'}.`}
@@ -55,8 +55,8 @@ export function AnswerCard({ referral, ask }: { referral: Referral; ask: AskSumm
             <Button
               capsule
               className="grow"
-              variant={refereeContact ? 'outline' : 'black'}
-              label={refereeContact ? 'Change contact' : 'Interested'}
+              variant={contactLabel ? 'outline' : 'black'}
+              label={contactLabel ? 'Change contact' : 'Interested'}
               onPress={() => setIsAnswering(true)}
             />
             <Button

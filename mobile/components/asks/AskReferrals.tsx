@@ -11,6 +11,7 @@ import { useMe } from '@/stores/session';
 import { ReferralCard } from './ReferralCard';
 
 const SHOWN_REFERRALS = 5;
+const PAY_RECORD_NOTE = 'If you accept a contact and the Ask then ends unpaid, your pay record shows it.';
 
 /** The start of the owner's shortlist, or the caller's own referrals. */
 export function AskReferrals({ ask }: { ask: Ask }): ReactElement | null {
@@ -30,7 +31,10 @@ export function AskReferrals({ ask }: { ask: Ask }): ReactElement | null {
     ) : null;
   }
   return (
-    <Section title={isOwner ? 'Your shortlist' : 'Your referrals'}>
+    <Section
+      title={isOwner ? 'Your shortlist' : 'Your referrals'}
+      note={isOwner && ask.status === 'open' && ask.rewardCoins > 0 ? PAY_RECORD_NOTE : undefined}
+    >
       {ask.referrals.slice(0, SHOWN_REFERRALS).map((referral) => (
         <ReferralCard key={referral.id} referral={referral} ask={ask} />
       ))}

@@ -19,10 +19,10 @@ export function AskStrip({ ask }: { ask: AskSummary }): ReactElement {
   const canRefer = ask.ownerId !== useMe().id && isOpen;
   const isFunded = isOpen && ask.rewardCoins > 0;
   const { reward, fate } = describeEscrow(ask, useConfig().currency);
-  const facts = [fate, describeAskState(ask), countOf(ask.referralCount, 'referral')].filter(Boolean).join(' · ');
+  const facts = `${describeAskState(ask)} · ${countOf(ask.referralCount, 'referral')}`;
   return (
     <Strip
-      aria-label={`${canRefer ? 'Refer' : 'Open Ask'}: ${reward}, ${facts}`}
+      aria-label={`${canRefer ? 'Refer' : 'Open Ask'}: ${[reward, fate, facts].filter(Boolean).join(', ')}`}
       onPress={() => openScreen('AskDetail', { id: ask.id })}
     >
       <IconDisc icon={ask.isJob ? 'briefcase-outline' : 'megaphone-outline'} tone={isFunded ? 'coin' : 'neutral'} />
@@ -30,6 +30,7 @@ export function AskStrip({ ask }: { ask: AskSummary }): ReactElement {
         <Text weight="bold" color={isFunded ? 'coin' : 'heading'}>
           {reward}
         </Text>
+        {!!fate && <Text variant="meta">{fate}</Text>}
         <Text variant="meta">{facts}</Text>
       </View>
       {canRefer ? (

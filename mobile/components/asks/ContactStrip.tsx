@@ -16,12 +16,12 @@ async function openContact(scheme: 'tel' | 'sms' | 'mailto', contact: string): P
   );
 }
 
-function RevealedContact({ contact }: { contact: string }): ReactElement {
+function RevealedContact({ contact, label }: { contact: string; label: string }): ReactElement {
   const look = { capsule: true, variant: 'outline', className: 'flex-1' } as const;
   return (
     <View className="gap-2 rounded-strip border border-line p-2.5">
       <Text selectable variant="heading">
-        {contact}
+        {label}
       </Text>
       <View className="flex-row gap-2">
         {channelOf(contact) === 'email' ? (
@@ -39,8 +39,8 @@ function RevealedContact({ contact }: { contact: string }): ReactElement {
 
 /** The contact as the Ask's owner has it: masked until they accept. */
 export function ContactStrip({ referral }: { referral: Referral }): ReactElement | null {
-  const { refereeContact, maskedContact, status, actions } = referral;
-  if (refereeContact) return <RevealedContact contact={refereeContact} />;
+  const { refereeContact, contactLabel, maskedContact, status, actions } = referral;
+  if (refereeContact) return <RevealedContact contact={refereeContact} label={contactLabel} />;
   if (!actions.includes('choose')) return null;
   const waiting =
     status === 'accepted' ? 'Their contact shows here when they give one.' : 'They have not given a contact yet.';

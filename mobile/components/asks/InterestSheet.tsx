@@ -16,7 +16,7 @@ export function InterestSheet({ referral, onClose }: { referral: Referral; onClo
   );
   const send = form.submit((body) => answer.run({ params: { id: referral.id }, body }));
   return (
-    <Sheet isOpen title="How can they reach you?" onClose={onClose} hasUnsaved={form.isUnsaved}>
+    <Sheet isOpen title="Your contact" onClose={onClose} hasUnsaved={form.isUnsaved}>
       <ContactField
         hint="Only the asker sees it, once they accept the referral."
         onSubmitEditing={send}

@@ -19,7 +19,7 @@ import { describeOutcome, refereeNameOf } from './referral-words';
 
 /** A referral as the person who made it sees it. */
 export function MadeReferralCard({ referral, ask }: { referral: Referral; ask: AskSummary }): ReactElement {
-  const { id, note, refereeContact, inviteUrl, status } = referral;
+  const { id, note, contactLabel, inviteUrl, status } = referral;
   const name = refereeNameOf(referral);
   const { currency } = useConfig();
   const report = useReport();
@@ -51,9 +51,9 @@ export function MadeReferralCard({ referral, ask }: { referral: Referral; ask: A
           “{note}”
         </Text>
       )}
-      {!!refereeContact && (
+      {!!contactLabel && (
         <Text selectable variant="small">
-          {refereeContact}
+          {contactLabel}
         </Text>
       )}
       {!!inviteUrl &&

@@ -35,14 +35,14 @@ export function RaiseSheet({ ask, onClose }: { ask: Ask; onClose: () => void }):
     >
       <CoinsField
         label="New reward in coins"
-        hint={`Now ${money.coins(ask.rewardCoins)}`}
+        hint={ask.rewardCoins > 0 ? `The whole reward, which is ${money.coins(ask.rewardCoins)} now` : undefined}
         {...form.field('rewardCoins')}
       />
       {addedCoins > 0 && (
         <Notice
           tone="coin"
           icon="lock-closed-outline"
-          text={`This holds another ${money.withWorth(addedCoins)} in escrow now. A reward cannot be lowered again.`}
+          text={`This moves ${money.withWorth(addedCoins)} from your wallet to escrow now. A reward cannot be lowered again.`}
         />
       )}
       <Shortfall neededCoins={addedCoins} availableCoins={availableCoins} />
