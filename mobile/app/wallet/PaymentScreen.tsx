@@ -41,7 +41,7 @@ function Receipt({ payment }: { payment: Payment }): ReactElement {
   return (
     <>
       <Card>
-        <Amount coins={receivedCoins ?? coins}>
+        <Amount coins={receivedCoins ?? coins} isMoneyOnly={!!payment.orderId}>
           <Badge {...STATES[state]} />
         </Amount>
         <Fact label="Method" value={METHOD_NAMES[method]} />

@@ -22,9 +22,9 @@ export function TransferInstructions({ coins, bankDetails, reference, expiresAt 
       title="Make this transfer from your bank"
       note={`Quote the reference, so that we can tell that the money is yours. We add what arrives, once we have seen it. Send it by ${formatDate(expiresAt)}.`}
     >
+      <CopyRow name="Reference" shown={reference} />
       <CopyRow name="Amount" shown={useMoney().worth(coins)} copied={formatCurrencyUnits(coins)} />
       {!!bankDetails && <CopyRow name="Account" shown={bankDetails} />}
-      <CopyRow name="Reference" shown={reference} />
     </Group>
   );
 }

@@ -1,3 +1,4 @@
+import { formatMoney } from '@vouch/contract/rules/coins';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { Webhook } from 'standardwebhooks';
@@ -7,7 +8,6 @@ import { transact } from '../../platform/database/transact';
 import { done, type Routes } from '../../platform/http/routes';
 import { conflict, forbidden, invalid, notFound } from '../../platform/refusal';
 import { type PaymentRow, payments } from '../tables';
-import { worthOf } from '../worth';
 import type { CardOrders } from './card-orders';
 import { CALLBACK_PATH, cardHookOf, CardResult } from './gateway';
 import { lockPayment } from './payment-rows';
@@ -39,7 +39,7 @@ export function addSignedTarget(
 async function decline(ctx: Context, { id, userId, coins, state }: PaymentRow): Promise<void> {
   if (state !== 'pending') return;
   await ctx.db.update(payments).set({ state: 'declined' }).where(eq(payments.id, id));
-  const text = `Your card payment for ${worthOf(ctx, coins)} was declined.`;
+  const text = `Your card payment of ${formatMoney(coins, ctx.settings.CURRENCY)} was declined.`;
   await notify(ctx, [{ userId, text, subjectType: 'payment', subjectId: id }]);
 }
 
