@@ -3,13 +3,12 @@ import { balanceOf, buy, openShop, readListing, step } from '../server/market/te
 import { TEST_PIN } from '../server/testing/client';
 import { setPin } from '../server/wallet/testing';
 import { checkScreen, expect, test } from './support';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+import { button } from './support/button';
 
 async function pressAtGateway(page: Page, name: string) {
   const [gateway] = await Promise.all([page.context().waitForEvent('page'), button(page, 'Pay by card').click()]);
   await button(gateway, name).click();
-  await gateway.waitForURL(/\/app\//);
+  await expect(gateway.getByText('You can close this page')).toBeVisible();
   await gateway.close();
 }
 
@@ -89,6 +88,18 @@ test('a price that changes during checkout is shown before anything is charged',
   expect(await balanceOf(buyer)).toBe(5000);
 });
 
+test('paying again after a lost reply makes no second order', async ({ demo, open }) => {
+  const { buyer, listing } = await openShop(demo, { priceCents: 3000 });
+  const page = await open(buyer, `/app/checkout/${listing.id}`);
+  await page.getByLabel('Delivery details').fill('12 Elm Row');
+  await page.route('**/orders', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Pay $30.00').click();
+  await expect(page.getByText('You have 2,000 coins ($20.00) available.')).toBeVisible();
+  await button(page, 'Retry').click();
+  await expect(page.getByText('Paid into escrow')).toBeVisible();
+  expect((await buyer.call('GET /orders')).items).toHaveLength(1);
+});
+
 test('checkout cannot be sent offline, and keeps what was typed', async ({ demo, open }) => {
   const { buyer, listing } = await openShop(demo);
   const page = await open(buyer, `/app/checkout/${listing.id}`);
@@ -139,12 +150,8 @@ test('a member writes a review, and deletes it', async ({ demo, open }) => {
   expect((await readListing(buyer, listing)).averageRating).toBe(4);
   await button(page, /^More about/).click();
   await page.getByText('Delete review').click();
-  await page
-    .getByRole('alertdialog')
-    .or(page.getByRole('dialog'))
-    .getByRole('button', { name: 'Delete review' })
-    .last()
-    .click();
+  await expect(page.getByText('Delete your review?')).toBeVisible();
+  await button(page, 'Delete review').last().click();
   await expect(page.getByText('No reviews yet')).toBeVisible();
 });
 

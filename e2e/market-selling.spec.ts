@@ -1,10 +1,8 @@
-import type { Page } from '@playwright/test';
 import { postAsk, refer } from '../server/asks/testing';
 import { balanceOf, buy, openShop } from '../server/market/testing';
-import { blankImage } from '../server/posts/testing';
 import { checkScreen, expect, test } from './support';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+import { button } from './support/button';
+import { photos, pickFiles } from './support/compose';
 
 test('a seller creates, edits, pauses and deletes a listing, and gives it a coupon', async ({ demo, open }) => {
   const seller = await demo.signUp({ displayName: 'Wilhelmina Featherstonehaugh-Cholmondeley' });
@@ -19,8 +17,7 @@ test('a seller creates, edits, pauses and deletes a listing, and gives it a coup
   await page.getByLabel('Price').fill('$1,200');
   await page.getByLabel('Stock').fill('3');
   await page.getByLabel('Cashback to the asker').fill('60');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Add a picture').click()]);
-  await chooser.setFiles({ name: 'board.png', mimeType: 'image/png', buffer: await blankImage().png().toBuffer() });
+  await pickFiles(page, 'Add a picture', await photos('peru'));
   await expect(button(page, 'Remove picture 1')).toBeVisible();
   await button(page, 'Put on sale').click();
   await expect(page.getByRole('alert')).toHaveText('Enter a whole percentage from 0 to 50.');

@@ -20,7 +20,7 @@ function stepsAhead({ stage, dueAt, listingType }: Order): TimelineStep[] {
     ],
     disputed: [
       {
-        title: 'The problem is settled',
+        title: 'Settling the problem',
         detail: 'The payment stays in escrow until the buyer confirms, the seller refunds or the operator decides.',
         state: 'current',
       },

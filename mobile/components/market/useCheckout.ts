@@ -50,9 +50,10 @@ export function useCheckout(
   const methods = METHODS.filter(
     ({ value }) => (value === 'coins' || takesCards) && (value === 'card' || listing.acceptsCoins),
   );
-  const prefersCoins = listing.acceptsCoins && (availableCoins >= amountCents || !takesCards);
-  const [chosenMethod, setMethod] = useState<Method>();
-  const method = methods.find(({ value }) => value === chosenMethod)?.value ?? (prefersCoins ? 'coins' : 'card');
+  // Suggested once. If they followed the balance, paying again after a lost reply would be a different request.
+  const [startingCoins] = useState(availableCoins < amountCents ? String(availableCoins) : '');
+  const [chosenMethod, setMethod] = useState<Method>(availableCoins >= amountCents ? 'coins' : 'card');
+  const method = (methods.find(({ value }) => value === chosenMethod) ?? methods[0])?.value ?? 'coins';
 
   const payByCard = useCardPayment();
   const write = useConfirmedWrite('POST /orders', {
@@ -69,7 +70,7 @@ export function useCheckout(
       deliveryDetails: requiredText('Tell the seller how to reach you.', MAX_DELIVERY_CHARACTERS),
       coinsUsed: readCoins,
     },
-    { initial: { coinsUsed: availableCoins < amountCents ? String(availableCoins) : '' }, write },
+    { initial: { coinsUsed: startingCoins }, write },
   );
   const price = priceOrder(listing.priceCents, percentOff, readCoins(form.values.coinsUsed).value ?? 0);
 
