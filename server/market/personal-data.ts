@@ -1,5 +1,6 @@
 import { countOf } from '@vouch/contract/rules/text';
 import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { eraseAdminReasons } from '../accounts/personal-data';
 import type { Context } from '../platform/context';
 import { onlyRow } from '../platform/database/queries';
 import { exportRows, type PersonalData, type PreviewLine } from '../platform/personal-data';
@@ -66,7 +67,13 @@ async function windDown(ctx: Context, userId: string): Promise<void> {
   }
 }
 
-async function erase({ db }: Context, userId: string): Promise<void> {
+async function erase(ctx: Context, userId: string): Promise<void> {
+  const { db } = ctx;
+  // A decision on an order is filed under its seller, and may name its buyer.
+  await eraseAdminReasons(
+    ctx,
+    sql`(user_id, target_id) in (select seller_id, id from orders where buyer_id = ${userId})`,
+  );
   const ownListings = db.select({ id: listings.id }).from(listings).where(eq(listings.sellerId, userId));
   await db.delete(referralListings).where(inArray(referralListings.listingId, ownListings));
   await db.delete(referralListings).where(eq(referralListings.referrerId, userId));

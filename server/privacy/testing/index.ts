@@ -2,14 +2,12 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
-import type { Client, Demo } from '../testing/client';
+import type { Client, Demo } from '../../testing/client';
+
+export { requestDeletion as leave } from '../../accounts/testing';
 
 export const DAY = 86_400;
 export const ERASURE = 14 * DAY;
-
-export async function leave(user: Client) {
-  return user.call('DELETE /me', { body: { code: await user.freshCode('delete') } });
-}
 
 /** As the operator sees it. */
 export async function findReceipt(demo: Demo, { receipt }: { receipt: string }) {
