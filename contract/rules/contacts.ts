@@ -1,12 +1,7 @@
 import { type CountryCode, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
+import { channelOf } from './channels';
 import type { Parsed } from './parsed';
-
-export type Channel = 'email' | 'phone';
-
-export function channelOf(contact: string): Channel {
-  return contact.includes('@') ? 'email' : 'phone';
-}
 
 const emailAddress = z.email({ pattern: z.regexes.html5Email });
 

@@ -1,6 +1,6 @@
 import { ASK_LIMITS, daysAfter } from '@vouch/contract/rules/asks';
 import { formatMoney } from '@vouch/contract/rules/coins';
-import { channelOf } from '@vouch/contract/rules/contacts';
+import { channelOf } from '@vouch/contract/rules/channels';
 import { describeDay } from '@vouch/contract/rules/time';
 import type { VNode } from 'preact';
 import type { Context } from '../platform/context';

@@ -1,5 +1,5 @@
 import type { Referral } from '@vouch/contract/api/referrals';
-import { channelOf } from '@vouch/contract/rules/contacts';
+import { channelOf } from '@vouch/contract/rules/channels';
 import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
 import { Button } from '@/components/Button';

@@ -69,6 +69,8 @@ export async function createApp({ settings, clock, log }: Services): Promise<Fas
 
   if (settings.mode === 'live') {
     await app.register(rateLimit, {
+      global: false,
+      allowList: ({ routeOptions }) => routeOptions.config.rateLimit === false,
       max: settings.REQUESTS_PER_MINUTE,
       errorResponseBuilder: (_request, { ttl }) =>
         tooSoon(
@@ -78,6 +80,8 @@ export async function createApp({ settings, clock, log }: Services): Promise<Fas
           secondsAfter(clock.now(), ttl / 1000),
         ),
     });
+    // As a hook of the whole app it runs before a route's own, so requests with a bad token count too.
+    app.addHook('onRequest', app.rateLimit());
   }
   await app.register(swagger, {
     openapi: {

@@ -1,4 +1,4 @@
-import type { Channel } from '@vouch/contract/rules/contacts';
+import type { Channel } from '@vouch/contract/rules/channels';
 import { createTransport } from 'nodemailer';
 import { callHook } from '../hooks';
 import type { Settings } from '../settings';

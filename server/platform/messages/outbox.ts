@@ -1,4 +1,4 @@
-import { channelOf } from '@vouch/contract/rules/contacts';
+import { channelOf } from '@vouch/contract/rules/channels';
 import { DAY_SECONDS, HOUR_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
 import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';

@@ -1,4 +1,5 @@
-import { channelOf, countryOf } from '@vouch/contract/rules/contacts';
+import { channelOf } from '@vouch/contract/rules/channels';
+import { countryOf } from '@vouch/contract/rules/contacts';
 import { DAY_SECONDS } from '@vouch/contract/rules/time';
 import type { Context } from '../context';
 import { invalid, tooSoon } from '../refusal';
