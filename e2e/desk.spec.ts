@@ -200,3 +200,15 @@ test('a member who opens the desk is told that it is not theirs', async ({ demo,
   const page = await open(await demo.signUp(), '/app/admin/cashouts');
   await expect(page.getByText('Only an admin can do that.')).toBeVisible();
 });
+
+test('while the server is out of reach, a selection is kept and cannot be decided', async ({ demo, open }) => {
+  await cashOut(await signUpPayee(demo), 500);
+  const page = await open(await demo.admin(), '/app/admin/cashouts');
+  await page.getByRole('checkbox').click();
+  await page.context().setOffline(true);
+  await expect(page.getByRole('button', { name: 'Approve' })).toBeDisabled();
+  await page.context().setOffline(false);
+  await press(page, 'Approve');
+  await press(page, 'Approve $5.00');
+  await expect(page.getByText('1 cashout approved.')).toBeVisible();
+});

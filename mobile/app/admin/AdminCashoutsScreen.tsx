@@ -7,7 +7,7 @@ import { DecisionBar } from '@/components/admin/DecisionBar';
 import { DeskList, useShowsTables } from '@/components/admin/DeskList';
 import { MakeBatch } from '@/components/admin/MakeBatch';
 import { PausedNotice } from '@/components/admin/PayoutsPaused';
-import { SelectAll } from '@/components/admin/SelectAll';
+import { SelectAll, SelectListed } from '@/components/admin/SelectAll';
 import { useSelection } from '@/components/admin/useSelection';
 import { type Choice, ChoiceChips } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
@@ -32,6 +32,7 @@ export function AdminCashoutsScreen({ route }: ScreenProps<'AdminCashouts'>): Re
   const { currency } = useConfig();
   const isPaused = !!overview?.payoutsPausedAt;
   const isWorkingQueue = !userId && !batchId && !isPaused;
+  const isRecording = state === 'approved' || (state === 'requested' && isPaused);
 
   function showState(next: CashoutState): void {
     selection.clear();
@@ -55,6 +56,7 @@ export function AdminCashoutsScreen({ route }: ScreenProps<'AdminCashouts'>): Re
             {isWorkingQueue && state === 'requested' && cashouts.items.length > 0 && (
               <SelectAll selection={selection} />
             )}
+            {isRecording && cashouts.items.length > 1 && <SelectListed items={cashouts.items} selection={selection} />}
           </>
         }
         columns={cashoutColumns(selection, currency)}

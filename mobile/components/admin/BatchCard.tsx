@@ -28,6 +28,7 @@ export function BatchCard({ batch, actions }: { batch: PayoutBatch; actions: Bat
   const money = useMoney();
   const { id, createdAt, toPay, inFile, frozen, isFileStale } = batch;
   const isOpen = toPay.count + frozen.count > 0;
+  const awaitsBank = inFile.count > 0 && !isFileStale;
   const parts = (Object.keys(PARTS) as (keyof typeof PARTS)[]).filter((part) => batch[part].count > 0);
   return (
     <Card testID="batch">
@@ -61,7 +62,7 @@ export function BatchCard({ batch, actions }: { batch: PayoutBatch; actions: Bat
             capsule
             icon="download-outline"
             label="Download CSV"
-            variant={inFile.count > 0 ? 'grey' : 'black'}
+            variant={awaitsBank ? 'grey' : 'black'}
             className="grow"
             disabled={actions.isBusy}
             onPress={() => actions.download(batch)}
@@ -70,6 +71,7 @@ export function BatchCard({ batch, actions }: { batch: PayoutBatch; actions: Bat
             <MoneyButton
               capsule
               label="Mark paid"
+              variant={awaitsBank ? 'black' : 'grey'}
               className="grow"
               disabled={actions.isBusy}
               onPress={() => actions.markPaid(batch)}

@@ -90,11 +90,11 @@ export function cashoutColumns(selection: Selection, currency: string): Column<Q
     { title: 'Amount', layout: 'w-24 items-end', render: ({ coins }) => <Sum coins={coins} /> },
     {
       title: 'Pay to',
-      layout: 'flex-[3]',
+      layout: 'flex-[4]',
       render: ({ holderName, bankAccountRef }) => <TwoLines first={holderName} second={bankAccountRef} />,
     },
     {
-      title: 'Payouts and where the coins came from',
+      title: 'Payouts and origin of coins',
       layout: 'flex-[5]',
       render: (cashout) => <TwoLines first={describeEarlier(cashout, currency)} second={describeOrigins(cashout)} />,
     },
