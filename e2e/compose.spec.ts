@@ -1,7 +1,7 @@
 import { about, readFixture } from '../server/posts/testing';
 import type { Client } from '../server/testing/client';
 import { checkScreen, expect, test } from './support';
-import { photos, pickFiles, pressPublish, startPost } from './support/compose';
+import { cardOf, photos, pickFiles, pressPublish, startPost } from './support/compose';
 
 const newestOf = async (user: Client, feed = 'social') => (await user.call('GET /feed', { query: { feed } })).items[0];
 
@@ -45,7 +45,7 @@ test('what cannot be published says why, and nothing typed is lost', async ({ de
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Keep editing' }).click();
   await pressPublish(page);
-  await expect(page.getByTestId('post').first()).toContainText('My holiday');
+  await expect(cardOf(page, 'My holiday')).toBeVisible();
   await expect(page.getByText('1 draft')).toHaveCount(0);
 });
 
@@ -71,7 +71,7 @@ test('a group post goes to the chosen group', async ({ demo, open }) => {
   await page.getByRole('radio', { name: 'Book club' }).click();
   await checkScreen(page, 'compose-group');
   await pressPublish(page);
-  const card = page.getByTestId('post').first();
+  const card = cardOf(page, 'Chapter nine');
   await expect(card).toContainText('in Book club');
   await expect(card.getByRole('button', { name: 'Share' })).toHaveCount(0);
   expect((await ana.call('GET /groups/:id/posts', about(group))).items).toHaveLength(1);

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { about, publish } from '../server/posts/testing';
 import type { Client } from '../server/testing/client';
 import { checkScreen, expect, test } from './support';
-import { photos, pickFiles, pressPublish, startPost } from './support/compose';
+import { cardOf, photos, pickFiles, pressPublish, startPost } from './support/compose';
 
 const postsOf = async (user: Client) => (await user.call('GET /users/:id/posts', about(user))).items;
 const banner = (page: Page) => page.getByText('You’re offline');
@@ -31,7 +31,7 @@ test('acceptance check 10: a post written offline is saved as a draft, and publi
   expect(await postsOf(ana)).toEqual([]);
 
   await page.context().setOffline(false);
-  await expect(page.getByTestId('post').first()).toContainText('Written in a tunnel');
+  await expect(cardOf(page, 'Written in a tunnel')).toBeVisible();
   await expect(page.getByRole('button', { name: '1 draft' })).toHaveCount(0);
   expect(await postsOf(ana)).toHaveLength(1);
 });

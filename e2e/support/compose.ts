@@ -21,3 +21,7 @@ export async function startPost(page: Page, text: string, kind = 'Post') {
 export function pressPublish(page: Page) {
   return page.getByRole('button', { name: 'Publish', exact: true }).click();
 }
+
+export function cardOf(page: Page, text: string) {
+  return page.getByTestId('post').filter({ hasText: text, visible: true });
+}

@@ -1,9 +1,10 @@
 import { FEEDS, TOPICS } from '@vouch/contract/rules/topics';
 import { expect, test } from 'vitest';
+import { requestDeletion } from '../accounts/testing';
 import { postAsk } from '../asks/testing';
 import { contextOf } from '../platform/context';
 import { addStarterPosts } from '../posts/starter-posts';
-import { about, askForDeletion, publish, uploadClip } from '../posts/testing';
+import { about, publish, uploadClip } from '../posts/testing';
 import type { Client } from '../testing/client';
 import { serverForFile } from '../testing/server';
 
@@ -96,7 +97,7 @@ test('pages have no repeats, gaps or early end while posts arrive and long runs 
     for (let count = 0; count < 25; count += 1) await addHidden();
   }
   await blocked.call('PUT /users/:id/block', about(reader));
-  await askForDeletion(leaver);
+  await requestDeletion(leaver);
 
   const pages = await readPages(reader, () => publish(friend, { topics }));
   expect(pages.map((page) => page.length)).toEqual([20, 20, 8]);

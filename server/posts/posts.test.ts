@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_SECONDS } from '@vouch/contract/rules/time';
 import { describe, expect, test } from 'vitest';
+import { requestDeletion } from '../accounts/testing';
 import { postAsk } from '../asks/testing';
 import type { Client } from '../testing/client';
 import { serverForFile } from '../testing/server';
-import { about, asForm, askForDeletion, publish, uploadClip, uploadImage } from './testing';
+import { about, asForm, publish, uploadClip, uploadImage } from './testing';
 
 const vouch = await serverForFile();
 const [ana, ben] = [await vouch.signUp({ coins: 500 }), await vouch.signUp({ displayName: 'Ben' })];
@@ -195,7 +196,7 @@ test('erasure takes a person’s posts and traces, corrects counts, and leaves o
   await comment(ben, discussed, 'Ben’s own words');
   expect(JSON.stringify(await leaver.call('GET /me/deletion'))).toMatch(/2 posts.*3 comments/);
 
-  await askForDeletion(leaver);
+  await requestDeletion(leaver);
   await ben.refused('GET /posts/:id', about(discussed));
   expect((await ben.call('GET /posts/:id/comments', about(stays))).items).toEqual([]);
   await vouch.advance(14 * DAY_SECONDS);

@@ -32,7 +32,3 @@ export async function uploadClip(owner: Client): Promise<string> {
 export function about({ id }: { id: string }, body?: object) {
   return { params: { id }, body };
 }
-
-export async function askForDeletion(user: Client) {
-  await user.call('DELETE /me', { body: { code: await user.freshCode('delete') } });
-}

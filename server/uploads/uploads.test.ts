@@ -6,16 +6,8 @@ import { DAILY_UPLOADS, MEBIBYTE } from '@vouch/contract/rules/uploads';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import {
-  about,
-  asForm,
-  askForDeletion,
-  blankImage,
-  publish,
-  readFixture,
-  uploadClip,
-  uploadImage,
-} from '../posts/testing';
+import { requestDeletion } from '../accounts/testing';
+import { about, asForm, blankImage, publish, readFixture, uploadClip, uploadImage } from '../posts/testing';
 import type { Client } from '../testing/client';
 import { serverForFile } from '../testing/server';
 
@@ -204,11 +196,11 @@ describe('the life of a file', () => {
     const etag = (await vouch.visitor.fetch(url)).headers.get('etag')!;
     const revalidate = async () => (await vouch.visitor.fetch(url, { headers: { 'if-none-match': etag } })).status;
     expect(await revalidate()).toBe(304);
-    await askForDeletion(leaver);
+    await requestDeletion(leaver);
     expect([await statusOf(url), await revalidate()]).toEqual([404, 404]);
     await (await leaver.signIn()).call('POST /me/restore');
     expect(await statusOf(url)).toBe(200);
-    await askForDeletion(leaver);
+    await requestDeletion(leaver);
     await vouch.advance(14 * DAY_SECONDS);
     expect(await storedFiles()).not.toContain(url);
     expect(await vouch.query(`select 1 from uploads where owner_id = '${leaver.id}'`)).toEqual([]);

@@ -41,7 +41,7 @@ function FeedList({ feed }: { feed: Feed }): ReactElement {
       list={list}
       header={shortcuts}
       empty={<FillYourFeed text="Their posts and Asks will show here." />}
-      ending={<FillYourFeed text="You are up to date. There is more where this came from." />}
+      ending={<FillYourFeed text="You have seen everything in this feed." />}
       onScroll={useHideOnScroll()}
       progressViewOffset={HOME_HEADER_HEIGHT}
     />

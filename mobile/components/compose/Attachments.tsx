@@ -1,8 +1,9 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '@/components/IconButton';
+import { IconDisc } from '@/components/Badge';
 import { ClipPlayer } from '@/components/posts/ClipPlayer';
+import { Touchable } from '@/components/Touchable';
 import type { Attachment } from '@/stores/drafts';
 
 interface AttachmentsProps {
@@ -28,15 +29,13 @@ export function Attachments({ files, isClip, onChange }: AttachmentsProps): Reac
               />
             )}
           </View>
-          <View className="absolute right-2 top-2">
-            <IconButton
-              icon="close"
-              size={18}
-              surface="white"
-              label={isClip ? 'Remove the video' : `Remove photo ${index + 1}`}
-              onPress={() => onChange(files.filter((other) => other !== file))}
-            />
-          </View>
+          <Touchable
+            aria-label={isClip ? 'Remove the video' : `Remove photo ${index + 1}`}
+            onPress={() => onChange(files.filter((other) => other !== file))}
+            className="absolute right-0.5 top-0.5 h-11 w-11 items-center justify-center"
+          >
+            <IconDisc icon="close" tone="black" size={28} />
+          </Touchable>
         </View>
       ))}
     </View>

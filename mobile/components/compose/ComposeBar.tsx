@@ -1,6 +1,8 @@
+import { formatCoins } from '@vouch/contract/rules/coins';
 import { MAX_POST_IMAGES } from '@vouch/contract/rules/posts';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
+import { Badge } from '@/components/Badge';
 import { Button, MoneyButton } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Problem } from '@/components/Notice';
@@ -66,7 +68,11 @@ export function ComposeBar({ composer }: { composer: Composer }): ReactElement {
       {sent !== undefined && attachments.length > 0 && <ProgressBar fraction={sent} />}
       <View className="flex-row items-center gap-3">
         {typed.kind !== 'ask' && <MediaTools {...composer} />}
-        <View className="flex-1" />
+        <View className="flex-1">
+          {holdsCoins && !!ask.rewardCoins && (
+            <Badge tone="coin" icon="lock-closed-outline" label={`Holds ${formatCoins(ask.rewardCoins)}`} />
+          )}
+        </View>
         <CharacterRing text={typed.text} />
         <Publish capsule label="Publish" className="min-w-28" isBusy={write.isBusy} onPress={() => submit('publish')} />
       </View>

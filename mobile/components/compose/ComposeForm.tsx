@@ -72,7 +72,8 @@ export function ComposeForm({ start }: { start: ComposerStart }): ReactElement {
               readOnly={write.isBusy}
               value={typed.text}
               onChangeText={(text) => change({ text })}
-              className="min-h-28 min-w-0 flex-1 pt-2 font-regular text-[17px] leading-6 text-heading web:outline-none web:[field-sizing:content]"
+              className="min-h-24 min-w-0 flex-1 pt-2 font-regular text-[17px] leading-6 web:outline-none web:[field-sizing:content] web:placeholder:text-muted"
+              style={{ color: colors.heading }}
             />
           </View>
           <FieldMessage error={errorOf('text')} />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_POST_IMAGES } from '@vouch/contract/rules/posts';
 import { findTopic } from '@vouch/contract/rules/topics';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { replaceScreen } from '@/app/navigation/navigate';
 import { type AskForm, useAskForm } from '@/components/asks/useAskForm';
 import { useAction, type Write } from '@/hooks/useWrite';
@@ -80,7 +80,15 @@ export function useComposer({ id, content: { ask: savedAsk, ...start }, attachme
   const { kind, feed, text, photos, videos } = typed;
   const snapshot = JSON.stringify([text, photos, videos, ask.values]);
   const [savedSnapshot, setSavedSnapshot] = useState(snapshot);
+  const [outcome, setOutcome] = useState<{ askId?: string }>();
   useHoldFromSync(id);
+
+  // Leaving waits for a render, by which the screen has stopped guarding what was typed.
+  useEffect(() => {
+    if (!outcome || !navigation.isFocused()) return;
+    if (outcome.askId) replaceScreen('AskDetail', { id: outcome.askId });
+    else navigation.goBack();
+  }, [outcome, navigation]);
 
   const attachments = { post: photos, group: photos, clip: videos, ask: [] }[kind];
   const topics = typed.topics.filter((topic) => findTopic(feed, topic));
@@ -107,10 +115,7 @@ export function useComposer({ id, content: { ask: savedAsk, ...start }, attachme
               ? 'Saved to your drafts'
               : 'Saved as a draft. It will be published when you are back online.',
         );
-        // The person may have closed Compose while a long upload ran.
-        if (!navigation.isFocused()) return;
-        if (postId && content.kind === 'ask') replaceScreen('AskDetail', { id: postId });
-        else navigation.goBack();
+        setOutcome({ askId: content.kind === 'ask' ? postId : undefined });
       },
     },
   );
@@ -142,7 +147,7 @@ export function useComposer({ id, content: { ask: savedAsk, ...start }, attachme
     attach,
     ask,
     problem: wasSubmitted ? problem : undefined,
-    isUnsaved: !write.isBusy && !write.isDone && snapshot !== savedSnapshot,
+    isUnsaved: !write.isBusy && !outcome && snapshot !== savedSnapshot,
     submit,
     write,
   };

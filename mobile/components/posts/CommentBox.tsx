@@ -24,7 +24,8 @@ export function CommentBox({ error, isBusy, onSend, ...input }: CommentBoxProps)
           readOnly={isBusy}
           enterKeyHint="send"
           onSubmitEditing={onSend}
-          className="min-h-11 min-w-0 flex-1 rounded-full bg-page px-4 font-regular text-[16px] text-heading"
+          className="min-h-11 min-w-0 flex-1 rounded-full bg-page px-4 font-regular text-[16px] web:placeholder:text-muted"
+          style={{ color: colors.heading }}
         />
         <IconButton
           icon="arrow-up"

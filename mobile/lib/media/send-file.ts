@@ -9,7 +9,7 @@ export interface Transfer {
 }
 
 /** Posts a local file as a form's `file`, straight from disk. Rejects when no reply comes. */
-export function sendFile(
+export async function sendFile(
   uri: string,
   { url, onProgress, ...rest }: Transfer,
 ): Promise<{ status: number; body: string }> {
