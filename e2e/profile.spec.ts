@@ -1,4 +1,5 @@
 import { at, follow } from '../server/accounts/testing';
+import { list } from '../server/market/testing';
 import { blankImage, publish } from '../server/posts/testing';
 import { Client } from '../server/testing/client';
 import { checkScreen, expect, test } from './support';
@@ -61,6 +62,8 @@ test('someone else’s profile is followed, reviewed, reported, blocked and unbl
 
   await expect(button(`Follow ${LONG_NAME}`)).toBeVisible();
   await checkScreen(page, 'follow-people');
+  await button(`Follow ${LONG_NAME}`).click();
+  await button(`Following ${LONG_NAME}`).click();
   await page.getByRole('searchbox').fill('maxi');
   await button(/Follows you/).click();
   await expect(button('Send coins')).toBeEnabled();
@@ -149,6 +152,7 @@ test.describe('with the demo’s samples', () => {
       await page.getByRole('button', { name: link }).click();
       await expect(page).toHaveURL(/my-asks|dashboard|admin/);
     }
+    await list(plumbers);
     const page = await open(maya, `/app/users/${plumbers.id}`);
     await expect(page.getByText('Followed by 1 person you follow')).toBeVisible();
     await checkScreen(page, 'profile-of-a-business');

@@ -8,10 +8,10 @@ const hasEveryWord = sql`search @@ (select every_prefix from typed)`;
  * A subquery of a source's matches as `(type, id, owner_id, search)`. It reads `words`, `typed`, `network` and `signals`.
  *
  * The index reads every row that holds a word before it gives the first, so common words are kept from it, and
- * checked on the rows that it gives. When that cannot give all matches, the newest ones are added, and so is every
- * match that the network would raise: nothing that is cut had a boost.
+ * checked on the rows that it gives. When that cannot give all matches, the newest ones are added, and so are
+ * the matches that the network raises, found from its side. Nothing is cut by its text rank.
  */
-export function matchesIn({ type, rows, favoured }: Source): SQL {
+export function matchesIn({ type, rows, subject, favoured }: Source): SQL {
   return sql`(
     with sample as materialized (
       select search from ${rows} as source order by id desc limit ${LIMITS.sampleRows}
@@ -34,7 +34,7 @@ export function matchesIn({ type, rows, favoured }: Source): SQL {
         where exists (select from cut) and ${hasEveryWord} limit ${LIMITS.matches})
       union all
       select found.*
-      from (select id from signals where is_review = ${sql.raw(String(type !== 'posts'))} union (${favoured})) as raised,
+      from (select id from signals where subject = ${sql.raw(`'${subject}'`)} union (${favoured}) order by id) as raised,
         lateral (select * from ${rows} as source where source.id = raised.id offset 0) as found
       where exists (select from cut) and ${hasEveryWord}
     ) as matches)`;

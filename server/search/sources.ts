@@ -13,6 +13,8 @@ export interface Source {
   type: SearchType;
   /** A subquery of `(id, owner_id, search)`, which one index gives in the order of `id`. */
   rows: SQL;
+  /** Which of the `signals` can be about these rows. */
+  subject: 'account' | 'listing' | 'post';
   /** Ids that the ranking would raise, apart from those reviewed or liked. It may read `network`. */
   favoured: SQL;
 }
@@ -24,6 +26,7 @@ function madeByNetwork(newestOfOne: SQL): SQL {
 function accounts(type: SearchType, accountType: 'member' | 'business'): Source {
   return {
     type,
+    subject: 'account',
     rows: sql`(select id, id as owner_id, search from users where type = '${sql.raw(accountType)}' and onboarded_at is not null)`,
     favoured: sql`select id from network union all select id from users where handle = ${typedHandle}`,
   };
@@ -32,6 +35,7 @@ function accounts(type: SearchType, accountType: 'member' | 'business'): Source 
 function listings(type: SearchType, listingType: 'product' | 'service'): Source {
   return {
     type,
+    subject: 'listing',
     rows: sql`(select id, seller_id as owner_id, search from listings where type = '${sql.raw(listingType)}' and status = 'active')`,
     favoured: madeByNetwork(
       sql`select id from listings where seller_id = network.id order by id desc limit ${LIMITS.listingsByPerson}`,
@@ -41,6 +45,7 @@ function listings(type: SearchType, listingType: 'product' | 'service'): Source 
 
 const posts: Source = {
   type: 'posts',
+  subject: 'post',
   rows: sql`(select id, author_id as owner_id, search from posts where status = 'published')`,
   favoured: madeByNetwork(
     sql.join(
@@ -56,6 +61,7 @@ const posts: Source = {
 
 const businessProfiles: Source = {
   type: 'businesses',
+  subject: 'account',
   rows: sql`(
     select user_id as id, user_id as owner_id, search from business_profiles
     where (select type from users where users.id = user_id) = 'business')`,

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { PeopleList } from '@/components/profile/PeopleList';
+import { useSuggestions } from '@/components/profile/useSuggestions';
 import { Screen } from '@/components/Screen';
 import { SearchBox } from '@/components/SearchBox';
 import { Text } from '@/components/Text';
@@ -12,7 +13,7 @@ import { usePaged } from '@/hooks/usePaged';
 export function FollowPeopleScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
-  const suggested = usePaged('GET /people/suggested');
+  const suggested = useSuggestions();
   const matching = usePaged('GET /people', { query: { q } }, { enabled: q !== '', keepPrevious: true });
 
   return (

@@ -29,7 +29,7 @@ export function Identity({ user, profile }: { user: User; profile?: Profile }): 
   const businessLine = business && [business.name !== user.displayName && business.name, business.category];
   return (
     <View>
-      <Cover tint={user.type === 'business' ? 'product' : 'service'} />
+      <Cover isBusiness={user.type === 'business'} />
       <View className="-mt-4 gap-2 rounded-t-sheet bg-page px-3">
         <View className="flex-row items-end gap-2">
           <View className="-mt-9 rounded-full bg-white p-1">
