@@ -2,11 +2,13 @@ import { sql } from 'drizzle-orm';
 
 /** Written into the query, so that the planner knows them. None depends on the size of a table. */
 export const LIMITS = {
-  /** A word is common when a tenth of the newest rows hold it. */
   sampleRows: sql.raw('200'),
+  /** A word that so many rows of the sample hold is common. */
   commonInSample: sql.raw('20'),
+  /** With so many matches in the sample, the newest rows are tried before the index. */
+  frequentInSample: sql.raw('3'),
   /** From the index, and again from the newest rows. */
-  matches: sql.raw('500'),
+  matches: sql.raw('300'),
   newestRows: sql.raw('10000'),
   reviewsByPerson: sql.raw('500'),
   likesByPerson: sql.raw('100'),
