@@ -1,4 +1,5 @@
-import { channelOf, inboxOf } from '@vouch/contract/rules/contacts';
+import { channelOf } from '@vouch/contract/rules/channels';
+import { inboxOf } from '@vouch/contract/rules/contacts';
 import { formatIncompletePhoneNumber } from 'libphonenumber-js/min';
 import type { Context } from '../platform/context';
 
