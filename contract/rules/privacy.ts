@@ -13,9 +13,7 @@ export type DeletionView = (typeof DELETION_VIEWS)[number];
 
 /** The heading over each part of the preview. `day` is the day of erasure, in words. */
 export function headingOf(fate: Fate, day: string): string {
-  return { ends: 'Ends at once', erased: `Hidden at once, erased on ${day}`, kept: 'Kept, under an id with no name' }[
-    fate
-  ];
+  return { ends: 'Ends at once', erased: `Hidden at once, erased on ${day}`, kept: 'Kept after erasure' }[fate];
 }
 
 /** Crockford's base 32, which has no letters that look like digits. */

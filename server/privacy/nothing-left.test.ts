@@ -6,7 +6,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { features } from '../features';
 import { serverForFile } from '../testing/server';
 import { TEST_IBAN } from '../wallet/testing';
-import { ERASURE, findReceipt, leave, unzipExport } from './testing';
+import { ERASURE, findReceipt, leave, readEverything, unzipExport } from './testing';
 import { type Cast, gatherCast, LEAVER_MARK, LEAVER_PHONE, mark, on, PRIVATE_MARK, STAYS_MARK } from './testing/cast';
 import { ask, trade, useWallet } from './testing/money-life';
 import { joinGroups, keepAccount, post, report } from './testing/social-life';
@@ -28,9 +28,11 @@ const TRACES = new RegExp(`${LEAVER_MARK}\\w*|${LEAVER_PHONE.slice(1)}|${TEST_IB
 type Dump = Record<string, string[]>;
 let cast: Cast;
 let bensPost: { id: string };
+let bensListing: { id: string };
 let exported: Record<string, Buffer>;
 let before: { dump: Dump; others: unknown };
 let after: Dump;
+let shown: { before: string[]; after: string[] };
 
 function find(dump: Dump, pattern: RegExp) {
   return Object.entries(dump).flatMap(([table, rows]) =>
@@ -47,6 +49,22 @@ function standingOfOthers() {
   );
 }
 
+/** Which of the leaver's fields the others can read, and by which call. */
+async function shownToOthers() {
+  const queries = [
+    { feed: 'social', side: 'sales', targetType: 'user', targetId: cast.leaver.id, sellerId: cast.leaver.id },
+    { feed: 'pro', side: 'purchases', targetType: 'listing', targetId: bensListing.id },
+    ...['people', 'posts', 'products', 'businesses'].map((type) => ({ type, q: LEAVER_MARK })),
+  ];
+  const replies = [
+    ...(await readEverything(vouch, cast.ben, queries)),
+    ...(await readEverything(vouch, cast.cat, queries)),
+  ];
+  const fieldsIn = (text: string) =>
+    (text.match(TRACES) ?? []).map((found) => found.slice(LEAVER_MARK.length).replace(/\d+$/, ''));
+  return [...new Set(replies.flatMap(([name, text]) => fieldsIn(text).map((field) => `${name}: ${field}`)))].sort();
+}
+
 beforeAll(async () => {
   cast = await gatherCast(vouch);
   const { leaver, admin, demo } = cast;
@@ -56,12 +74,15 @@ beforeAll(async () => {
   // Codes are limited to five in a quarter of an hour.
   await demo.advance(3600);
   bensPost = await post(cast);
-  for (const live of [joinGroups, report, useWallet, ask, trade]) await live(cast);
+  for (const live of [joinGroups, report, useWallet, ask]) await live(cast);
+  bensListing = await trade(cast);
   await leaver.call('PUT /users/:id/block', on(await demo.signUp()));
   await admin.call('POST /admin/users/:id/freeze', on(leaver, { reason: mark('freeze') }));
 
   exported = await unzipExport(leaver);
+  const shownBefore = await shownToOthers();
   const request = await leave(leaver);
+  shown = { before: shownBefore, after: await shownToOthers() };
   await vouch.advance(ERASURE - 600);
   await leaver.signIn();
   before = { dump: await vouch.dump(), others: await standingOfOthers() };
@@ -78,6 +99,11 @@ test('the leaver, or an admin on their behalf, made every signed-in write of the
   const writes = Object.entries(calls).filter(([name, { access }]) => !name.startsWith('GET ') && access !== 'public');
   const notMade = writes.map(([name]) => name as CallName).filter((name) => !cast.callsMade.has(name));
   expect(notMade.sort()).toEqual(Object.keys(EXEMPT).sort());
+});
+
+test('from the request on, others can read nothing of theirs', () => {
+  expect(shown.before.length).toBeGreaterThan(30);
+  expect(shown.after).toEqual([]);
 });
 
 test('no column of any table holds anything that the leaver typed, or that was typed about them', () => {

@@ -23,12 +23,11 @@ export function purgeDateFrom(requestedAt: Date): Date {
 }
 
 async function describeDestination(ctx: Context, userId: string, isFrozen: boolean): Promise<string> {
-  if (isFrozen)
-    return 'Your account is frozen, so this is recorded as owed to you. Ask support for it, with your receipt.';
+  if (isFrozen) return 'Your account is frozen, so it will be owed to you. Ask support for it, with your receipt.';
   const bank = await findBank(ctx, userId);
   return bank
-    ? `On the day of erasure, a payout of all of it is requested to your bank account ending in ${bank.lastFour}.`
-    : `You have no bank account linked, so this is recorded as owed to you. Link one first, or claim it after erasure at ${ctx.publicUrl()}/claim`;
+    ? `After erasure, all of it is paid to your bank account ending in ${bank.lastFour}.`
+    : `You have no bank account linked, so it will be owed to you. Link one first, or claim it after erasure at ${ctx.publicUrl()}/claim`;
 }
 
 export async function previewDeletion(ctx: Context, parts: PersonalData[], userId: string): Promise<Preview> {
@@ -38,7 +37,8 @@ export async function previewDeletion(ctx: Context, parts: PersonalData[], userI
   const { available: availableCoins } = await readHoldings(ctx, userId);
   const returnedCoins = lines.reduce((sum, line) => sum + (line.returnedCoins ?? 0), 0);
   const leftCoins = availableCoins + returnedCoins;
-  const includes = returnedCoins > 0 ? `That includes ${worthOf(ctx, returnedCoins)} returned from what ends. ` : '';
+  const includes =
+    returnedCoins > 0 ? `That includes ${worthOf(ctx, returnedCoins)} that your open items return. ` : '';
   return {
     purgeAt: (await findDeletion(ctx, userId))?.purgeAt ?? purgeDateFrom(ctx.now),
     availableCoins,

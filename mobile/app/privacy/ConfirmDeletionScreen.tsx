@@ -53,7 +53,7 @@ export function ConfirmDeletionScreen(): ReactElement {
         onPress={() => resend.run({ body: { purpose: 'delete' } })}
       />
       <Notice
-        text={`You are signed out everywhere, and your drafts on this device are wiped. What is open ends for good. The rest is erased after ${ERASURE_WAIT_DAYS} days.`}
+        text={`This signs you out everywhere, wipes your drafts from this device, and ends what is open for good. The rest is erased after ${ERASURE_WAIT_DAYS} days.`}
       />
     </Screen>
   );

@@ -29,7 +29,7 @@ export function SettleSheet({ deletion, onClose }: { deletion: Deletion; onClose
   return (
     <Sheet isOpen title={`Settle ${money.worth(coins)}`} onClose={onClose} hasUnsaved={form.isUnsaved}>
       <Text color="muted">
-        Pay the person who quotes {receipt} from your bank, then record it here. This sends no money.
+        This sends no money. First pay, from your bank, the person who holds the receipt {receipt}.
       </Text>
       {isFrozen && (
         <Notice tone="danger" icon="snow-outline" text="This account was frozen. Look at its history before you pay." />

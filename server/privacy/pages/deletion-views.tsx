@@ -48,8 +48,8 @@ export function previewPage(proof: Proof, preview: Preview): PageContent {
     'Before you delete your account',
     <>
       <p>
-        The account of <b>{proof.checked.contact}</b> is hidden at once, and erased on {describeDay(purgeAt)}. Until
-        then you can sign in and restore it.
+        If you go on, the account of <b>{proof.checked.contact}</b> is hidden at once, and erased on{' '}
+        {describeDay(purgeAt)}. Until then you can sign in and restore it.
       </p>
       {coinsNotice && (
         <p class="notice">

@@ -2,7 +2,10 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
+import { type CallName, calls } from '@vouch/contract/api';
+import type { Call } from '@vouch/contract/api/call';
 import type { Client, Demo } from '../../testing/client';
+import type { TestServer } from '../../testing/server';
 
 export { requestDeletion as leave } from '../../accounts/testing';
 
@@ -21,6 +24,33 @@ export async function cashoutsOf(demo: Demo, user: Client, state: string) {
 
 export async function freeze(demo: Demo, { id }: Client, reason = 'Chargebacks') {
   await (await demo.admin()).call('POST /admin/users/:id/freeze', { params: { id }, body: { reason } });
+}
+
+/** The table whose ids fit the calls under each path. */
+const TABLES_BY_PATH: Record<string, string> = {
+  asks: 'asks',
+  groups: 'groups',
+  listings: 'listings',
+  orders: 'orders',
+  posts: 'posts',
+  referrals: 'referrals',
+  'share-links': 'share_links',
+  users: 'users',
+};
+
+/** Makes every read of the API that is open to a member, on every row. Gives each reply after its call's name. */
+export async function readEverything(vouch: TestServer, reader: Client, queries: Record<string, string>[]) {
+  const replies: [name: string, text: string][] = [];
+  for (const [name, call] of Object.entries(calls) as [CallName, Call][]) {
+    if (!name.startsWith('GET ') || call.access !== 'member') continue;
+    const table = name.includes(':id') && TABLES_BY_PATH[name.split('/')[1]!];
+    const requests = table
+      ? (await vouch.query(`select id from ${table}`)).map((params) => ({ params }))
+      : queries.map((query) => ({ query }));
+    if (name.includes(':') && !table) continue;
+    for (const request of requests) replies.push([name, JSON.stringify((await reader.attempt(name, request)).body)]);
+  }
+  return replies;
 }
 
 export async function submitForm(demo: Demo, path: string, fields: Record<string, string>) {

@@ -116,4 +116,5 @@ export async function trade({ leaver, admin, ben, cat, uploadImage }: Cast) {
   await review(cat, 'listing', bens, stays('review'));
   await review(cat, 'listing', own, mark('about'));
   await review(cat, 'user', leaver, mark('about'));
+  return bens;
 }
