@@ -1,4 +1,4 @@
-import { eq, inArray, lte, type SQL } from 'drizzle-orm';
+import { eq, lte, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { transact } from '../platform/database/transact';
 import { type Sweep, SWEEP_BATCH_ROWS } from '../platform/sweeps';
@@ -17,7 +17,7 @@ export const discardSweep: Sweep = {
     const rows = await ctx.db
       .update(uploads)
       .set({ isServed: false })
-      .where(inArray(uploads.id, due))
+      .where(sql`${uploads.id} = any(array(${due}))`)
       .returning({ id: uploads.id, name: uploads.name });
     for (const { id, name } of rows) {
       await ctx.media.remove(name);
