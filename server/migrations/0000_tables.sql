@@ -629,7 +629,7 @@ CREATE INDEX "reports_owner_id_index" ON "reports" USING btree ("owner_id");--> 
 CREATE INDEX "reports_expires_at_index" ON "reports" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_expires_at_index" ON "idempotency_keys" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "outbox_next_attempt_at_index" ON "outbox" USING btree ("next_attempt_at");--> statement-breakpoint
-CREATE INDEX "outbox_expires_at_index" ON "outbox" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "outbox_expires_at_id_index" ON "outbox" USING btree ("expires_at","id");--> statement-breakpoint
 CREATE INDEX "outbox_contact_hash_index" ON "outbox" USING btree ("contact_hash");--> statement-breakpoint
 CREATE INDEX "tallies_ends_at_index" ON "tallies" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "comments_post_id_id_index" ON "comments" USING btree ("post_id","id");--> statement-breakpoint

@@ -1,7 +1,8 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import { inArray, lte } from 'drizzle-orm';
+import { lte } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { type Context, contextOf, type Services } from './context';
+import { isPickedBy } from './database/queries';
 import { transact } from './database/transact';
 
 /** Timed work over a deadline column. Several processes may run it at once, so it locks and rechecks what it takes. */
@@ -44,7 +45,7 @@ export function purgeSweep(name: string, key: PgColumn, deadline: PgColumn): Swe
         .where(lte(deadline, now))
         .limit(1000)
         .for('update', { skipLocked: true });
-      return (await db.delete(key.table).where(inArray(key, due)).returning({ key })).length;
+      return (await db.delete(key.table).where(isPickedBy(key, due)).returning({ key })).length;
     },
   };
 }

@@ -40,7 +40,7 @@ export const outbox = pgTable(
     nextAttemptAt: moment().notNull(),
     expiresAt: moment().notNull(),
   },
-  (table) => [index().on(table.nextAttemptAt), index().on(table.expiresAt), index().on(table.contactHash)],
+  (table) => [index().on(table.nextAttemptAt), index().on(table.expiresAt, table.id), index().on(table.contactHash)],
 );
 
 /** Counts within a window of time, shared by all server processes. */

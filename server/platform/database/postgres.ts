@@ -16,6 +16,8 @@ export async function openPostgres(url: string, connections: number, log: Log): 
     idleTimeoutMillis: 300_000,
     idle_in_transaction_session_timeout: 60_000,
     keepAlive: true,
+    // Compiling a query takes longer than any of ours runs, and search would pass the threshold for it.
+    onConnect: (client) => client.query('set jit = off'),
   });
   // Without listeners, a connection that PostgreSQL drops would end the process. The pool replaces it.
   pool.on('error', (error) => log.warn({ error }, 'An idle database connection was lost'));

@@ -20,6 +20,11 @@ export function isAnyOf(column: SQLWrapper, values: readonly string[] | SQLWrapp
   return sql`${column} = any(${Array.isArray(values) ? sql.param(values) : values})`;
 }
 
+/** For a limited, locking subquery. With `in`, the planner may run it again for each row, and pass its limit. */
+export function isPickedBy(column: SQLWrapper, subquery: SQLWrapper): SQL {
+  return sql`${column} = any(array${subquery})`;
+}
+
 let preparedCount = 0;
 
 /**

@@ -1,7 +1,8 @@
 import { channelOf } from '@vouch/contract/rules/channels';
 import { DAY_SECONDS, HOUR_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
-import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { isAnyOf, isPickedBy, prepared, preparedSql } from '../database/queries';
 import { transact } from '../database/transact';
 import { newId } from '../ids';
 import type { Sweep } from '../sweeps';
@@ -15,6 +16,31 @@ const FIRST_RETRY_SECONDS = 10;
 const CLAIM_SECONDS = 120;
 const DELIVERIES_AT_ONCE = 10;
 
+const value = sql.placeholder;
+
+const insertMessages = preparedSql(sql`
+  insert into outbox (id, contact_hash, sealed_message, next_attempt_at, expires_at)
+  select *, ${value('now')}, ${value('expiresAt')}
+  from jsonb_to_recordset(${value('rows')}::text::jsonb) as message (id uuid, hash text, sealed text)`);
+
+const claimDue = prepared((db) => {
+  const due = db
+    .select({ id: outbox.id })
+    .from(outbox)
+    .where(and(lte(outbox.nextAttemptAt, sql`${value('now')}`), gt(outbox.expiresAt, sql`${value('now')}`)))
+    // Codes expire soonest, so they never wait behind a burst of notices.
+    .orderBy(outbox.expiresAt, outbox.id)
+    .limit(DELIVERIES_AT_ONCE)
+    .for('update', { skipLocked: true });
+  return db
+    .update(outbox)
+    .set({ attempts: sql`${outbox.attempts} + 1`, nextAttemptAt: sql`${value('claimedUntil')}` })
+    .where(isPickedBy(outbox.id, due))
+    .returning();
+});
+
+const deleteDelivered = prepared((db) => db.delete(outbox).where(isAnyOf(outbox.id, value('ids'))));
+
 /** Queues messages in the transaction of their cause. Delivery is tried until `lifeSeconds` have passed. */
 export async function sendMessages(
   ctx: Context,
@@ -23,15 +49,12 @@ export async function sendMessages(
 ): Promise<void> {
   if (messages.length === 0) return;
   await transact(ctx, async ({ db, secrets, now, afterCommit }) => {
-    await db.insert(outbox).values(
-      messages.map((message) => ({
-        id: newId(),
-        contactHash: secrets.digest('outbox', message.to),
-        sealedMessage: secrets.seal(JSON.stringify(message)),
-        nextAttemptAt: now,
-        expiresAt: secondsAfter(now, lifeSeconds),
-      })),
-    );
+    const rows = messages.map((message) => ({
+      id: newId(),
+      hash: secrets.digest('outbox', message.to),
+      sealed: secrets.seal(JSON.stringify(message)),
+    }));
+    await insertMessages({ db }, { rows: JSON.stringify(rows), now, expiresAt: secondsAfter(now, lifeSeconds) });
     afterCommit?.push(() => ctx.wake(deliverySweep.name));
   });
 }
@@ -61,19 +84,7 @@ async function attempt(ctx: Context, row: typeof outbox.$inferSelect): Promise<D
 export const deliverySweep: Sweep = {
   name: 'deliver messages',
   async run(ctx) {
-    const due = ctx.db
-      .select({ id: outbox.id })
-      .from(outbox)
-      .where(and(lte(outbox.nextAttemptAt, ctx.now), gt(outbox.expiresAt, ctx.now)))
-      // Codes expire soonest, so they never wait behind a burst of notices.
-      .orderBy(outbox.expiresAt, outbox.id)
-      .limit(DELIVERIES_AT_ONCE)
-      .for('update', { skipLocked: true });
-    const claimed = await ctx.db
-      .update(outbox)
-      .set({ attempts: sql`${outbox.attempts} + 1`, nextAttemptAt: secondsAfter(ctx.now, CLAIM_SECONDS) })
-      .where(inArray(outbox.id, due))
-      .returning();
+    const claimed = await claimDue(ctx, { now: ctx.now, claimedUntil: secondsAfter(ctx.now, CLAIM_SECONDS) });
     const deliveredIds: string[] = [];
     await Promise.all(
       claimed.map(async (row) => {
@@ -82,7 +93,7 @@ export const deliverySweep: Sweep = {
         else deliveredIds.push(row.id);
       }),
     );
-    if (deliveredIds.length > 0) await ctx.db.delete(outbox).where(inArray(outbox.id, deliveredIds));
+    if (deliveredIds.length > 0) await deleteDelivered(ctx, { ids: deliveredIds });
     return claimed.length;
   },
 };
