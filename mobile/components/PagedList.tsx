@@ -51,7 +51,9 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       data={isLoaded ? list.items : []}
       keyExtractor={(item, index) => (item as { id?: string }).id ?? String(index)}
       renderItem={({ item, index }) => (
-        <View style={{ paddingBottom: gap, paddingHorizontal: cellInset }}>{renderItem(item, index)}</View>
+        <View style={{ paddingBottom: gap, paddingHorizontal: cellInset, flexGrow: rest.numColumns ? 1 : 0 }}>
+          {renderItem(item, index)}
+        </View>
       )}
       ListHeaderComponent={
         <View

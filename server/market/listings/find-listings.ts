@@ -8,10 +8,13 @@ import { type ListingRow, listings } from '../tables';
 const { search: _search, ...listingColumns } = getTableColumns(listings);
 export { listingColumns };
 
-/** A frozen seller cannot send anything, so their listings are off sale meanwhile. */
+/**
+ * A frozen seller cannot send anything, so their listings are off sale meanwhile.
+ * With `= 'active'` in place of `<> 'frozen'`, the planner expects few rows to pass and reads the whole table.
+ */
 export function isOnSaleTo(viewerId: string): SQL {
   return sql`(${listings.status} = 'active' and ${isVisibleTo(viewerId, listings.sellerId)}
-    and (select seller.status from users as seller where seller.id = ${listings.sellerId}) = 'active')`;
+    and (select seller.status from users as seller where seller.id = ${listings.sellerId}) <> 'frozen')`;
 }
 
 export function isOwnedBy(sellerId: string): SQL {

@@ -42,6 +42,7 @@ export async function attachListing(ctx: UserContext, referralId: string, listin
 }
 
 export async function listOffers(ctx: UserContext, askId: string): Promise<OutputOf<'GET /asks/:id/offers'>> {
+  if ((await ctx.db.$count(asks, eq(asks.id, askId))) === 0) throw notFound('Ask');
   const rows = await ctx.db
     .select({ referralId: referrals.id, listing: listingColumns })
     .from(referralListings)
