@@ -213,3 +213,24 @@ test('a first cashout leads through the PIN and the bank account to its timeline
   await expect(page.getByText(/no coins can leave your wallet until/)).toBeVisible();
   await checkScreen(page, 'security');
 });
+
+test('a Send that is retried in several tabs debits once', async ({ demo, open }) => {
+  const user = await demo.signUp({ coins: 900 });
+  const first = await open(user, `/app/wallet/send?userId=${(await demo.signUp()).id}`);
+  await first.route('**/wallet/send', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await fill(first, 'Coins', '200');
+  await press(first, 'Review');
+  await press(first, 'Send');
+  await expect(first.getByText('We could not confirm the result.')).toBeVisible();
+
+  const others = [await first.context().newPage(), await first.context().newPage()];
+  for (const tab of others) {
+    await tab.goto('/app/wallet');
+    await expect(tab.getByRole('button', { name: 'Retry' })).toBeVisible();
+  }
+  for (const tab of [...others, first]) {
+    await press(tab, 'Retry');
+    await expect(tab.getByText(/It happened once|^Sent 200 coins/)).toBeVisible();
+  }
+  expect((await user.call('GET /wallet')).balance).toBe(700);
+});

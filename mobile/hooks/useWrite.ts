@@ -3,6 +3,7 @@ import type { ReplyOf, RequestOf } from '@vouch/contract/api';
 import { useRef } from 'react';
 import { call, type RequestArgs, type WriteName } from '@/lib/api/client';
 import type { ApiError } from '@/lib/api/errors';
+import { resumeWrite } from '@/lib/api/unresolved-writes';
 import { refreshReads } from '@/lib/query/cache';
 import { toast } from '@/stores/toast';
 
@@ -46,7 +47,7 @@ export function useAction<Input = void, Result = void>(
     onError: (error, input) => {
       onError?.(error, input);
       if (!inline)
-        toast(error.message, error.isRefusal ? undefined : { label: 'Retry', onPress: () => void run(input) });
+        toast(error.message, error.isRefusal ? undefined : { label: 'Retry', onPress: () => retry(input, error) });
       // The screen may be out of date: the write may have happened, or someone else got there first.
       if (refresh && (!error.isRefusal || [403, 409].includes(error.status))) void refreshReads();
     },
@@ -60,9 +61,14 @@ export function useAction<Input = void, Result = void>(
     return result;
   }
 
+  function retry(input: Input, error: ApiError | null): void {
+    if (error?.unresolved) resumeWrite(error.unresolved);
+    void run(input);
+  }
+
   return {
     run,
-    retry: () => void run(mutation.variables as Input),
+    retry: () => retry(mutation.variables as Input, mutation.error),
     reset: mutation.reset,
     isBusy: mutation.isPending,
     isDone: mutation.isSuccess,

@@ -2,7 +2,7 @@ import type { CallName, ReplyOf, RequestOf } from '@vouch/contract/api';
 import { useSession } from '@/stores/session';
 import { ApiError, unconfirmed } from './errors';
 import { type AnyRequest, send } from './transport';
-import { beginWrite, endWrite, type UnresolvedWrite } from './unresolved-writes';
+import { beginWrite, endWrite, resumeWrite, type UnresolvedWrite } from './unresolved-writes';
 
 export type ReadName = Extract<CallName, `GET ${string}`>;
 export type WriteName = Exclude<CallName, ReadName>;
@@ -47,6 +47,7 @@ async function write(name: WriteName, request: AnyRequest): Promise<unknown> {
   } catch (error) {
     const isDefinite = error instanceof ApiError && error.isRefusal && !(attempt.isRepeat && isTurnedAwayEarly(error));
     await endWrite(attempt, isDefinite ? 'refused' : 'unknown');
+    if (!isDefinite && error instanceof ApiError) error.unresolved = attempt;
     throw error;
   }
 }
@@ -63,9 +64,8 @@ export function call(name: CallName, request: unknown = {}, { key }: CallOptions
 }
 
 /** Sends an unresolved write again under its key. `secrets` puts back what was not stored, such as the PIN. */
-export function retryWrite(
-  { name, request }: UnresolvedWrite,
-  secrets: Record<string, unknown> = {},
-): Promise<unknown> {
+export function retryWrite(unresolved: UnresolvedWrite, secrets: Record<string, unknown> = {}): Promise<unknown> {
+  const { name, request } = unresolved;
+  resumeWrite(unresolved);
   return write(name, { ...request, body: { ...request.body, ...secrets } });
 }

@@ -1,4 +1,5 @@
 import type { RefusalReply } from '@vouch/contract/api/fields';
+import type { UnresolvedWrite } from './unresolved-writes';
 
 /** A call that did not succeed. Its message is fit to show. */
 export class ApiError extends Error {
@@ -9,6 +10,8 @@ export class ApiError extends Error {
   readonly receivedAtMs = Date.now();
   /** 0 when no reply came. */
   readonly status: number;
+  /** The write whose result is still unknown, for Retry to resume. */
+  unresolved?: UnresolvedWrite;
 
   constructor(status: number, refusal: RefusalReply) {
     super(refusal.message);

@@ -2,6 +2,7 @@ import { requestLineOf } from '@vouch/contract/rules/requests';
 import { DAY_SECONDS } from '@vouch/contract/rules/time';
 import { create } from 'zustand';
 import { randomKey } from '@/lib/random-key';
+import { openAccount } from '@/lib/storage/account';
 import { createAccountStore } from '@/lib/storage/account-store';
 import type { WriteName } from './client';
 import type { AnyRequest } from './transport';
@@ -29,6 +30,15 @@ const useKeysInFlight = create<string[]>(() => []);
 /** Kept in memory only, so that a corrected bank number is never taken for a repeat. */
 const bankNumbersByKey = new Map<string, string>();
 
+/** Writes that Retry was pressed for. Another tab or screen may have resolved one, and dropped its stored key. */
+const resumedByKey = new Map<string, UnresolvedWrite>();
+openAccount.subscribe(() => resumedByKey.clear());
+
+/** Makes the same request go under this write's key, until the server's answer to it is known here. */
+export function resumeWrite(write: UnresolvedWrite): void {
+  resumedByKey.set(write.key, write);
+}
+
 function isSecret(name: string, field: string): boolean {
   // Elsewhere a `code` is a coupon's, which is part of what is asked for.
   const isOneTimeCode = /code$/i.test(field) && / \/(me|wallet)\b/.test(name);
@@ -49,14 +59,14 @@ export async function beginWrite(name: WriteName, fullRequest: AnyRequest): Prom
   await stored.update((writes) => {
     const live = writes.filter(({ sentAtMs }) => fresh.sentAtMs - sentAtMs < KEY_LIFE_MS);
     chosen =
-      live.find(
+      [...resumedByKey.values(), ...live].find(
         (write) =>
           write.name === name &&
           JSON.stringify(write.request) === JSON.stringify(request) &&
           (bankNumbersByKey.get(write.key) ?? '') === bankNumbers,
       ) ?? fresh;
     useKeysInFlight.setState((keys) => [...keys, chosen.key], true);
-    return chosen === fresh ? [...live, fresh] : live;
+    return live.some(({ key }) => key === chosen.key) ? live : [...live, chosen];
   });
   if (bankNumbers) bankNumbersByKey.set(chosen.key, bankNumbers);
   return { ...chosen, isRepeat: chosen !== fresh };
@@ -70,19 +80,22 @@ function isOvertaken(write: UnresolvedWrite, by: UnresolvedWrite): boolean {
   );
 }
 
+function dropWrites(isDropped: (write: UnresolvedWrite) => boolean): Promise<void> {
+  for (const write of resumedByKey.values()) if (isDropped(write)) resumedByKey.delete(write.key);
+  return stored.update((writes) => writes.filter((write) => !isDropped(write)));
+}
+
 export async function endWrite(attempt: Attempt, outcome: 'succeeded' | 'refused' | 'unknown'): Promise<void> {
   if (outcome !== 'unknown') {
     bankNumbersByKey.delete(attempt.key);
-    await stored.update((writes) =>
-      writes.filter((write) => write.key !== attempt.key && !(outcome === 'succeeded' && isOvertaken(write, attempt))),
-    );
+    await dropWrites((write) => write.key === attempt.key || (outcome === 'succeeded' && isOvertaken(write, attempt)));
   }
   useKeysInFlight.setState((keys) => keys.filter((key) => key !== attempt.key), true);
 }
 
 /** Gives a write up, for someone who has seen for themselves what became of it. */
 export function forgetWrite(key: string): Promise<void> {
-  return stored.update((writes) => writes.filter((write) => write.key !== key));
+  return dropWrites((write) => write.key === key);
 }
 
 /** This account's unresolved writes, oldest first, also from before a restart. */

@@ -3,7 +3,7 @@ import { PIN_LIMITS } from '@vouch/contract/rules/wallet';
 import { and, desc, eq, inArray } from 'drizzle-orm';
 import type { UserContext } from '../../platform/context';
 import { newId } from '../../platform/ids';
-import { forbidden } from '../../platform/refusal';
+import { forbidden, notFound } from '../../platform/refusal';
 import { walletDevices, walletPins } from '../tables';
 import { type Confirmation, hashProof, requirePin } from './confirmation';
 import { sendSecurityNotice } from './security-notice';
@@ -43,5 +43,9 @@ export async function enrolDevice(
 }
 
 export async function revokeDevice(ctx: UserContext, id: string): Promise<void> {
-  await ctx.db.delete(walletDevices).where(and(eq(walletDevices.id, id), eq(walletDevices.userId, ctx.user.id)));
+  const revoked = await ctx.db
+    .delete(walletDevices)
+    .where(and(eq(walletDevices.id, id), eq(walletDevices.userId, ctx.user.id)))
+    .returning();
+  if (revoked.length === 0) throw notFound('device');
 }

@@ -101,7 +101,7 @@ test('a reset pauses outgoing coins for 24 hours and revokes device secrets', as
 test('a device secret stands in for its own user’s PIN until it is revoked', async () => {
   const [mine, theirs] = [await guardedUser(), await guardedUser()];
   const device = await mine.enrol();
-  await theirs.user.call('DELETE /wallet/devices/:id', { params: device });
+  expect((await theirs.user.refused('DELETE /wallet/devices/:id', { params: device })).status).toBe(404);
   expect([await mine.send(DEVICE), await theirs.send(DEVICE)]).toEqual(['sent', 'device_revoked']);
   await mine.user.call('DELETE /wallet/devices/:id', { params: device });
   expect(await mine.send(DEVICE)).toBe('device_revoked');
