@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { AskSummary } from './ask-summary';
 import type { Calls, Received } from './call';
+import { CollabSummary } from './collabs';
 import { pageOf, PageQuery } from './fields';
 import { feed, Post } from './posts';
 
 /** A post with what its strip shows. */
-export const FeedPost = Post.extend({ ask: AskSummary.nullable() });
+export const FeedPost = Post.extend({ ask: AskSummary.nullable(), collab: CollabSummary.nullable() });
 export type FeedPost = Received<typeof FeedPost>;
 
 export const feedCalls = {

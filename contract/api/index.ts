@@ -9,6 +9,7 @@ import { collabCalls } from './collabs';
 import { dashboardCalls } from './dashboard';
 import { demoCalls } from './demo';
 import { deskCalls } from './desk';
+import { earningCalls } from './earnings';
 import { feedCalls } from './feed';
 import { groupCalls } from './groups';
 import { linkCalls } from './links';
@@ -34,6 +35,7 @@ export const calls = {
   ...dashboardCalls,
   ...demoCalls,
   ...deskCalls,
+  ...earningCalls,
   ...feedCalls,
   ...groupCalls,
   ...linkCalls,

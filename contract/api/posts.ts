@@ -8,7 +8,7 @@ import {
   POST_KINDS,
   REACTIONS,
 } from '../rules/posts';
-import { FEED_NAMES, FEEDS, findTopic } from '../rules/topics';
+import { type Feed, FEED_NAMES, FEEDS, findTopic } from '../rules/topics';
 import { Person } from './accounts';
 import type { Calls, Received } from './call';
 import { Done, id, optionalText, pageOf, PageQuery, text } from './fields';
@@ -62,6 +62,23 @@ export const Comment = z.object({
 });
 export type Comment = Received<typeof Comment>;
 
+export const typedTopics = z.array(text('A topic', 60)).max(30).default([]);
+
+/** A post's topics as its feed's list spells them. */
+export function readTopics(
+  post: { feed: Feed; topics: string[] },
+  refuse: (field: string, message: string) => void,
+): string[] {
+  const topics = new Set<string>();
+  for (const typed of post.topics) {
+    const topic = findTopic(post.feed, typed);
+    if (topic) topics.add(topic);
+    else refuse('topics', `“${typed}” is not one of the ${FEED_NAMES[post.feed]} topics.`);
+  }
+  if (topics.size > MAX_POST_TOPICS) refuse('topics', `A post can have at most ${MAX_POST_TOPICS} topics.`);
+  return [...topics];
+}
+
 const NewPost = z
   .object({
     kind: z.enum(['post', 'clip'], {
@@ -69,7 +86,7 @@ const NewPost = z
     }),
     feed,
     text: optionalText('The text', MAX_POST_CHARACTERS).default(''),
-    topics: z.array(text('A topic', 60)).max(30).default([]),
+    topics: typedTopics,
     mediaUrls: z.array(text('A media address', 300)).max(30).default([]),
     groupId: id.nullish(),
   })
@@ -78,14 +95,7 @@ const NewPost = z
       context.addIssue({ code: 'custom', path: [field], message });
     const problem = findContentProblem(post.kind, post.text, post.mediaUrls.length);
     if (problem) refuse(problem.field, problem.message);
-    const topics = new Set<string>();
-    for (const typed of post.topics) {
-      const topic = findTopic(post.feed, typed);
-      if (topic) topics.add(topic);
-      else refuse('topics', `“${typed}” is not one of the ${FEED_NAMES[post.feed]} topics.`);
-    }
-    if (topics.size > MAX_POST_TOPICS) refuse('topics', `A post can have at most ${MAX_POST_TOPICS} topics.`);
-    return { ...post, topics: [...topics] };
+    return { ...post, topics: readTopics(post, refuse) };
   });
 
 export const postCalls = {

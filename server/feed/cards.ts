@@ -2,6 +2,7 @@ import type { Served } from '@vouch/contract/api/call';
 import type { FeedPost } from '@vouch/contract/api/feed';
 import type { PostKind } from '@vouch/contract/rules/posts';
 import { loadAskSummaries } from '../asks/summaries';
+import { loadCollabSummaries } from '../collabs/view-collabs';
 import type { UserContext } from '../platform/context';
 import { type Page, toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
@@ -14,7 +15,8 @@ async function viewCards(ctx: UserContext, ids: string[]): Promise<Card[]> {
   const posts = await viewPosts(ctx, ids);
   const idsOf = (kind: PostKind): string[] => posts.filter((post) => post.kind === kind).map((post) => post.id);
   const asks = await loadAskSummaries(ctx, idsOf('ask'));
-  return posts.map((post) => ({ ...post, ask: asks.get(post.id) ?? null }));
+  const collabs = await loadCollabSummaries(ctx, idsOf('collab'));
+  return posts.map((post) => ({ ...post, ask: asks.get(post.id) ?? null, collab: collabs.get(post.id) ?? null }));
 }
 
 export async function viewCard(ctx: UserContext, id: string): Promise<Card> {

@@ -97,7 +97,7 @@ export const referralListings = pgTable(
       .references(() => listings.id),
     createdAt: moment().notNull(),
   },
-  (table) => [index().on(table.askId), index().on(table.listingId), index().on(table.referrerId)],
+  (table) => [index().on(table.askId), index().on(table.listingId, table.referralId), index().on(table.referrerId)],
 );
 
 /** The escrow of a paid order has the order's id. */
@@ -159,6 +159,10 @@ export const orders = pgTable(
       .on(table.buyerId)
       .where(sql`${table.stage} = 'pending'`),
     index().on(table.sellerId, table.id),
+    // Holds all that the business dashboard reads of an order.
+    index('orders_from_referrals')
+      .on(table.sellerId, table.referralId, table.cashbackCoins, table.commissionCoins)
+      .where(sql`${table.referralId} is not null and ${table.stage} = 'fulfilled'`),
     index().on(table.listingId, table.buyerId),
     index()
       .on(table.dueAt)

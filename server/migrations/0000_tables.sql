@@ -163,10 +163,74 @@ CREATE TABLE "referrals" (
 	CONSTRAINT "rejection_has_its_cause" CHECK (("referrals"."status" = 'rejected') = ("referrals"."rejection" is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "collab_applications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"collab_id" uuid NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"post_id" uuid,
+	"status" text NOT NULL,
+	"ending" text,
+	"reason" text DEFAULT '' NOT NULL,
+	"paid_coins" bigint DEFAULT 0 NOT NULL,
+	"paid_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"accepted_at" timestamp (3) with time zone,
+	"due_at" timestamp (3) with time zone,
+	CONSTRAINT "collab_applications_postId_unique" UNIQUE("post_id"),
+	CONSTRAINT "one_application_of_a_creator" UNIQUE("creator_id","collab_id"),
+	CONSTRAINT "application_ends_with_its_cause" CHECK (("collab_applications"."status" = 'rejected') = ("collab_applications"."ending" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "collabs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"model" text NOT NULL,
+	"rate" bigint NOT NULL,
+	"cap_coins" bigint NOT NULL,
+	"listing_id" uuid,
+	"budget_coins" bigint NOT NULL,
+	"reserved_coins" bigint DEFAULT 0 NOT NULL,
+	"paid_coins" bigint DEFAULT 0 NOT NULL,
+	"returned_coins" bigint DEFAULT 0 NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"settled_at" timestamp (3) with time zone,
+	CONSTRAINT "budget_covers_its_parts" CHECK ("collabs"."reserved_coins" >= 0 and "collabs"."reserved_coins" + "collabs"."paid_coins" + "collabs"."returned_coins" <= "collabs"."budget_coins")
+);
+--> statement-breakpoint
+CREATE TABLE "collab_paid_orders" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"application_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "payout_files" (
 	"batch_id" uuid PRIMARY KEY NOT NULL,
 	"left_out_ids" uuid[] NOT NULL,
 	"downloaded_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pool_shares" (
+	"user_id" uuid NOT NULL,
+	"week_id" uuid NOT NULL,
+	"views" integer DEFAULT 0 NOT NULL,
+	"likes" integer DEFAULT 0 NOT NULL,
+	"reactions" integer DEFAULT 0 NOT NULL,
+	"coins" bigint,
+	CONSTRAINT "pool_shares_user_id_week_id_pk" PRIMARY KEY("user_id","week_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pool_weeks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"stage" text DEFAULT 'running' NOT NULL,
+	"counted_to" jsonb,
+	"pool_coins" bigint DEFAULT 0 NOT NULL,
+	"points" bigint DEFAULT 0 NOT NULL,
+	"paid_coins" bigint DEFAULT 0 NOT NULL,
+	"paid_creators" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "pool_weeks_endsAt_unique" UNIQUE("ends_at"),
+	CONSTRAINT "week_pays_no_more_than_its_pool" CHECK ("pool_weeks"."paid_coins" <= "pool_weeks"."pool_coins")
 );
 --> statement-breakpoint
 CREATE TABLE "group_members" (
@@ -531,7 +595,16 @@ ALTER TABLE "asks" ADD CONSTRAINT "asks_owner_id_users_id_fk" FOREIGN KEY ("owne
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_ask_id_asks_id_fk" FOREIGN KEY ("ask_id") REFERENCES "public"."asks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referee_user_id_users_id_fk" FOREIGN KEY ("referee_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "collab_applications" ADD CONSTRAINT "collab_applications_collab_id_collabs_id_fk" FOREIGN KEY ("collab_id") REFERENCES "public"."collabs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "collab_applications" ADD CONSTRAINT "collab_applications_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "collab_applications" ADD CONSTRAINT "collab_applications_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "collabs" ADD CONSTRAINT "collabs_id_posts_id_fk" FOREIGN KEY ("id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "collabs" ADD CONSTRAINT "collabs_business_id_users_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "collab_paid_orders" ADD CONSTRAINT "collab_paid_orders_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "collab_paid_orders" ADD CONSTRAINT "collab_paid_orders_application_id_collab_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."collab_applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payout_files" ADD CONSTRAINT "payout_files_batch_id_payout_batches_id_fk" FOREIGN KEY ("batch_id") REFERENCES "public"."payout_batches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pool_shares" ADD CONSTRAINT "pool_shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pool_shares" ADD CONSTRAINT "pool_shares_week_id_pool_weeks_id_fk" FOREIGN KEY ("week_id") REFERENCES "public"."pool_weeks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_requests" ADD CONSTRAINT "group_requests_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -598,6 +671,16 @@ CREATE INDEX "referrals_referrer_id_id_index" ON "referrals" USING btree ("refer
 CREATE INDEX "referrals_referrer_id_ask_id_index" ON "referrals" USING btree ("referrer_id","ask_id");--> statement-breakpoint
 CREATE INDEX "referrals_referee_user_id_id_index" ON "referrals" USING btree ("referee_user_id","id") WHERE "referrals"."referee_user_id" is not null;--> statement-breakpoint
 CREATE INDEX "referrals_given_contact" ON "referrals" USING btree ("contact_hash") WHERE "referrals"."contact_hash" is not null and "referrals"."referee_user_id" is not null;--> statement-breakpoint
+CREATE INDEX "collab_applications_collab_id_id_index" ON "collab_applications" USING btree ("collab_id","id");--> statement-breakpoint
+CREATE INDEX "collab_applications_collab_id_status_index" ON "collab_applications" USING btree ("collab_id","status");--> statement-breakpoint
+CREATE INDEX "collab_applications_due_at_index" ON "collab_applications" USING btree ("due_at") WHERE "collab_applications"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "collabs_business_id_id_index" ON "collabs" USING btree ("business_id","id");--> statement-breakpoint
+CREATE INDEX "collabs_id_index" ON "collabs" USING btree ("id") WHERE "collabs"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "collabs_ends_at_index" ON "collabs" USING btree ("ends_at") WHERE "collabs"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "collabs_paying_for_orders" ON "collabs" USING btree ("id") WHERE "collabs"."model" = 'conversion' and "collabs"."reserved_coins" > 0;--> statement-breakpoint
+CREATE INDEX "collab_paid_orders_application_id_index" ON "collab_paid_orders" USING btree ("application_id");--> statement-breakpoint
+CREATE INDEX "pool_shares_week_id_user_id_index" ON "pool_shares" USING btree ("week_id","user_id") WHERE "pool_shares"."coins" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "one_unsplit_week" ON "pool_weeks" USING btree ((true)) WHERE "pool_weeks"."stage" <> 'split';--> statement-breakpoint
 CREATE INDEX "group_members_group_id_id_index" ON "group_members" USING btree ("group_id","id");--> statement-breakpoint
 CREATE INDEX "group_requests_group_id_id_index" ON "group_requests" USING btree ("group_id","id");--> statement-breakpoint
 CREATE INDEX "groups_owner_id_index" ON "groups" USING btree ("owner_id");--> statement-breakpoint
@@ -613,13 +696,14 @@ CREATE INDEX "listings_type_id_index" ON "listings" USING btree ("type","id") WH
 CREATE INDEX "orders_buyer_id_id_index" ON "orders" USING btree ("buyer_id","id");--> statement-breakpoint
 CREATE INDEX "orders_unpaid_index" ON "orders" USING btree ("buyer_id") WHERE "orders"."stage" = 'pending';--> statement-breakpoint
 CREATE INDEX "orders_seller_id_id_index" ON "orders" USING btree ("seller_id","id");--> statement-breakpoint
+CREATE INDEX "orders_from_referrals" ON "orders" USING btree ("seller_id","referral_id","cashback_coins","commission_coins") WHERE "orders"."referral_id" is not null and "orders"."stage" = 'fulfilled';--> statement-breakpoint
 CREATE INDEX "orders_listing_id_buyer_id_index" ON "orders" USING btree ("listing_id","buyer_id");--> statement-breakpoint
 CREATE INDEX "orders_due_at_index" ON "orders" USING btree ("due_at") WHERE "orders"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "orders_stage_id_index" ON "orders" USING btree ("stage","id") WHERE "orders"."stage" in ('paid', 'sent', 'disputed');--> statement-breakpoint
 CREATE INDEX "orders_share_link_id_fulfilled_at_index" ON "orders" USING btree ("share_link_id","fulfilled_at") WHERE "orders"."share_link_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_referrer_id_index" ON "orders" USING btree ("referrer_id") WHERE "orders"."referrer_id" is not null;--> statement-breakpoint
 CREATE INDEX "referral_listings_ask_id_index" ON "referral_listings" USING btree ("ask_id");--> statement-breakpoint
-CREATE INDEX "referral_listings_listing_id_index" ON "referral_listings" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "referral_listings_listing_id_referral_id_index" ON "referral_listings" USING btree ("listing_id","referral_id");--> statement-breakpoint
 CREATE INDEX "referral_listings_referrer_id_index" ON "referral_listings" USING btree ("referrer_id");--> statement-breakpoint
 CREATE INDEX "reviews_target_id_id_index" ON "reviews" USING btree ("target_id","id");--> statement-breakpoint
 CREATE INDEX "reviews_target_owner_id_index" ON "reviews" USING btree ("target_owner_id");--> statement-breakpoint
@@ -636,11 +720,14 @@ CREATE INDEX "comments_post_id_id_index" ON "comments" USING btree ("post_id","i
 CREATE INDEX "comments_author_id_id_index" ON "comments" USING btree ("author_id","id");--> statement-breakpoint
 CREATE INDEX "post_likes_user_id_post_id_index" ON "post_likes" USING btree ("user_id","post_id");--> statement-breakpoint
 CREATE INDEX "post_likes_created_at_index" ON "post_likes" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "post_likes_post_id_created_at_index" ON "post_likes" USING btree ("post_id","created_at");--> statement-breakpoint
 CREATE INDEX "post_reactions_user_id_post_id_index" ON "post_reactions" USING btree ("user_id","post_id");--> statement-breakpoint
 CREATE INDEX "post_reactions_created_at_index" ON "post_reactions" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "post_reactions_post_id_created_at_index" ON "post_reactions" USING btree ("post_id","created_at");--> statement-breakpoint
 CREATE INDEX "post_topics_post_id_index" ON "post_topics" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "post_views_user_id_post_id_index" ON "post_views" USING btree ("user_id","post_id");--> statement-breakpoint
 CREATE INDEX "post_views_created_at_index" ON "post_views" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "post_views_post_id_created_at_index" ON "post_views" USING btree ("post_id","created_at");--> statement-breakpoint
 CREATE INDEX "posts_by_author_and_feed" ON "posts" USING btree ("author_id","feed","id","group_id") WHERE "posts"."status" = 'published';--> statement-breakpoint
 CREATE INDEX "posts_author_id_kind_id_index" ON "posts" USING btree ("author_id","kind","id");--> statement-breakpoint
 CREATE INDEX "posts_group_id_id_index" ON "posts" USING btree ("group_id","id") WHERE "posts"."group_id" is not null;--> statement-breakpoint

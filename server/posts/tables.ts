@@ -73,6 +73,7 @@ export const postLikes = pgTable('post_likes', byUserOnPost, (table) => [
   primaryKey({ columns: [table.postId, table.userId] }),
   index().on(table.userId, table.postId),
   index().on(table.createdAt),
+  index().on(table.postId, table.createdAt),
 ]);
 
 /** One for each person and post. Changing it keeps its time, so that it earns once. */
@@ -83,6 +84,7 @@ export const postReactions = pgTable(
     primaryKey({ columns: [table.postId, table.userId] }),
     index().on(table.userId, table.postId),
     index().on(table.createdAt),
+    index().on(table.postId, table.createdAt),
   ],
 );
 
@@ -91,6 +93,7 @@ export const postViews = pgTable('post_views', byUserOnPost, (table) => [
   primaryKey({ columns: [table.postId, table.userId] }),
   index().on(table.userId, table.postId),
   index().on(table.createdAt),
+  index().on(table.postId, table.createdAt),
 ]);
 
 export const comments = pgTable(

@@ -1,9 +1,12 @@
 import { formatCoinsWithWorth, formatMoney } from '@vouch/contract/rules/coins';
+import { PAYOUT_RULES, RATE_UNITS } from '@vouch/contract/rules/collabs';
 import { countOf, shorten } from '@vouch/contract/rules/text';
 import { describeDay } from '@vouch/contract/rules/time';
 import { and, eq } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import { type AskRow, asks } from '../../asks/tables';
+import { type CollabRow, collabs } from '../../collabs/tables';
+import { summarise } from '../../collabs/view-collabs';
 import type { Context } from '../../platform/context';
 import { posts } from '../../posts/tables';
 import { isPostVisibleTo, type PostRow } from '../../posts/visibility';
@@ -36,27 +39,56 @@ function describeAsk({ settings, now }: Context, ask: AskRow, author: string, ne
   };
 }
 
+function describeCollab(ctx: Context, collab: CollabRow, author: string, brief: string): Omit<SharedItem, 'text'> {
+  const opens = { type: 'collab', id: collab.id } as const;
+  if (summarise(ctx, collab).status === 'closed') {
+    const heading = `${author} looked for creators`;
+    return {
+      title: `${author}: ${excerptOf(brief)}`,
+      heading,
+      offer: 'This collaboration is closed',
+      facts: [],
+      opens,
+    };
+  }
+  const worth = (coins: number): string => formatCoinsWithWorth(coins, ctx.settings.CURRENCY);
+  const offer = `${worth(collab.rate)} ${RATE_UNITS[collab.model]}`;
+  return {
+    title: `${offer}: ${excerptOf(brief)}`,
+    heading: `${author} is looking for creators`,
+    offer,
+    facts: [
+      PAYOUT_RULES[collab.model],
+      ...(collab.model === 'fixed' ? [] : [`At most ${worth(collab.capCoins)} for each creator`]),
+      `The budget is held in escrow. Open until ${describeDay(collab.endsAt)}`,
+    ],
+    opens,
+  };
+}
+
 /** An Ask and a collaboration are posts too, and look the same whichever type they are shared as. */
 export function describePost(kind?: PostRow['kind']): DescribeItem {
   return async (ctx, id, viewerId) => {
     const [row] = await ctx.db
-      .select({ post: posts, ask: asks, authorName: users.displayName })
+      .select({ post: posts, ask: asks, collab: collabs, authorName: users.displayName })
       .from(posts)
       .leftJoin(users, eq(users.id, posts.authorId))
       .leftJoin(asks, eq(asks.id, posts.id))
+      .leftJoin(collabs, eq(collabs.id, posts.id))
       .where(and(eq(posts.id, id), kind && eq(posts.kind, kind), isPostVisibleTo(viewerId)));
     if (!row) return undefined;
-    const { post, ask } = row;
+    const { post, ask, collab } = row;
     const author = row.authorName ?? ctx.settings.OPERATOR_NAME;
     const shown = { text: post.text, imagePath: post.kind === 'clip' ? undefined : post.media[0]?.url };
     if (ask) return { ...shown, ...describeAsk(ctx, ask, author, post.text) };
-    const heading = `${author} ${{ clip: 'posted a clip', collab: 'is looking for creators', post: 'posted', ask: 'asked' }[post.kind]}`;
+    if (collab) return { ...shown, ...describeCollab(ctx, collab, author, post.text) };
+    const heading = `${author} ${post.kind === 'clip' ? 'posted a clip' : 'posted'}`;
     return {
       ...shown,
       heading,
       title: post.text ? `${author}: ${excerptOf(post.text)}` : heading,
       facts: post.isPaid ? ['Paid collaboration'] : [],
-      opens: { type: post.kind === 'collab' ? 'collab' : 'post', id },
+      opens: { type: 'post', id },
     };
   };
 }
