@@ -120,7 +120,10 @@ export const payoutCalls = {
   'POST /admin/payout-batches/:id/paid': {
     summary: 'Record that the bank paid the batch’s latest download. With coins, refused unless that is its total',
     access: 'admin',
-    body: z.object({ reference, coins: z.int({ error: 'The total must be a whole number.' }).optional() }),
+    body: z.object({
+      reference,
+      coins: z.int({ error: 'The total must be a whole number.' }).min(1, 'The total must be at least 1.').optional(),
+    }),
     reply: PayoutBatch,
   },
   'POST /admin/payouts/resume': {
