@@ -20,35 +20,26 @@ export const groups = pgTable(
   (table) => [index().on(table.ownerId), searchIndex(table.search)],
 );
 
+const personInGroup = {
+  id: uuid().primaryKey(),
+  groupId: uuid()
+    .notNull()
+    .references(() => groups.id),
+  userId: uuid()
+    .notNull()
+    .references(() => users.id),
+  createdAt: moment().notNull(),
+};
+
 /** Ids rise with time, so the lowest in a group is its longest-standing member. */
 export const groupMembers = pgTable(
   'group_members',
-  {
-    id: uuid().primaryKey(),
-    groupId: uuid()
-      .notNull()
-      .references(() => groups.id),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    role: text({ enum: ['owner', 'member'] }).notNull(),
-    createdAt: moment().notNull(),
-  },
+  { ...personInGroup, role: text({ enum: ['owner', 'member'] }).notNull() },
   (table) => [unique('group_members_once').on(table.userId, table.groupId), index().on(table.groupId, table.id)],
 );
 
 /** People who wait for the owner of a private group. */
-export const groupRequests = pgTable(
-  'group_requests',
-  {
-    id: uuid().primaryKey(),
-    groupId: uuid()
-      .notNull()
-      .references(() => groups.id),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    createdAt: moment().notNull(),
-  },
-  (table) => [unique('group_requests_once').on(table.userId, table.groupId), index().on(table.groupId, table.id)],
-);
+export const groupRequests = pgTable('group_requests', personInGroup, (table) => [
+  unique('group_requests_once').on(table.userId, table.groupId),
+  index().on(table.groupId, table.id),
+]);

@@ -237,8 +237,8 @@ CREATE TABLE "group_members" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"group_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
-	"role" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"role" text NOT NULL,
 	CONSTRAINT "group_members_once" UNIQUE("user_id","group_id")
 );
 --> statement-breakpoint
