@@ -1,6 +1,7 @@
-import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
+import { and, eq, lte, type SQL } from 'drizzle-orm';
 import { notify } from '../../activity/notify';
 import type { Context, UserContext } from '../../platform/context';
+import { isPickedBy } from '../../platform/database/queries';
 import { transact } from '../../platform/database/transact';
 import { conflict, notFound } from '../../platform/refusal';
 import { type Sweep, SWEEP_BATCH_ROWS } from '../../platform/sweeps';
@@ -35,7 +36,7 @@ export const expirePayments: Sweep = {
         .where(and(eq(payments.state, 'pending'), lte(payments.expiresAt, ctx.now)))
         .limit(SWEEP_BATCH_ROWS)
         .for('no key update', { skipLocked: true });
-      const expired = await cancelPending(ctx, inArray(payments.id, due));
+      const expired = await cancelPending(ctx, isPickedBy(payments.id, due));
       await notify(
         ctx,
         expired
