@@ -1,7 +1,10 @@
 import { DAY_SECONDS } from '@vouch/contract/rules/time';
 import { expect, it } from 'vitest';
+import { contextOf } from '../platform/context';
+import { transact } from '../platform/database/transact';
 import { serverForFile } from '../testing/server';
-import { openAsk, postAsk, readReferral, refer } from './testing';
+import { forgetContact } from './erase-details';
+import { accept, openAsk, postAsk, readReferral, refer } from './testing';
 
 const vouch = await serverForFile();
 
@@ -28,4 +31,24 @@ it('expires more Asks than one batch holds', async () => {
     for (let count = 0; count < 20; count += 1) await postAsk(owner, { rewardCoins: count, openDays: 1 });
   await vouch.advance(DAY_SECONDS);
   for (const owner of owners) expect(await owner.call('GET /wallet')).toMatchObject({ balance: 1000, escrow: 0 });
+});
+
+it('forgets a contact under every spelling of its inbox, and keeps a member’s referral without the contact that they gave', async () => {
+  const { owner, referrer, ask } = await openAsk(vouch);
+  const member = await vouch.signUp();
+  const typed = await refer(referrer, ask, { refereeContact: 'pat.novak+work@googlemail.com' });
+  const inside = await refer(referrer, ask, member);
+  await member.call('POST /referrals/:id/interested', {
+    params: { id: inside.id },
+    body: { contact: 'PatNovak@gmail.com' },
+  });
+  await accept(owner, inside);
+
+  expect(await transact(contextOf(vouch.server.services), (ctx) => forgetContact(ctx, 'patnovak@gmail.com'))).toBe(2);
+  expect(await readReferral(referrer, typed)).toMatchObject({
+    rejection: 'detailsRemoved',
+    refereeContact: null,
+    note: '',
+  });
+  expect(await readReferral(owner, inside)).toMatchObject({ status: 'accepted', refereeContact: null });
 });

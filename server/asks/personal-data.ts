@@ -1,6 +1,6 @@
 import { LIVE_STATUSES } from '@vouch/contract/rules/asks-states';
 import { countOf } from '@vouch/contract/rules/text';
-import { and, count, eq, inArray, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, inArray, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Context } from '../platform/context';
 import { onlyRow } from '../platform/database/queries';
@@ -85,20 +85,6 @@ async function erase(ctx: Context, userId: string): Promise<void> {
   await ctx.db.delete(askerRecords).where(eq(askerRecords.userId, userId));
 }
 
-const {
-  id,
-  feed,
-  category,
-  area,
-  isJob,
-  budgetCents,
-  rewardCoins,
-  status,
-  referralCount,
-  createdAt,
-  expiresAt,
-  endedAt,
-} = asks;
 const outcome = {
   id: referrals.id,
   askId: referrals.askId,
@@ -119,20 +105,7 @@ export const personalData: PersonalData = {
   erase,
   forgetContact,
   exports: {
-    asks: exportRows(asks.ownerId, id, {
-      id,
-      feed,
-      category,
-      area,
-      isJob,
-      budgetCents,
-      rewardCoins,
-      status,
-      referralCount,
-      createdAt,
-      expiresAt,
-      endedAt,
-    }),
+    asks: exportRows(asks.ownerId, asks.id, getTableColumns(asks)),
     // The names and contacts of the people referred are theirs, so they are left out.
     'referrals-made': exportRows(referrals.referrerId, referrals.id, { ...outcome, note: referrals.note }),
     'referrals-of-me': exportRows(referrals.refereeUserId, referrals.id, {

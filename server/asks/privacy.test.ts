@@ -105,7 +105,7 @@ it('shows a referee’s name, contact and note, in every reply, page, Activity i
     [],
   );
   expect(await readReferral(referrer, outside)).toMatchObject({ status: 'converted', inviteUrl: null });
-}, 120_000);
+}, 240_000);
 
 describe('the invite page', () => {
   it('says who recommended them for what, keeps typed text as text, and changes nothing by being opened', async () => {

@@ -63,7 +63,7 @@ it('answers alike whether a typed contact has no account, has one, or is the own
   const shapes = [];
   for (const contact of [someone().refereeContact, member.contact, owner.contact]) {
     const referral = await refer(referrer, ask, outsider(contact));
-    shapes.push({ ...referral, id: 0, refereeContact: 0, inviteUrl: 0, createdAt: 0, referrer: 0 });
+    shapes.push({ ...referral, id: 0, refereeContact: 0, contactLabel: 0, inviteUrl: 0, createdAt: 0, referrer: 0 });
   }
   expect(shapes).toEqual([shapes[0], shapes[0], shapes[0]]);
   expect((await readAsk(owner, ask)).referrals.map(({ duplicate }) => duplicate)).toEqual([null, null, null, null]);
