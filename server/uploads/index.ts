@@ -3,6 +3,7 @@ import type { Feature } from '../platform/feature';
 import { discardSweep } from './discard-uploads';
 import { uploadData } from './personal-data';
 import { MULTIPART_LIMITS } from './receive-file';
+import { scratchSweep } from './scratch';
 import { serveMedia } from './serve-media';
 import { storeUpload } from './store-upload';
 
@@ -13,6 +14,6 @@ export const uploads: Feature = {
     routes.write('POST /uploads', storeUpload);
     serveMedia(routes);
   },
-  sweeps: [discardSweep],
+  sweeps: [discardSweep, scratchSweep],
   personalData: uploadData,
 };

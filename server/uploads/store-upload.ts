@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { mkdtemp, rm, stat } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { OutputOf } from '@vouch/contract/api';
 import { DAY_SECONDS, HOUR_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
@@ -18,6 +17,7 @@ import { cleanImage } from './clean-image';
 import { discardUploads } from './discard-uploads';
 import { urlOf } from './own-uploads';
 import { receiveFile } from './receive-file';
+import { inScratchFolder } from './scratch';
 import { uploads } from './tables';
 
 const UNFINISHED_LIFE_SECONDS = HOUR_SECONDS;
@@ -25,11 +25,6 @@ const UNUSED_LIFE_SECONDS = 30 * DAY_SECONDS;
 
 /** What each request stored before its transaction. A replay stores nothing. */
 const storedBy = new WeakMap<FastifyRequest, { id: string; digest: string }>();
-
-async function inScratchFolder<Result>(work: (folder: string) => Promise<Result>): Promise<Result> {
-  const folder = await mkdtemp(join(tmpdir(), 'vouch-upload-'));
-  return work(folder).finally(() => rm(folder, { recursive: true, force: true }));
-}
 
 async function spendAllowance(ctx: UserContext, unit: keyof typeof DAILY_UPLOADS, amount: number): Promise<void> {
   // A tally is a 32-bit number, so bytes are counted in thousands.

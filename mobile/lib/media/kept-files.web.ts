@@ -3,14 +3,14 @@ const STORE = 'files';
 const objectUrls = new Map<string, string>();
 
 /** localStorage holds only a few megabytes of text, so a draft's files go in IndexedDB. */
-function withStore<Result>(use: (store: IDBObjectStore) => IDBRequest<Result>): Promise<Result> {
+function withStore<Result>(ask: (store: IDBObjectStore) => IDBRequest<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
     const opening = indexedDB.open('vouch.drafts');
     opening.onupgradeneeded = () => opening.result.createObjectStore(STORE);
     opening.onerror = () => reject(opening.error);
     opening.onsuccess = () => {
       const transaction = opening.result.transaction(STORE, 'readwrite');
-      const request = use(transaction.objectStore(STORE));
+      const request = ask(transaction.objectStore(STORE));
       transaction.oncomplete = () => resolve(request.result);
       transaction.onabort = () => reject(transaction.error);
       opening.result.close();
