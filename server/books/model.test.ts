@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { serverForFile } from '../testing/server';
 import { askCommands } from './testing/ask-commands';
 import { cashoutCommands } from './testing/cashout-commands';
+import { collabCommands } from './testing/collab-commands';
 import { generalCommands } from './testing/general-commands';
 import { orderCommands } from './testing/order-commands';
 import { openWorld } from './testing/play';
@@ -10,7 +11,14 @@ import { walletCommands } from './testing/wallet-commands';
 
 const vouch = await serverForFile();
 
-const COMMANDS = { ...walletCommands, ...cashoutCommands, ...askCommands, ...orderCommands, ...generalCommands };
+const COMMANDS = {
+  ...walletCommands,
+  ...cashoutCommands,
+  ...askCommands,
+  ...orderCommands,
+  ...collabCommands,
+  ...generalCommands,
+};
 
 const anyCommand = fc.oneof(
   ...Object.entries(COMMANDS).map(([name, { weight, arbitrary }]) => ({
@@ -29,7 +37,7 @@ const numRuns = Number(process.env.MODEL_RUNS ?? 8);
 it('agrees with an independent model on every reply, balance and total of random sequences', async () => {
   const seen = new Set<string>();
   const startingCoins = fc.tuple(fc.constantFrom(0, 499, 1_000), fc.constant(8_000), fc.constant(120_000));
-  const sequence = fc.array(anyCommand, { minLength: 120, maxLength: 120 });
+  const sequence = fc.array(anyCommand, { minLength: 150, maxLength: 150 });
 
   await fc.assert(
     fc.asyncProperty(startingCoins, sequence, async (coins, commands) => {

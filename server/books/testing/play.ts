@@ -14,6 +14,7 @@ export async function openWorld(demo: Demo, startingCoins: number[]) {
   const world = new World([]);
   for (const coins of startingCoins) {
     const client = await signUpWithBank(demo, coins);
+    await client.call('PATCH /me', { body: { type: 'business' } });
     const listing = await client.call('POST /listings', {
       body: { type: 'product', title: 'Board', priceCents: PRICE_CENTS, acceptsCoins: true },
     });

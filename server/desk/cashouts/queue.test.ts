@@ -103,6 +103,9 @@ describe('after a restore', () => {
     expect(await admin.refused('GET /admin/payout-batches/:id/file', { params })).toMatchObject({
       code: 'payouts_paused',
     });
+    expect(await user.refused('POST /cashouts/:id/cancel', { params: { id: revived.id } })).toMatchObject({
+      code: 'payouts_paused',
+    });
     await decide(admin, 'paid', batched);
     expect((await admin.call('POST /admin/cashouts/already-paid', alreadyPaid)).items).toMatchObject([
       { state: 'paid' },

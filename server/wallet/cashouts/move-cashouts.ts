@@ -70,6 +70,10 @@ async function requireAllowed(
         : `already ${stale.rejection === 'cancelled' ? 'cancelled' : stale.state}`;
     throw conflict('wrong_cashout_state', `${subject} is ${state}. Nothing was changed.`);
   }
+  // A restore can bring back a cashout that the bank has paid, and cancelling that would pay it again as coins.
+  if (by === 'owner' && (await readDeployment(ctx)).payoutsPausedAt) {
+    throw conflict('payouts_paused', 'Cashouts are being checked against the bank, and cannot be cancelled just now.');
+  }
   if (!needsClearance) return;
   await requirePayoutsRunning(ctx);
   await requireNoneFrozen(
