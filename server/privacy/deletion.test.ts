@@ -4,7 +4,7 @@ import { publish } from '../posts/testing';
 import { Client } from '../testing/client';
 import { serverForFile } from '../testing/server';
 import { cashOut, signUpWithBank } from '../wallet/testing';
-import { DAY, ERASURE, findReceipt, freeze, leave } from './testing';
+import { DAY, ERASURE, findReceipt, freeze, leave, unzipExport } from './testing';
 
 const vouch = await serverForFile();
 
@@ -122,7 +122,7 @@ test('after erasure the same contact gets a new, empty account, and the handle i
 
 test('someone who never finished signing up can export and delete', async () => {
   const stranger = await new Client(vouch.url).signIn('half.way@example.com');
-  expect((await stranger.fetch('/me/export')).status).toBe(200);
+  expect((await unzipExport(stranger))['profile.json']!.toString()).toContain(stranger.contact);
   expect((await stranger.call('GET /me/deletion')).coinsNotice).toBeNull();
   const request = await leave(stranger);
   await vouch.advance(ERASURE);

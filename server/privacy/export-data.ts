@@ -9,14 +9,20 @@ import { addToTally } from '../platform/tallies';
 
 const EXPORTS_PER_HOUR = 10;
 
+/** Each chunk costs a trip to the compressor, so rows go in several at a time. */
+const CHUNK_CHARACTERS = 32 * 1024;
+
 async function* asJsonList(rows: AsyncIterable<object>): AsyncIterable<string> {
+  let chunk = '[';
   let separator = '';
-  yield '[';
   for await (const row of rows) {
-    yield `${separator}\n${JSON.stringify(row, null, 2)}`;
+    chunk += `${separator}\n${JSON.stringify(row, null, 2)}`;
     separator = ',';
+    if (chunk.length < CHUNK_CHARACTERS) continue;
+    yield chunk;
+    chunk = '';
   }
-  yield '\n]\n';
+  yield `${chunk}\n]\n`;
 }
 
 function describeExport({ settings, now }: UserContext): string {

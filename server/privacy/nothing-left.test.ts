@@ -8,6 +8,7 @@ import { serverForFile } from '../testing/server';
 import { TEST_IBAN } from '../wallet/testing';
 import { ERASURE, findReceipt, leave, readEverything, unzipExport } from './testing';
 import { type Cast, gatherCast, LEAVER_MARK, LEAVER_PHONE, mark, on, PRIVATE_MARK, STAYS_MARK } from './testing/cast';
+import { collaborate, earn } from './testing/creator-life';
 import { ask, trade, useWallet } from './testing/money-life';
 import { joinGroups, keepAccount, post, report } from './testing/social-life';
 
@@ -52,8 +53,15 @@ function standingOfOthers() {
 /** Which of the leaver's fields the others can read, and by which call. */
 async function shownToOthers() {
   const queries = [
-    { feed: 'social', side: 'sales', targetType: 'user', targetId: cast.leaver.id, sellerId: cast.leaver.id },
-    { feed: 'pro', side: 'purchases', targetType: 'listing', targetId: bensListing.id },
+    {
+      list: 'open',
+      feed: 'social',
+      side: 'sales',
+      targetType: 'user',
+      targetId: cast.leaver.id,
+      sellerId: cast.leaver.id,
+    },
+    { list: 'applied', feed: 'pro', side: 'purchases', targetType: 'listing', targetId: bensListing.id },
     ...['people', 'posts', 'products', 'businesses'].map((type) => ({ type, q: LEAVER_MARK })),
   ];
   const replies = [
@@ -74,7 +82,7 @@ beforeAll(async () => {
   // Codes are limited to five in a quarter of an hour.
   await demo.advance(3600);
   bensPost = await post(cast);
-  for (const live of [joinGroups, report, useWallet, ask]) await live(cast);
+  for (const live of [earn, joinGroups, report, useWallet, ask, collaborate]) await live(cast);
   bensListing = await trade(cast);
   await leaver.call('PUT /users/:id/block', on(await demo.signUp()));
   await admin.call('POST /admin/users/:id/freeze', on(leaver, { reason: mark('freeze') }));
@@ -112,8 +120,10 @@ test('no column of any table holds anything that the leaver typed, or that was t
 });
 
 test('their id is left only in tables that are declared as kept', () => {
-  const holding = Object.keys(after).filter((table) => after[table]!.some((row) => row.includes(cast.leaver.id)));
-  expect(holding.filter((table) => !keptTables.includes(table))).toEqual([]);
+  const holding = (dump: Dump) =>
+    Object.keys(dump).filter((table) => dump[table]!.some((row) => row.includes(cast.leaver.id)));
+  expect(holding(before.dump)).toEqual(expect.arrayContaining(['pool_shares', 'comments', 'blocks']));
+  expect(holding(after).filter((table) => !keptTables.includes(table))).toEqual([]);
 });
 
 test('the only encrypted values left are the payees of cashouts', () => {

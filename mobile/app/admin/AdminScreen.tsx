@@ -10,6 +10,7 @@ import { useRead } from '@/hooks/useRead';
 
 export function AdminScreen(): ReactElement {
   const overview = useRead('GET /admin/overview');
+  const deletions = useRead('GET /admin/deletions', { query: { view: 'overdue' } });
   return (
     <Screen title="Admin" pullToRefresh>
       <Loaded query={overview} skeleton={<RowSkeleton />}>
@@ -54,7 +55,13 @@ export function AdminScreen(): ReactElement {
                 onPress={() => openScreen('AdminOrders')}
               />
               <Row icon="people-outline" label="Users" onPress={() => openScreen('AdminUsers')} />
-              <Row icon="trash-outline" label="Deletions" onPress={() => openScreen('AdminDeletions')} />
+              <Row
+                icon="trash-outline"
+                label="Deletions"
+                detail="Receipts, and what is owed"
+                right={<Waiting count={deletions.data?.overdueCount ?? 0} />}
+                onPress={() => openScreen('AdminDeletions')}
+              />
             </Group>
             <Group title="Records">
               <Row icon="book-outline" label="Books" onPress={() => openScreen('AdminBooks')} />

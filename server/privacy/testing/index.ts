@@ -29,6 +29,8 @@ export async function freeze(demo: Demo, { id }: Client, reason = 'Chargebacks')
 /** The table whose ids fit the calls under each path. */
 const TABLES_BY_PATH: Record<string, string> = {
   asks: 'asks',
+  applications: 'collab_applications',
+  collabs: 'collabs',
   groups: 'groups',
   listings: 'listings',
   orders: 'orders',
