@@ -1,4 +1,13 @@
 import type { Screens } from '@/app/navigation/area';
+import { CollabScreen } from './CollabScreen';
+import { CollabsScreen } from './CollabsScreen';
+import { NewCollabScreen } from './NewCollabScreen';
+import { SubmitPostScreen } from './SubmitPostScreen';
 import type { CollabParams } from './routes';
 
-export const collabScreens: Screens<CollabParams> = {};
+export const collabScreens: Screens<CollabParams> = {
+  Collab: () => CollabScreen,
+  Collabs: () => CollabsScreen,
+  NewCollab: () => NewCollabScreen,
+  SubmitPost: () => SubmitPostScreen,
+};

@@ -5,6 +5,7 @@ import { type AdminParams, adminPaths } from '@/app/admin/routes';
 import { type AskParams, askPaths } from '@/app/asks/routes';
 import { type CollabParams, collabPaths } from '@/app/collabs/routes';
 import { type DashboardParams, dashboardPaths } from '@/app/dashboard/routes';
+import { type EarningParams, earningPaths } from '@/app/earnings/routes';
 import { type GroupParams, groupPaths } from '@/app/groups/routes';
 import { type HomeParams, homePaths } from '@/app/home/routes';
 import { type LinkParams, linkPaths } from '@/app/links/routes';
@@ -20,6 +21,7 @@ export type AllParams = ActivityParams &
   AskParams &
   CollabParams &
   DashboardParams &
+  EarningParams &
   GroupParams &
   HomeParams &
   LinkParams &
@@ -36,6 +38,7 @@ export const paths = {
   ...askPaths,
   ...collabPaths,
   ...dashboardPaths,
+  ...earningPaths,
   ...groupPaths,
   ...homePaths,
   ...linkPaths,

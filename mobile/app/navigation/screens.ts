@@ -4,6 +4,7 @@ import { askScreens } from '@/app/asks/screens';
 import { authScreens } from '@/app/auth/screens';
 import { collabScreens } from '@/app/collabs/screens';
 import { dashboardScreens } from '@/app/dashboard/screens';
+import { earningScreens } from '@/app/earnings/screens';
 import { groupScreens } from '@/app/groups/screens';
 import { homeScreens } from '@/app/home/screens';
 import { linkScreens } from '@/app/links/screens';
@@ -21,6 +22,7 @@ export const screens = {
   ...authScreens,
   ...collabScreens,
   ...dashboardScreens,
+  ...earningScreens,
   ...groupScreens,
   ...homeScreens,
   ...linkScreens,

@@ -19,7 +19,7 @@ export function Shortfall({ neededCoins, availableCoins }: ShortfallProps): Reac
       tone="danger"
       icon="wallet-outline"
       title={`You are ${formatCoins(coins)} short`}
-      text="Add coins or choose a smaller reward. What you typed stays here."
+      text="Add coins or choose a smaller amount. What you typed stays here."
     >
       <Button capsule icon="add" label="Add coins" onPress={() => openScreen('AddCoins', { coins })} />
     </Notice>

@@ -1,0 +1,102 @@
+import { answer, applyTo, offerCollab, signUpBusiness } from '../server/collabs/testing';
+import { balanceOf, list } from '../server/market/testing';
+import { publish } from '../server/posts/testing';
+import { checkScreen, expect, test } from './support';
+import { button } from './support/button';
+
+test('acceptance check 8: a business with 0 coins is refused a collaboration with a budget of 1,000', async ({
+  demo,
+  open,
+}) => {
+  const business = await signUpBusiness(demo, 0);
+  const page = await open(business, '/app/collabs');
+  await expect(page.getByText('No collaborations yet')).toBeVisible();
+  await checkScreen(page, 'collabs-empty');
+  await button(page, 'Create collaboration').click();
+  await page.getByLabel('Brief').fill('Show our oat milk at breakfast');
+  await page.getByLabel('Coins for a post').fill('300');
+  await page.getByLabel('Budget in coins').fill('1,000');
+  await button(page, 'Publish').click();
+  await expect(page.getByRole('alert')).toContainText('That needs 1,000 coins, and you have 0 coins available.');
+  await checkScreen(page, 'collab-refused');
+  expect((await business.call('GET /collabs', { query: { list: 'own' } })).items).toEqual([]);
+});
+
+test('acceptance check 9: a creator submits a post, the business approves it, and the fixed coins are paid', async ({
+  demo,
+  open,
+}) => {
+  const business = await signUpBusiness(demo);
+  const creator = await demo.signUp({ displayName: 'Cleo Creator' });
+  const collab = await offerCollab(business, { topics: ['Design'] });
+  await publish(creator, { text: 'Breakfast, sorted' });
+
+  const page = await open(creator, '/app/collabs');
+  await expect(page.getByText('300 coins for a post')).toBeVisible();
+  await checkScreen(page, 'collabs');
+  await page.getByText(collab.brief).click();
+  await button(page, 'Apply').click();
+  await expect(page.getByText('Waiting for the business to decide.')).toBeVisible();
+
+  const desk = await open(business, `/app/collabs/${collab.id}`);
+  await button(desk, 'Accept Cleo Creator').click();
+  await button(desk, 'Accept and reserve').click();
+  await expect(desk.getByLabel('Step 2 of 5: Accepted')).toBeVisible();
+
+  await page.reload();
+  await button(page, 'Submit a post').click();
+  await expect(page.getByText('Breakfast, sorted')).toBeVisible();
+  await checkScreen(page, 'collab-submit');
+  await page.getByText('Breakfast, sorted').click();
+  await button(page, 'Submit post').click();
+  await expect(page.getByLabel('Step 3 of 5: Submitted')).toBeVisible();
+  await checkScreen(page, 'collab-submitted');
+
+  await desk.reload();
+  await button(desk, 'Approve Cleo Creator').scrollIntoViewIfNeeded();
+  await checkScreen(desk, 'collab-applicants');
+  await button(desk, 'Approve Cleo Creator').click();
+  await button(desk, 'Approve and pay').click();
+  await expect(desk.getByLabel('Step 5 of 5: Paid')).toBeVisible();
+  expect(await balanceOf(creator)).toBe(300);
+});
+
+test('a business publishes a conversion collaboration, rejects an applicant and closes it early', async ({
+  demo,
+  open,
+}) => {
+  const business = await signUpBusiness(demo);
+  await list(business);
+  const page = await open(business, '/app/collabs/new');
+  await page.getByLabel('Brief').fill('Sell our boards');
+  await page.getByRole('radio', { name: 'Per conversion' }).click();
+  await page.getByRole('radio', { name: 'Walnut board' }).click();
+  await page.getByLabel('Coins per order').fill('100');
+  await page.getByLabel('Most for a creator').fill('400');
+  await page.getByLabel('Budget in coins').fill('1000');
+  await checkScreen(page, 'collab-new');
+  await button(page, 'Publish').click();
+  await expect(page.getByText('No applicants yet')).toBeVisible();
+
+  const [collab] = (await business.call('GET /collabs', { query: { list: 'own' } })).items;
+  await applyTo(await demo.signUp({ displayName: 'Rex' }), collab);
+  await answer(business, await applyTo(await demo.signUp(), collab), 'accept');
+  await page.reload();
+  await button(page, 'Reject Rex').click();
+  await button(page, 'Not the right fit this time').or(page.getByText('Not the right fit this time')).first().click();
+  await button(page, 'Reject creator').click();
+  await expect(page.getByText('Rejected by the business: Not the right fit this time')).toBeVisible();
+  await button(page, 'Close early').click();
+  await button(page, 'Close collaboration').click();
+  await expect(page.getByText('Returned to you')).toBeVisible();
+  expect(await business.call('GET /wallet')).toMatchObject({ balance: 600, escrow: 400 });
+});
+
+test('a collaboration’s strip in the feed opens it', async ({ demo, open }) => {
+  await offerCollab(await signUpBusiness(demo), { feed: 'social', topics: ['Food'] });
+  const page = await open(await demo.signUp());
+  await expect(page.getByText('300 coins for a post')).toBeVisible();
+  await checkScreen(page, 'collab-in-feed');
+  await page.getByText('300 coins for a post').click();
+  await expect(button(page, 'Apply')).toBeVisible();
+});
