@@ -3,7 +3,7 @@ import type { Served } from '@vouch/contract/api/call';
 import { DELETED_USER_NAME } from '@vouch/contract/rules/accounts';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Context, UserContext } from '../platform/context';
-import { batchedLookup } from '../platform/database/batches';
+import { batched, batchedLookup } from '../platform/database/batches';
 import { isAnyOf, onlyRow, prepared } from '../platform/database/queries';
 import { notFound } from '../platform/refusal';
 import { users } from './tables';
@@ -74,16 +74,21 @@ const selectUsers = prepared((db) =>
     .where(isAnyOf(users.id, sql.placeholder('ids'))),
 );
 
+const readUsers = batched<string[], Map<string, ServedUser>>(async (ctx, idLists) => {
+  const rows = await selectUsers(ctx, { ids: idLists.flat() });
+  const people = new Map(rows.map((row) => [row.id, toUser(ctx, row)]));
+  return idLists.map(() => people);
+});
+
 /** Loads everyone that a page names in one query, and gives the way to look each up. */
 export async function loadPeople(
   ctx: Context,
   ids: (string | null | undefined)[],
 ): Promise<(id: string) => ServedUser> {
-  const wanted = [...new Set(ids)].filter(Boolean);
-  const rows = wanted.length > 0 ? await selectUsers(ctx, { ids: wanted }) : [];
-  const people = new Map(rows.map((row) => [row.id, toUser(ctx, row)]));
+  const wanted = [...new Set(ids)].flatMap((id) => id ?? []);
+  const people = wanted.length > 0 ? await readUsers(ctx, wanted) : undefined;
   return (id) => {
-    const person = people.get(id);
+    const person = people?.get(id);
     if (!person) throw new Error('A user was looked up who was not loaded');
     return person;
   };

@@ -1,29 +1,68 @@
 import type { BodyOf } from '@vouch/contract/api';
-import type { UserContext } from '../platform/context';
+import type { Caller, Context, UserContext } from '../platform/context';
 import { conflict, invalid, notFound } from '../platform/refusal';
-import { type Confirmation, requireConfirmation } from '../wallet/pin/confirmation';
+import { checkConfirmation, type Confirmation, requireConfirmation } from '../wallet/pin/confirmation';
 import { endAsks } from './end-asks';
-import { findReferral, lockAsk } from './locks';
+import type { Winners } from './escrow';
+import { findReferrals, lockAsk, lockAsksById } from './locks';
+import type { AskRow, ReferralRow } from './tables';
 import { requireAskAction, requireReferralAction } from './transitions';
 
-export async function closeAsk(
+type Choice = BodyOf<'POST /asks/:id/close'>;
+
+export interface Close extends Pick<Choice, 'referralId' | 'hired'> {
+  /** The Ask's. */
+  id: string;
+  user: Caller;
+  confirmation: Confirmation;
+}
+
+export async function planClose(ctx: UserContext, id: string, { referralId, hired, ...proof }: Choice): Promise<Close> {
+  return { id, user: ctx.user, referralId, hired, confirmation: await checkConfirmation(ctx, proof) };
+}
+
+function requireAllowed(
   ctx: UserContext,
-  id: string,
-  { referralId, hired }: BodyOf<'POST /asks/:id/close'>,
-  confirmation: Confirmation,
-): Promise<void> {
-  const ask = await lockAsk(ctx, id);
+  ask: AskRow,
+  { referralId, hired, confirmation }: Close,
+  winner?: ReferralRow,
+): void {
   requireAskAction(ctx, ask, referralId ? 'award' : 'close');
   if (!referralId) {
     if (hired) throw invalid('winner_needed', 'Choose the referral of the person you hired.', 'referralId');
-    return endAsks(ctx, [ask], 'close');
+    return;
   }
-
-  const winner = await findReferral(ctx, referralId);
   if (winner?.askId !== ask.id) throw notFound('referral');
   requireReferralAction(ctx, ask, winner, 'owner', 'choose');
   if (ask.isJob && !hired)
     throw conflict('not_hired', 'A job Ask pays only once you mark the person as hired.', 'hired');
   if (ask.rewardCoins > 0) requireConfirmation(confirmation);
-  await endAsks(ctx, [ask], 'award', winner);
+}
+
+/** Closes different Asks, all or none. */
+export async function closeAsks(ctx: Context, closes: Close[]): Promise<void> {
+  const locked = await lockAsksById(ctx, { ids: closes.map(({ id }) => id) });
+  const chosen = await findReferrals(ctx, { ids: closes.flatMap(({ referralId }) => referralId ?? []) });
+  const winners: Winners = new Map();
+  for (const close of closes) {
+    const asCloser = { ...ctx, user: close.user };
+    // Anyone but the owner is refused, and is not even shown that there is an Ask which is hidden from them.
+    const ask =
+      locked.find(({ id, ownerId }) => id === close.id && ownerId === close.user.id) ??
+      (await lockAsk(asCloser, close.id));
+    const winner = chosen.find(({ id }) => id === close.referralId);
+    requireAllowed(asCloser, ask, close, winner);
+    if (winner) winners.set(ask.id, winner);
+  }
+  await endAsks(
+    ctx,
+    locked.filter(({ id }) => winners.has(id)),
+    'award',
+    winners,
+  );
+  await endAsks(
+    ctx,
+    locked.filter(({ id }) => !winners.has(id)),
+    'close',
+  );
 }

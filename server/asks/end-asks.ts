@@ -5,19 +5,19 @@ import { notify } from '../activity/notify';
 import { post } from '../ledger/post';
 import type { Context } from '../platform/context';
 import { preparedSql } from '../platform/database/queries';
-import { endingOf } from './escrow';
+import { endingOf, type Winners } from './escrow';
 import { chosenNotices, endedNotice, type Parties, rejectedNotices } from './notices';
 import { rescore } from './scores';
-import type { AskRow, ReferralRow } from './tables';
+import type { AskRow } from './tables';
 
 const value = sql.placeholder;
 const { choose, lapse } = REFERRAL_TRANSITIONS;
 // In hours, which no time zone stretches.
 const keptFor = `${ASK_LIMITS.keepDetailsDays * 24} hours`;
 
-const markEnded = preparedSql<Parties>(sql`
+const markEnded = preparedSql<Parties & { askId: string }>(sql`
   with ended as (
-    update asks set status = ${value('status')}, ending = ${value('ending')}, closed_referral_id = ${value('winnerId')},
+    update asks set status = ${value('status')}, ending = ${value('ending')}, closed_referral_id = (${value('winnerIds')}::uuid[])[array_position(${value('ids')}::uuid[], id)],
       remind_at = null,
       -- An Ask ends at its deadline, however late the sweep comes.
       ended_at = least(expires_at, ${value('now')}), erase_at = least(expires_at, ${value('now')}) + ${keptFor}::interval
@@ -32,38 +32,46 @@ const markEnded = preparedSql<Parties>(sql`
     where user_id = owner_id
   )
   update referrals set settled_at = ${value('now')},
-    status = case when id = ${value('winnerId')} then ${choose.to} else ${lapse.to} end,
-    rejection = case when id = ${value('winnerId')} then null else ${value('rejection')} end
+    status = case when id = any(${value('winnerIds')}::uuid[]) then ${choose.to} else ${lapse.to} end,
+    rejection = case when id = any(${value('winnerIds')}::uuid[]) then null else ${value('rejection')} end
   where ask_id = any(${value('ids')}) and status = any(${sql.param(lapse.from)})
-  returning id, referrer_id as "referrerId", referee_user_id as "refereeUserId", answer`);
+  returning id, ask_id as "askId", referrer_id as "referrerId", referee_user_id as "refereeUserId", answer`);
 
 /**
  * The one way that Asks end, however many: their referrals settle and their escrows empty in one posting.
- * The caller has locked them, and they are open. Only an award has a winner, and it ends one Ask.
+ * The caller has locked them, and they are open. Only awards have winners.
  */
-export async function endAsks(ctx: Context, open: AskRow[], ending: AskEnding, winner?: ReferralRow): Promise<void> {
-  const [first] = open;
-  if (!first) return;
+export async function endAsks(
+  ctx: Context,
+  open: AskRow[],
+  ending: AskEnding,
+  winners: Winners = new Map(),
+): Promise<void> {
+  if (open.length === 0) return;
   const { to: status, rejection } = ASK_TRANSITIONS[ending];
-  const settled = await markEnded(ctx, {
-    ids: open.map(({ id }) => id),
-    status,
-    ending,
-    rejection,
-    winnerId: winner?.id ?? null,
-    now: ctx.now,
+  const ids = open.map(({ id }) => id);
+  const winnerIds = ids.map((id) => winners.get(id)?.id ?? null);
+  const settled = await markEnded(ctx, { ids, winnerIds, status, ending, rejection, now: ctx.now });
+  const awards = open.flatMap((ask) => {
+    const winner = winners.get(ask.id);
+    return winner ? { ask, winner } : [];
   });
-  const referrerIds = settled.map(({ referrerId }) => referrerId);
-  await rescore(ctx, referrerIds, winner && { referrerId: winner.referrerId, askerId: first.ownerId });
+  await rescore(
+    ctx,
+    settled.map(({ referrerId }) => referrerId),
+    awards.map(({ ask, winner }) => ({ referrerId: winner.referrerId, askerId: ask.ownerId })),
+  );
 
   // A member who was chosen through one referrer is not also told that they lost through another.
   const losers = settled
-    .filter(({ id }) => id !== winner?.id)
-    .map((loser) => (loser.refereeUserId === winner?.refereeUserId ? { ...loser, refereeUserId: null } : loser));
+    .filter(({ id, askId }) => id !== winners.get(askId)?.id)
+    .map((loser) =>
+      loser.refereeUserId === winners.get(loser.askId)?.refereeUserId ? { ...loser, refereeUserId: null } : loser,
+    );
   await notify(ctx, [
     ...open.map((ask) => endedNotice(ctx, ask, ending)),
     ...losers.flatMap((loser) => rejectedNotices(loser, rejection)),
-    ...(winner ? chosenNotices(ctx, first, winner) : []),
+    ...awards.flatMap(({ ask, winner }) => chosenNotices(ctx, ask, winner)),
   ]);
-  await post(ctx, endingOf(open, ending, winner?.referrerId));
+  await post(ctx, endingOf(open, ending, winners));
 }

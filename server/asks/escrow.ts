@@ -1,7 +1,10 @@
 import { ASK_TRANSITIONS, type AskEnding } from '@vouch/contract/rules/asks-states';
 import { sql } from 'drizzle-orm';
 import type { Posting, Transfer } from '../ledger/post';
-import type { AskRow } from './tables';
+import type { AskRow, ReferralRow } from './tables';
+
+/** The chosen referral of each Ask that has one, by the Ask's id. */
+export type Winners = Map<string, ReferralRow>;
 
 type Parties = Pick<AskRow, 'id' | 'ownerId'> & { referrerId?: string };
 
@@ -30,10 +33,12 @@ export function openingOf(ask: Parties, rewardCoins: number): Posting {
   };
 }
 
-export function endingOf(ended: AskRow[], ending: AskEnding, referrerId?: string): Posting {
+export function endingOf(ended: AskRow[], ending: AskEnding, winners: Winners): Posting {
   return {
-    transfers: ended.map((ask) => transferFor(ending, { ...ask, referrerId }, ask.rewardCoins)),
-    ends: ended.map(({ id }) => ({ id, ending: referrerId ? 'paid' : 'returned' })),
+    transfers: ended.map((ask) =>
+      transferFor(ending, { ...ask, referrerId: winners.get(ask.id)?.referrerId }, ask.rewardCoins),
+    ),
+    ends: ended.map(({ id }) => ({ id, ending: winners.has(id) ? 'paid' : 'returned' })),
   };
 }
 

@@ -3,7 +3,7 @@ import { eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { isVisibleTo } from '../accounts/people';
 import { users } from '../accounts/tables';
 import type { Context, UserContext } from '../platform/context';
-import { prepared } from '../platform/database/queries';
+import { isAnyOf, prepared } from '../platform/database/queries';
 import { notFound } from '../platform/refusal';
 import { type AskRow, asks, type ReferralRow, referrals } from './tables';
 import { requireReferralAction, roleIn } from './transitions';
@@ -38,21 +38,26 @@ export function lockAsksOfReferrals(ctx: Context, which: SQL): Promise<AskRow[]>
   return lockAsks(ctx, inArray(asks.id, ctx.db.select({ id: referrals.askId }).from(referrals).where(which)));
 }
 
-const selectReferral = prepared((db) =>
+export const lockAsksById = prepared((db) =>
+  db
+    .select()
+    .from(asks)
+    .where(isAnyOf(asks.id, sql.placeholder('ids')))
+    .orderBy(asks.id)
+    .for('no key update'),
+);
+
+export const findReferrals = prepared((db) =>
   db
     .select()
     .from(referrals)
-    .where(eq(referrals.id, sql.placeholder('id'))),
+    .where(isAnyOf(referrals.id, sql.placeholder('ids'))),
 );
-
-export async function findReferral(ctx: Context, id: string): Promise<ReferralRow | undefined> {
-  return (await selectReferral(ctx, { id }))[0];
-}
 
 /** Reads the referral after its Ask is locked, so that what is read is current. */
 export async function lockReferral(ctx: Context, id: string): Promise<ReferralOnAsk> {
   const [ask] = await lockAsksOfReferrals(ctx, eq(referrals.id, id));
-  const referral = await findReferral(ctx, id);
+  const [referral] = await findReferrals(ctx, { ids: [id] });
   if (!ask || !referral) throw notFound('referral');
   return { ask, referral };
 }

@@ -1,10 +1,9 @@
 import type { UserContext } from '../platform/context';
 import { done, type Routes } from '../platform/http/routes';
-import { checkConfirmation } from '../wallet/pin/confirmation';
 import { declineReferral, showInterest } from './answer-referral';
 import { listMyAsks, listOpenAsks } from './ask-cards';
 import { changeAsk } from './change-ask';
-import { closeAsk } from './close-ask';
+import { closeAsks, planClose } from './close-ask';
 import { acceptReferral, rejectReferral, withdrawReferral } from './decide-referral';
 import { listMyReferrals, listReferralsOnAsk, viewReferral, viewReferralOnAsk } from './list-referrals';
 import { postAsk } from './post-ask';
@@ -25,9 +24,10 @@ export function askRoutes(routes: Routes): void {
     act: (ctx, { params, body }) => changeAsk(ctx, params.id, body),
     reply: (ctx, { params }) => viewAsk(ctx, params.id, 'evenIfGone'),
   });
-  routes.write('POST /asks/:id/close', {
-    prepare: (ctx, { body }) => checkConfirmation(ctx, body),
-    act: (ctx, { params, body }, confirmation) => closeAsk(ctx, params.id, body, confirmation),
+  routes.writeTogether('POST /asks/:id/close', {
+    plan: (ctx, { params, body }) => planClose(ctx, params.id, body),
+    actOnAll: closeAsks,
+    clashes: (one, other) => one.id === other.id,
     reply: (ctx, { params }) => viewAsk(ctx, params.id, 'evenIfGone'),
   });
   routes.write('DELETE /asks/:id', { act: (ctx, { params }) => deleteOwnAsk(ctx, params.id), reply: done });

@@ -3,35 +3,38 @@ import { sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { preparedSql } from '../platform/database/queries';
 
-const winnerId = sql`${sql.placeholder('winnerId')}::uuid`;
+const value = sql.placeholder;
 
 const updateScores = preparedSql(sql`
-  with pair as (
-    insert into conversion_pairs (referrer_id, asker_id, conversions)
-    select ${winnerId}, ${sql.placeholder('askerId')}::uuid, 1 where ${winnerId} is not null
-    on conflict (referrer_id, asker_id) do update set conversions = conversion_pairs.conversions + 1
-    returning referrer_id, conversions
+  with won as (
+    select referrer_id, asker_id, count(*) as added
+    from unnest(${value('winnerIds')}::uuid[], ${value('askerIds')}::uuid[]) as won (referrer_id, asker_id) group by 1, 2
+  ), pairs as (
+    insert into conversion_pairs (referrer_id, asker_id, conversions) select * from won order by 1, 2
+    on conflict (referrer_id, asker_id) do update set conversions = conversion_pairs.conversions + excluded.conversions
+    returning referrer_id, asker_id, conversions
   ), gains as (
-    select id, (conversions is not null)::int as conversions, (conversions is not distinct from 1)::int as askers
-    from (select id from users where id = any(${sql.placeholder('ids')}) order by id for no key update) as locked
-    left join pair on referrer_id = id
+    select id, coalesce(sum(added), 0) as conversions, count(*) filter (where conversions = added) as askers
+    from (select id from users where id = any(${value('ids')}) order by id for no key update) as locked
+    left join (pairs join won using (referrer_id, asker_id)) on referrer_id = id
+    group by id
   )
   update users set
     referrals_converted = referrals_converted + gains.conversions,
     converted_askers = converted_askers + gains.askers,
     conversion_score = round(100.0 * (referrals_converted + gains.conversions) / greatest(referrals_made, ${ASK_LIMITS.minScoredReferrals}))
-  from gains where users.id = gains.id and users.id = any(${sql.placeholder('ids')})`);
+  from gains where users.id = gains.id and users.id = any(${value('ids')})`);
 
 /** Recomputes the scores of referrers whose referrals have just settled, from their running counts. */
 export async function rescore(
   ctx: Context,
   referrerIds: string[],
-  conversion?: { referrerId: string; askerId: string },
+  conversions: { referrerId: string; askerId: string }[] = [],
 ): Promise<void> {
   if (referrerIds.length === 0) return;
   await updateScores(ctx, {
     ids: [...new Set(referrerIds)],
-    winnerId: conversion?.referrerId ?? null,
-    askerId: conversion?.askerId ?? null,
+    winnerIds: conversions.map(({ referrerId }) => referrerId),
+    askerIds: conversions.map(({ askerId }) => askerId),
   });
 }
