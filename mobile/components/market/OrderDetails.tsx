@@ -42,7 +42,7 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
           tone="danger"
           icon="card-outline"
           title="Your card was declined"
-          text="Nothing was charged, and the order is still held for you."
+          text="Nothing was charged. The order is still held."
         />
       )}
       <Card onPress={() => openScreen('Listing', { id: order.listingId })}>

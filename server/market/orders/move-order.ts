@@ -7,12 +7,12 @@ import {
   stepsOpenTo,
 } from '@vouch/contract/rules/order-steps';
 import { secondsAfter } from '@vouch/contract/rules/time';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { notify } from '../../activity/notify';
 import { post } from '../../ledger/post';
 import { countConversion } from '../../links/share-links';
 import type { Context } from '../../platform/context';
-import { onlyRow } from '../../platform/database/queries';
+import { isPickedBy, onlyRow } from '../../platform/database/queries';
 import { conflict, notFound } from '../../platform/refusal';
 import { cancelPending } from '../../wallet/payments/cancel-payments';
 import { payments } from '../../wallet/tables';
@@ -52,7 +52,7 @@ async function stopWaitingForCard(ctx: Context, { id, buyerId }: OrderRow): Prom
     .from(payments)
     .where(and(eq(payments.userId, buyerId), eq(payments.orderId, id), eq(payments.state, 'pending')))
     .for('no key update', { skipLocked: true });
-  await cancelPending(ctx, inArray(payments.id, waiting));
+  await cancelPending(ctx, isPickedBy(payments.id, waiting));
 }
 
 async function takeStep(ctx: Context, before: OrderRow, step: OrderStep, actor: OrderActor): Promise<OrderRow> {
