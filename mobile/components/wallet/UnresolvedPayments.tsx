@@ -15,6 +15,8 @@ import { withConfirmation } from './confirmation';
 const VERBS: Partial<Record<WriteName, string>> = {
   'POST /wallet/send': 'Sending',
   'POST /cashouts': 'Cashing out',
+  'POST /dashboard/rewards': 'Rewarding a referrer with',
+  'POST /admin/pool/fund': 'Funding the creator pool with',
   'POST /demo/coins': 'Adding',
 };
 
