@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { closeAsk, openAsk } from '../asks/testing';
+import { offerCollab, signUpBusiness } from '../collabs/testing';
 import { buy, openShop } from '../market/testing';
 import { publish, uploadImage } from '../posts/testing';
 import type { Client } from '../testing/client';
@@ -96,6 +97,14 @@ test('a coupon’s link leads to its listing or its shop, with the code, until i
 
   await vouch.advance(31 * 86_400);
   expect((await visit(one)).status).toBe(404);
+});
+
+test('a collaboration’s page shows its brief and its pay', async () => {
+  const business = await signUpBusiness(vouch);
+  const collab = await offerCollab(business);
+  const link = await share(business, 'collab', collab);
+  expect(link.opens).toEqual({ type: 'collab', id: collab.id });
+  expect((await visit(link)).tag('title')).toMatch(/^300 coins \(\$3.00\).*oat milk/);
 });
 
 test('a private group’s post cannot be shared, and an outsider is not told that it exists', async () => {
