@@ -47,13 +47,17 @@ function decision(weight: number, verb: 'approve' | 'reject' | 'paid' | 'bounced
   });
 }
 
+/** Exactly at a limit, or one coin either side of it. */
+const edge = fc.record({ of: fc.constantFrom('cap', 'cap', 'minimum' as const), by: fc.integer({ min: -1, max: 1 }) });
+
 export const cashoutCommands: Commands = {
-  'cash out': command(9, { who: choice, coins }, (world, { who, coins }) => {
+  'cash out': command(9, { who: choice, wish: fc.oneof(coins, coins, edge) }, (world, { who, wish }) => {
     const holder = pick(world.holders, who)!;
     const cashouts = world.list<Cashout>('cashouts');
     const todayCoins = cashouts
       .filter((each) => each.holder === holder && each.state !== 'rejected' && world.hour - each.hour < 24)
       .reduce((total, each) => total + each.coins, 0);
+    const coins = typeof wish === 'number' ? wish : { cap: 50_000 - todayCoins, minimum: 500 }[wish.of] + wish.by;
     const isTooLittle = coins < 500 || holder.available < 500;
     return {
       by: holder,
