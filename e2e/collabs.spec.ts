@@ -1,4 +1,4 @@
-import { answer, applyTo, offerCollab, signUpBusiness } from '../server/collabs/testing';
+import { answer, applyTo, offerCollab, signUpBusiness, startCollab } from '../server/collabs/testing';
 import { balanceOf, list } from '../server/market/testing';
 import { publish } from '../server/posts/testing';
 import { checkScreen, expect, test } from './support';
@@ -99,4 +99,22 @@ test('a collaboration’s strip in the feed opens it', async ({ demo, open }) =>
   await checkScreen(page, 'collab-in-feed');
   await page.getByText('300 coins for a post').click();
   await expect(button(page, 'Apply')).toBeVisible();
+});
+
+test('a creator follows a shared link to their collaboration, and writes a new post to submit', async ({
+  demo,
+  open,
+}) => {
+  const { creator, collab } = await startCollab(demo);
+  const { url } = await creator.call('POST /share-links', { body: { itemType: 'collab', itemId: collab.id } });
+  const page = await open(creator, url);
+  await checkScreen(page, 'collab-landing');
+  await page.locator('a[href*="/app/s/"]').click();
+  await button(page, 'Submit a post').click();
+  await button(page, 'New post').click();
+  await page.getByLabel('Text', { exact: true }).fill('Fresh from the fridge');
+  await button(page, 'Publish').click();
+  await page.getByText('0 unique views').click();
+  await button(page, 'Submit post').click();
+  await expect(page.getByLabel('Step 3 of 5: Submitted')).toBeVisible();
 });
