@@ -12,7 +12,10 @@ interface Metadata {
 const folder = mkdtempSync(join(tmpdir(), 'vouch-phones-'));
 // Hermes ships no compiler for Linux on Arm.
 const hasCompiler = !(process.platform === 'linux' && process.arch === 'arm64');
-runExpo(`export --platform ios --platform android --output-dir "${folder}"${hasCompiler ? '' : ' --no-bytecode'}`);
+runExpo(`export --platform ios --platform android --output-dir "${folder}"${hasCompiler ? '' : ' --no-bytecode'}`, {
+  // This export is only weighed, so any address does.
+  EXPO_PUBLIC_API_URL: 'https://vouch.example',
+});
 
 const { fileMetadata } = JSON.parse(readFileSync(join(folder, 'metadata.json'), 'utf8')) as Metadata;
 const sizeOf = (path: string): number => statSync(join(folder, path)).size;

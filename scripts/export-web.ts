@@ -26,7 +26,7 @@ export function exportWeb(): void {
   const sources = hashSources();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
   console.log('Building the web app, which takes a minute or two the first time…');
-  runExpo('export --platform web');
+  runExpo('export --platform web', { WEB_BASE_URL: '/app', EXPO_PUBLIC_API_URL: '' });
   for (const name of readdirSync(OUTPUT, { recursive: true, encoding: 'utf8' }).filter((file) =>
     /\.(js|css|ttf)$/.test(file),
   )) {

@@ -7,6 +7,7 @@ import { useBottomSpace } from '@/hooks/useBottomSpace';
 import type { Paged } from '@/hooks/usePaged';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useIsOnline } from '@/stores/connection';
+import { LIST_DISMISSES_KEYBOARD } from './keyboard';
 import { isGone, NotLoaded, RefreshProblem } from './Loaded';
 
 type PassedOn =
@@ -79,6 +80,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       // Lists are newest first: a new row should show, not be added out of sight above.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={LIST_DISMISSES_KEYBOARD}
       {...pull}
       {...rest}
     />

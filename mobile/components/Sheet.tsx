@@ -5,8 +5,8 @@ import {
   BottomSheetScrollView,
   BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, useEffect, useLayoutEffect, useRef } from 'react';
-import { BackHandler } from 'react-native';
+import { type ReactElement, useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii } from '@/constants/tokens';
 import { useIsOnScreen } from '@/hooks/useIsOnScreen';
@@ -28,6 +28,8 @@ function OpenSheet(props: SheetProps): ReactElement {
   useLayoutEffect(() => {
     const modal = ref.current;
     isMounted.current = true;
+    // A sheet rises above the keyboard only for a field of its own.
+    Keyboard.dismiss();
     modal?.present();
     return () => {
       isMounted.current = false;
@@ -35,13 +37,15 @@ function OpenSheet(props: SheetProps): ReactElement {
     };
   }, []);
 
+  // The newest listener gets Android's back button. Each sheet listens once, so that is the topmost one.
+  const close = useEffectEvent(() => requestClose(props));
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      void requestClose(props);
+      void close();
       return true;
     });
     return () => subscription.remove();
-  });
+  }, []);
 
   return (
     <BottomSheetModal

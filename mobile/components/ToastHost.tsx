@@ -2,13 +2,22 @@ import { type ReactElement, useEffect, useId } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { cardShadow } from '@/constants/tokens';
+import { cardShadow, sizes } from '@/constants/tokens';
 import { dismissToast, useToast } from '@/stores/toast';
+import { KeyboardStickyView } from './keyboard';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** Clears the tab bar and a screen's footer. */
 const LIFT = 84;
+
+const place = {
+  position: 'absolute',
+  left: sizes.gutter,
+  right: sizes.gutter,
+  zIndex: 20,
+  alignItems: 'center',
+} as const;
 
 /** On the web a sheet covers the whole app and so brings a host of its own. The newest host shows the toast. */
 const useHosts = create<string[]>(() => []);
@@ -26,7 +35,7 @@ export function ToastHost(): ReactElement | null {
   if (!current || !isTopmost) return null;
   const { message, action } = current;
   return (
-    <View pointerEvents="box-none" className="absolute inset-x-3 z-20 items-center" style={{ bottom: bottom + LIFT }}>
+    <KeyboardStickyView pointerEvents="box-none" offset={{ opened: bottom }} style={[place, { bottom: bottom + LIFT }]}>
       <View
         pointerEvents={action ? 'auto' : 'none'}
         className="min-h-11 max-w-full flex-row items-center rounded-control bg-heading"
@@ -49,6 +58,6 @@ export function ToastHost(): ReactElement | null {
           </Touchable>
         )}
       </View>
-    </View>
+    </KeyboardStickyView>
   );
 }

@@ -4,3 +4,6 @@ export {
   ScrollView as KeyboardAwareScrollView,
   View as KeyboardStickyView,
 } from 'react-native';
+
+/** Any other mode would take the focus from a search box whenever its results move. */
+export const LIST_DISMISSES_KEYBOARD = 'none';

@@ -1,11 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { parseHandle } from '@vouch/contract/rules/accounts';
 import { useState } from 'react';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { goBack, navigationRef, openScreen } from '@/app/navigation/navigate';
 import { screens } from '@/app/navigation/screens';
 import { useForm } from '@/hooks/useForm';
 import { useRead } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
+import { askPin } from '@/stores/wallet';
 import { openApp, press, type } from '@/test/app';
 import { signUp } from '@/test/server';
 import { Button } from './Button';
@@ -101,3 +103,17 @@ it('opens a sheet whose field takes input, and closes it', async () => {
   await waitFor(() => expect(screen.queryByLabelText('Note')).toBeNull());
   expect(await screen.findByText('Noted: Call first')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  it('closes the topmost sheet on the back button, also when the one below was drawn again', async () => {
+    await press('Add a note');
+    await screen.findByLabelText('Note');
+    const pin = askPin();
+    await screen.findByText('Enter your PIN');
+    fireEvent.changeText(screen.getByLabelText('Note', { includeHiddenElements: true }), 'Call first');
+    DeviceEventEmitter.emit('hardwareBackPress');
+    await waitFor(() => expect(screen.queryByText('Enter your PIN')).toBeNull());
+    expect(await pin).toBeUndefined();
+    expect(screen.getByLabelText('Note')).toBeOnTheScreen();
+  });
+}

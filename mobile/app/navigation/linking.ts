@@ -5,8 +5,7 @@ import { paths, type StackParams } from './routes';
 const { Home, Search, Marketplace, Wallet, Profile, ...stackPaths } = paths;
 
 export const linking: LinkingOptions<StackParams> = {
-  // Expo Go opens links as exp://host/--/path.
-  prefixes: ['vouch://', 'exp://*/--/'],
+  prefixes: ['vouch://'],
   config: {
     path: LINK_ROOT,
     // Puts the tabs under a linked screen, so that Back leads Home.

@@ -5,6 +5,7 @@ import { openScreen } from '@/app/navigation/navigate';
 import { Button } from '@/components/Button';
 import { ChoiceChips } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
+import { LIST_DISMISSES_KEYBOARD } from '@/components/keyboard';
 import { Screen } from '@/components/Screen';
 import { Results } from '@/components/search/Results';
 import { SearchBox } from '@/components/SearchBox';
@@ -17,7 +18,7 @@ const FILTERS = [
 
 function Invitation(): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode={LIST_DISMISSES_KEYBOARD}>
       <EmptyState
         icon="search-outline"
         title="Find what your network trusts"
@@ -38,7 +39,12 @@ export function SearchScreen(): ReactElement {
   return (
     <Screen title="Search" scroll={false}>
       <View className="gap-1 px-3 pt-3">
-        <SearchBox label="A name, a service, a product" value={typed} onChangeText={setTyped} maxLength={MAX_QUERY_CHARACTERS} />
+        <SearchBox
+          label="A name, a service, a product"
+          value={typed}
+          onChangeText={setTyped}
+          maxLength={MAX_QUERY_CHARACTERS}
+        />
         <ChoiceChips scroll label="Filter" options={FILTERS} value={type} onChange={setType} />
       </View>
       {q === '' ? <Invitation /> : <Results key={type} q={q} type={type} onWiden={() => setType(undefined)} />}

@@ -30,7 +30,8 @@ export function Recorder({
     const ticker = setInterval(() => setSeconds((before = 0) => before + 1), 1000);
     const clip = await camera.current
       ?.recordAsync({ maxDuration: MAX_CLIP_SECONDS, codec: 'avc1' })
-      .catch(() => toast('The clip could not be recorded. Try again.'));
+      // On iOS, closing the screen ends a recording with an error.
+      .catch(() => void (camera.current && toast('The clip could not be recorded. Try again.')));
     clearInterval(ticker);
     setSeconds(undefined);
     if (clip) onRecorded(clip.uri);

@@ -11,6 +11,7 @@ import {
   launchImageLibraryAsync,
   requestMediaLibraryPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
+  VideoExportPreset,
 } from 'expo-image-picker';
 import { Linking, Platform } from 'react-native';
 import { confirm } from '@/stores/dialog';
@@ -45,6 +46,7 @@ export async function pickMedia(kind: UploadKind, limit = 1): Promise<string[]> 
     quality: 0.9,
     videoMaxDuration: MAX_CLIP_SECONDS,
     // Otherwise iOS hands over HEIC and HEVC, which the server and most browsers cannot read.
+    videoExportPreset: VideoExportPreset.H264_1280x720,
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   }).catch(() => toast(`That file could not be opened as ${kind === 'image' ? 'a photo' : 'a video'}.`));
 
