@@ -1,7 +1,8 @@
 import { execSync } from 'node:child_process';
 import which from 'which';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+// The headless shell is the same engine without the browser's own windows, and takes far less CPU.
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
 /** Undefined when there is none on the PATH, which leaves Playwright to use its own. */
 export function findChromium(): string | undefined {
