@@ -141,8 +141,9 @@ test.describe('with the sample people', () => {
     await checkScreen(page, 'home-photos');
     const video = page.locator('video');
     await scrollTo(video);
-    await video.evaluate((element: any) => element.play());
-    await expect.poll(() => video.evaluate((element: any) => element.currentTime)).toBeGreaterThan(0.2);
     await checkScreen(page, 'home-clip');
+    await page.getByRole('button', { name: 'Play the clip' }).click();
+    await expect.poll(() => video.evaluate((element: any) => element.currentTime)).toBeGreaterThan(0.2);
+    await expect(video).toHaveJSProperty('controls', true);
   });
 });

@@ -1,10 +1,14 @@
-import { publish } from '../server/posts/testing';
+import { publish, uploadImage } from '../server/posts/testing';
 import { checkScreen, expect, test } from './support';
 
 test('a member reports a post, and an admin removes it and freezes its author', async ({ demo, open }) => {
   const author = await demo.signUp({ displayName: 'Rex Spammer' });
   const reader = await demo.signUp({ displayName: 'Ana Ruiz' });
-  const { id } = await publish(author, { text: 'Double your coins overnight. Send me 500 and see.', topics: ['Food'] });
+  const { id } = await publish(author, {
+    text: 'Double your coins overnight. Send me 500 and see.',
+    topics: ['Food'],
+    mediaUrls: [await uploadImage(author)],
+  });
 
   const phone = await open(reader);
   await phone
@@ -21,6 +25,7 @@ test('a member reports a post, and an admin removes it and freezes its author', 
   const desk = await open(await demo.admin(), '/app/admin/reports');
   const cards = desk.getByTestId('report');
   await expect(cards.first()).toContainText('Double your coins overnight');
+  await expect(cards.first().getByAltText('Reported photo 1')).toHaveJSProperty('naturalWidth', 64);
   await checkScreen(desk, 'admin-reports');
   await cards.first().getByRole('button', { name: 'Freeze' }).click();
   await desk.getByRole('button', { name: 'Remove it and freeze' }).click();

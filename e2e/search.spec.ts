@@ -1,9 +1,13 @@
 import { follow } from '../server/accounts/testing';
+import { offerCollab } from '../server/collabs/testing';
 import { list } from '../server/market/testing';
 import { publish } from '../server/posts/testing';
 import { checkScreen, expect, test } from './support';
 
-test('acceptance check 11: a search for “plumber” puts the listing that a followed user reviewed first, with a badge', async ({ demo, open }) => {
+test('acceptance check 11: a search for “plumber” puts the listing that a followed user reviewed first, with a badge', async ({
+  demo,
+  open,
+}) => {
   const [ana, friend] = [await demo.signUp(), await demo.signUp({ displayName: 'Daniel Reyes' })];
   const listings = [];
   for (const displayName of ['Able Pipes', 'Brightside', 'City Drains']) {
@@ -13,7 +17,12 @@ test('acceptance check 11: a search for “plumber” puts the listing that a fo
   const x = listings[1];
   await follow(ana, friend);
   await friend.call('POST /reviews', {
-    body: { targetType: 'listing', targetId: x.id, rating: 5, text: 'Came the same day and left the kitchen spotless.' },
+    body: {
+      targetType: 'listing',
+      targetId: x.id,
+      rating: 5,
+      text: 'Came the same day and left the kitchen spotless.',
+    },
   });
 
   const page = await open(ana, '/app/search');
@@ -43,6 +52,8 @@ test('each filter narrows the results, and each result opens its item', async ({
   const page = await open(ana, '/app/search');
   const results = page.getByTestId('search-result');
   await expect(page.getByText('Find what your network trusts')).toBeVisible();
+  const placeholderColour = `getComputedStyle(document.querySelector('[role=searchbox]'), '::placeholder').color`;
+  expect(await page.evaluate(placeholderColour)).toBe('rgb(75, 85, 99)');
   await checkScreen(page, 'search-start');
   await page.getByRole('searchbox').fill('CAFE');
   await expect(results).toHaveCount(5);
@@ -57,4 +68,12 @@ test('each filter narrows the results, and each result opens its item', async ({
   await page.getByRole('searchbox').fill('xylophone');
   await expect(page.getByText('No businesses for “xylophone”')).toBeVisible();
   await checkScreen(page, 'search-empty');
+});
+
+test('a collaboration that is found opens where a creator can apply', async ({ demo, open }) => {
+  await offerCollab(await demo.signUp({ type: 'business', coins: 5000 }), { brief: 'Film our kombucha' });
+  const page = await open(await demo.signUp(), '/app/search');
+  await page.getByRole('searchbox').fill('kombucha');
+  await page.getByTestId('search-result').click();
+  await expect(page.getByRole('button', { name: 'Apply' })).toBeVisible();
 });

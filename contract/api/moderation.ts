@@ -23,6 +23,9 @@ export const QueuedReport = Report.extend({
   owner: Person,
   /** What the target said when it was reported. */
   summary: z.string(),
+  /** What it showed. These addresses stop working once it is deleted or removed. */
+  imageUrls: z.array(z.string()),
+  clipUrl: z.string().nullable(),
   isRemovable: z.boolean(),
   /** The target is an Ask whose owner accepted this reporter's referral and then paid nobody. */
   isUnpaidContact: z.boolean(),

@@ -5,7 +5,7 @@ import type { UserContext } from '../platform/context';
 import { onConstraint } from '../platform/database/errors';
 import { onlyRow, takeTurn } from '../platform/database/queries';
 import { conflict } from '../platform/refusal';
-import { requireOwnUploads } from '../uploads/own-uploads';
+import { releaseUploads, requireOwnUploads } from '../uploads/own-uploads';
 import { users } from './tables';
 
 const HANDLE_STEM_CHARACTERS = 20;
@@ -31,6 +31,7 @@ export async function updateProfile(ctx: UserContext, { acceptTerms, ...changes 
   const isMe = eq(users.id, ctx.user.id);
   const before = onlyRow(await ctx.db.select().from(users).where(isMe).for('no key update'));
   const [avatar] = await requireOwnUploads(ctx, changes.avatarUrl ? [changes.avatarUrl] : [], 'image', 'avatarUrl');
+  if (before.avatarUrl && changes.avatarUrl !== undefined) await releaseUploads(ctx, [before.avatarUrl]);
   const after = { ...before, ...changes };
   const termsAcceptedAt = before.termsAcceptedAt ?? (acceptTerms ? ctx.now : null);
   const isComplete =

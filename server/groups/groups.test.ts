@@ -31,12 +31,19 @@ test('a private group is joined only by its owner’s approval', async () => {
   const [owner, ana, bo] = await people(3);
   const group = await makeGroup(owner, [], { isPrivate: true });
   for (const user of [ana, bo]) {
-    expect(await user.call('POST /groups/:id/join', at(group))).toMatchObject({ membership: 'requested', requestCount: 0 });
+    expect(await user.call('POST /groups/:id/join', at(group))).toMatchObject({
+      membership: 'requested',
+      requestCount: 0,
+    });
   }
   expect(await owner.call('GET /groups/:id', at(group))).toMatchObject({ requestCount: 2, memberCount: 1 });
   expect(await idsOf(owner, 'GET /groups/:id/requests', at(group))).toEqual([ana.id, bo.id]);
   expect((await owner.call('GET /me/activity')).items).toHaveLength(2);
-  for (const name of ['GET /groups/:id/members', 'GET /groups/:id/requests', 'POST /groups/:id/requests/:userId/approve'] as const) {
+  for (const name of [
+    'GET /groups/:id/members',
+    'GET /groups/:id/requests',
+    'POST /groups/:id/requests/:userId/approve',
+  ] as const) {
     expect(await ana.refused(name, inGroup(group, ana))).toMatchObject({ status: 403 });
   }
 
@@ -61,7 +68,11 @@ test('an owner who leaves hands over to the longest-standing member, and the las
   const [owner, first, second] = await people(3);
   const group = await makeGroup(owner, [first, second]);
   await owner.call('POST /groups/:id/leave', at(group));
-  expect(await first.call('GET /groups/:id', at(group))).toMatchObject({ ownerId: first.id, membership: 'owner', memberCount: 2 });
+  expect(await first.call('GET /groups/:id', at(group))).toMatchObject({
+    ownerId: first.id,
+    membership: 'owner',
+    memberCount: 2,
+  });
   expect((await first.call('GET /me/activity')).items[0].text).toContain('you own it now');
 
   await Promise.all([first, second].map((member) => member.call('POST /groups/:id/leave', at(group))));
@@ -76,7 +87,11 @@ test('a deletion request passes groups on at once, removes empty ones, and erasu
   await requestDeletion(alsoLeaving);
   await requestDeletion(leaver);
 
-  expect(await heir.call('GET /groups/:id', at(shared))).toMatchObject({ name: 'Book swap', membership: 'owner' });
+  expect(await heir.call('GET /groups/:id', at(shared))).toMatchObject({
+    name: 'Book swap',
+    membership: 'owner',
+    memberCount: 1,
+  });
   expect(await idsOf(heir, 'GET /groups/:id/members', at(shared))).toEqual([heir.id]);
   expect(await heir.refused('GET /groups/:id', at(empty))).toMatchObject({ status: 404 });
 

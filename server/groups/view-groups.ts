@@ -1,7 +1,7 @@
 import type { InputOf, OutputOf } from '@vouch/contract/api';
 import { MAX_REQUESTS_COUNTED } from '@vouch/contract/rules/groups';
 import { and, desc, eq, isNotNull, or, type SQL, sql } from 'drizzle-orm';
-import { isVisibleTo } from '../accounts/people';
+import { countLeavers, isVisibleTo } from '../accounts/people';
 import type { UserContext } from '../platform/context';
 import { matchesWords } from '../platform/database/text-search';
 import { olderThan, PAGE_FETCH, toPage } from '../platform/paging';
@@ -14,7 +14,11 @@ type ServedGroup = OutputOf<'GET /groups/:id'>;
 /** A block between the caller and the owner hides a group, unless the caller is in it already. */
 function selectGroups(ctx: UserContext, which: SQL | undefined): Promise<ServedGroup[]> {
   const me = ctx.user.id;
-  const { id, name, description, isPrivate, memberCount, createdAt } = groups;
+  const { id, name, description, isPrivate, createdAt } = groups;
+  const leavers = countLeavers(
+    sql`select from group_members as entry where entry.user_id = leaver.id and entry.group_id = ${id}`,
+  );
+  const memberCount = sql<number>`${groups.memberCount} - ${leavers}`;
   const requestCount = sql<number>`case when ${groups.ownerId} = ${me} then (
     select count(*) from (
       select from group_requests as waiting

@@ -20,7 +20,7 @@ CREATE TABLE "business_profiles" (
 	"name" text NOT NULL,
 	"category" text NOT NULL,
 	"verified" boolean DEFAULT false NOT NULL,
-	"search" "tsvector" GENERATED ALWAYS AS (setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("name", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]', ' \& ', 'g')), 'A') || setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("category", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]', ' \& ', 'g')), 'B')) STORED
+	"search" "tsvector" GENERATED ALWAYS AS (setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("name", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]|[\u30a1-\u30fa\u30fc]+', ' \& ', 'g')), 'A') || setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("category", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]|[\u30a1-\u30fa\u30fc]+', ' \& ', 'g')), 'B')) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "code_holders" (
@@ -66,7 +66,7 @@ CREATE TABLE "users" (
 	"converted_askers" integer DEFAULT 0 NOT NULL,
 	"follower_count" integer DEFAULT 0 NOT NULL,
 	"following_count" integer DEFAULT 0 NOT NULL,
-	"search" "tsvector" GENERATED ALWAYS AS (setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("display_name", '') || ' ' || coalesce("handle", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]', ' \& ', 'g')), 'A') || setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("bio", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]', ' \& ', 'g')), 'B')) STORED,
+	"search" "tsvector" GENERATED ALWAYS AS (setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("display_name", '') || ' ' || coalesce("handle", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]|[\u30a1-\u30fa\u30fc]+', ' \& ', 'g')), 'A') || setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("bio", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]|[\u30a1-\u30fa\u30fc]+', ' \& ', 'g')), 'B')) STORED,
 	"is_sample" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"terms_accepted_at" timestamp (3) with time zone,
@@ -257,7 +257,7 @@ CREATE TABLE "groups" (
 	"description" text NOT NULL,
 	"is_private" boolean NOT NULL,
 	"member_count" integer DEFAULT 0 NOT NULL,
-	"search" "tsvector" GENERATED ALWAYS AS (setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("name", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]', ' \& ', 'g')), 'A') || setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("description", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]', ' \& ', 'g')), 'B')) STORED,
+	"search" "tsvector" GENERATED ALWAYS AS (setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("name", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]|[\u30a1-\u30fa\u30fc]+', ' \& ', 'g')), 'A') || setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("description", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]|[\u30a1-\u30fa\u30fc]+', ' \& ', 'g')), 'B')) STORED,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -319,7 +319,7 @@ CREATE TABLE "listings" (
 	"commission_percent" integer DEFAULT 0 NOT NULL,
 	"status" text DEFAULT 'active' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"search" "tsvector" GENERATED ALWAYS AS (setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("title", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]', ' \& ', 'g')), 'A') || setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("description", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]', ' \& ', 'g')), 'B')) STORED,
+	"search" "tsvector" GENERATED ALWAYS AS (setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("title", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]|[\u30a1-\u30fa\u30fc]+', ' \& ', 'g')), 'A') || setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("description", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]|[\u30a1-\u30fa\u30fc]+', ' \& ', 'g')), 'B')) STORED,
 	CONSTRAINT "no_negative_stock" CHECK ("listings"."stock" >= 0)
 );
 --> statement-breakpoint
@@ -383,6 +383,8 @@ CREATE TABLE "reports" (
 	"target_id" uuid NOT NULL,
 	"owner_id" uuid,
 	"summary" text NOT NULL,
+	"image_urls" text[] DEFAULT '{}' NOT NULL,
+	"clip_url" text,
 	"reason" text NOT NULL,
 	"state" text NOT NULL,
 	"outcome" text,
@@ -428,6 +430,7 @@ CREATE TABLE "comments" (
 	"post_id" uuid NOT NULL,
 	"author_id" uuid NOT NULL,
 	"text" text NOT NULL,
+	"is_counted" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -475,7 +478,7 @@ CREATE TABLE "posts" (
 	"view_count" integer DEFAULT 0 NOT NULL,
 	"comment_count" integer DEFAULT 0 NOT NULL,
 	"reaction_counts" jsonb DEFAULT '{}'::jsonb NOT NULL,
-	"search" "tsvector" GENERATED ALWAYS AS (setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("text", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]', ' \& ', 'g')), 'B')) STORED,
+	"search" "tsvector" GENERATED ALWAYS AS (setweight(to_tsvector('simple', regexp_replace(regexp_replace(regexp_replace(replace(replace(replace(translate(lower(regexp_replace(normalize(coalesce("text", ''), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]', '', 'g')), 'øłđıς’', 'oldiσ'''), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), '''([[:alpha:]]+)', '\1 \1', 'g'), '[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]', ' ', 'g'), '[\u3400-\u9fff]|[\u30a1-\u30fa\u30fc]+', ' \& ', 'g')), 'B')) STORED,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -31,7 +31,7 @@ export async function fileReport(ctx: UserContext, targets: Targets, body: BodyO
     outcome: null,
     createdAt: ctx.now,
     expiresAt: secondsAfter(ctx.now, REPORT_LIMITS.keptDays * DAY_SECONDS),
-    ...(target && { ownerId: target.ownerId, summary: shorten(target.summary, MAX_SUMMARY_CHARACTERS) }),
+    ...(target && { ...target, summary: shorten(target.summary, MAX_SUMMARY_CHARACTERS) }),
   } as const;
   const rows = await ctx.db
     .insert(reports)

@@ -9,6 +9,8 @@ export const reportableUsers: Reportable = {
       .select()
       .from(users)
       .where(and(eq(users.id, id), ne(users.status, 'deleted')));
-    return user && { ownerId: id, summary: [user.displayName, user.bio].filter(Boolean).join('\n') };
+    if (!user) return undefined;
+    const summary = [user.displayName, user.bio].filter(Boolean).join('\n');
+    return { ownerId: id, summary, imageUrls: user.avatarUrl ? [user.avatarUrl] : [] };
   },
 };

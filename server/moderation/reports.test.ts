@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { UNPAID_ASK_REASON } from '@vouch/contract/rules/moderation';
 import { expect, it } from 'vitest';
+import { makeGroup } from '../groups/testing';
 import { list } from '../market/testing';
-import { publish } from '../posts/testing';
+import { publish, uploadClip, uploadImage } from '../posts/testing';
 import type { Client } from '../testing/client';
 import { serverForFile } from '../testing/server';
 
@@ -149,4 +150,20 @@ it('erases the reports that a person sent, and the copies of their words in repo
   await leaver.call('DELETE /me', { body: { code: await leaver.freshCode('delete') } });
   await vouch.advance(15 * 24 * 3600);
   expect((await vouch.dump()).reports!.join()).not.toMatch(new RegExp(`Quillon|${leaver.id}`));
+});
+
+it('shows the photos and clips of a private group that the admin cannot open, and removes them with the group', async () => {
+  const [owner, member] = [await vouch.signUp(), await vouch.signUp()];
+  const { id: groupId } = await makeGroup(owner, [member], { isPrivate: true });
+  const [imageUrl, clipUrl] = [await uploadImage(owner), await uploadClip(owner)];
+  const photo = await publish(owner, { groupId, text: '', mediaUrls: [imageUrl] });
+  const clip = await publish(owner, { groupId, kind: 'clip', mediaUrls: [clipUrl] });
+  await publish(owner, { groupId, text: 'Marmalade racket' });
+  expect(await statusOf(admin, 'GET /posts/:id', photo.id)).toBe(404);
+  expect(await queued(await report(member, 'post', photo.id))).toMatchObject({ imageUrls: [imageUrl], clipUrl: null });
+  expect(await queued(await report(member, 'post', clip.id))).toMatchObject({ imageUrls: [], clipUrl });
+
+  await decide(await report(member, 'group', groupId), 'remove');
+  for (const url of [imageUrl, clipUrl]) expect((await vouch.visitor.fetch(url)).status).toBe(404);
+  expect(JSON.stringify(await vouch.dump())).not.toMatch(/marmalade/i);
 });

@@ -17,6 +17,8 @@ export const reports = pgTable(
     ownerId: uuid().references(() => users.id),
     /** A copy, so that editing or deleting the target does not hide what was reported. */
     summary: text().notNull(),
+    imageUrls: text().array().notNull().default([]),
+    clipUrl: text(),
     reason: text().notNull(),
     state: text({ enum: REPORT_STATES }).notNull(),
     outcome: text({ enum: REPORT_OUTCOMES }),

@@ -1,10 +1,10 @@
 import type { ReportTargetType } from '@vouch/contract/rules/moderation';
 import type { Context } from '../platform/context';
-import type { Feature, Reportable } from '../platform/feature';
+import type { Feature, Reportable, Reported } from '../platform/feature';
 
 /** What the features, taken together, can tell about a reported thing and do to it. */
 export interface Targets {
-  describe(ctx: Context, type: ReportTargetType, id: string): Promise<{ ownerId: string; summary: string } | undefined>;
+  describe(ctx: Context, type: ReportTargetType, id: string): Promise<Reported | undefined>;
   isRemovable(type: ReportTargetType): boolean;
   remove(ctx: Context, type: ReportTargetType, id: string): Promise<void>;
 }

@@ -5,9 +5,17 @@ import type { Routes } from './http/routes';
 import type { PersonalData } from './personal-data';
 import type { Sweep } from './sweeps';
 
+/** What a moderator is shown. They may not be able to open the thing itself: its group may be private, or its owner may have blocked them. */
+export interface Reported {
+  ownerId: string;
+  summary: string;
+  imageUrls?: string[];
+  clipUrl?: string;
+}
+
 export interface Reportable {
   /** Undefined when there is no such thing. One feature describes each type. */
-  describe?(ctx: Context, id: string): Promise<{ ownerId: string; summary: string } | undefined>;
+  describe?(ctx: Context, id: string): Promise<Reported | undefined>;
   /** Every feature's removal for the type runs, the last feature's first, so an escrow ends before its post goes. */
   remove?(ctx: Context, id: string): Promise<void>;
 }

@@ -29,6 +29,8 @@ export interface PersonalData {
   preview?(ctx: Context, userId: string): Promise<PreviewLine[]>;
   /** Ends what is open. Runs at the request, and again before erasure for whatever slipped in beside the request. */
   windDown?(ctx: Context, userId: string): Promise<void>;
+  /** Undoes what `windDown` only hid, when the person takes their request back. */
+  restore?(ctx: Context, userId: string): Promise<void>;
   /** Each entry becomes `<name>.json` in the export. It holds nobody else's private details. */
   exports?: Record<string, ExportedRows>;
   /** Names in the media store, for the export. */

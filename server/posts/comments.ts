@@ -37,8 +37,19 @@ export async function removeComment(ctx: Context, id: string, authorId?: string)
     .delete(comments)
     .where(and(eq(comments.id, id), authorId ? eq(comments.authorId, authorId) : undefined))
     .returning();
-  if (removed) await shiftCommentCount(ctx, removed.postId, -1);
+  if (removed?.isCounted) await shiftCommentCount(ctx, removed.postId, -1);
   return removed !== undefined;
+}
+
+/** Takes all of a person's comments off their posts' counts, or puts them back. Harmless when done twice. */
+export async function countCommentsOf(ctx: Context, authorId: string, isCounted: boolean): Promise<void> {
+  await ctx.db.execute(sql`
+    with changed as (
+      update comments set is_counted = ${isCounted} where author_id = ${authorId} and is_counted <> ${isCounted}
+      returning post_id)
+    update posts set comment_count = comment_count + ${isCounted ? 1 : -1} * counted.total
+    from (select post_id, count(*) as total from changed group by post_id) as counted
+    where posts.id = counted.post_id`);
 }
 
 async function selectComments(ctx: UserContext, which: SQL | undefined): Promise<ServedComment[]> {

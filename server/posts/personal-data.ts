@@ -1,7 +1,8 @@
 import { countOf } from '@vouch/contract/rules/text';
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, not, notExists, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { exportRows, type PersonalData } from '../platform/personal-data';
+import { countCommentsOf } from './comments';
 import { shiftReactionCount } from './engage';
 import { emptyPosts } from './remove-post';
 import { comments, postLikes, postReactions, posts, postTopics, postViews } from './tables';
@@ -20,11 +21,8 @@ async function eraseEngagement(ctx: Context, userId: string): Promise<void> {
     await ctx.db.execute(sql`
       with gone as (delete from ${rows}) update posts set ${correction} from gone where posts.id = gone.post_id`);
   }
-  await ctx.db.execute(sql`
-    with gone as (delete from comments where author_id = ${userId} returning post_id)
-    update posts set comment_count = comment_count - counted.total
-    from (select post_id, count(*) as total from gone group by post_id) as counted
-    where posts.id = counted.post_id`);
+  await countCommentsOf(ctx, userId, false);
+  await ctx.db.delete(comments).where(eq(comments.authorId, userId));
 }
 
 async function erasePosts(ctx: Context, userId: string): Promise<void> {
@@ -34,7 +32,7 @@ async function erasePosts(ctx: Context, userId: string): Promise<void> {
     areTheirs,
     inArray(posts.kind, ['post', 'clip']),
     not(posts.isPaid),
-    eq(posts.commentCount, 0),
+    notExists(ctx.db.select().from(comments).where(eq(comments.postId, posts.id))),
   );
   const ids = ctx.db.select({ id: posts.id }).from(posts).where(standAlone);
   for (const table of [postLikes, postReactions, postViews])
@@ -63,6 +61,8 @@ export const postData: PersonalData = {
       count > 0 ? { fate: 'erased' as const, title: countOf(count, noun) } : [],
     );
   },
+  windDown: (ctx, userId) => countCommentsOf(ctx, userId, false),
+  restore: (ctx, userId) => countCommentsOf(ctx, userId, true),
   exports: {
     posts: exportRows(posts.authorId, posts.id, {
       id: posts.id,

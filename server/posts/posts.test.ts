@@ -209,3 +209,30 @@ test('erasure takes a person’s posts and traces, corrects counts, and leaves o
     { id: discussed.id, status: 'removed', text: '' },
   ]);
 });
+
+test('a comment leaves the count with its author, comes back with them, and is never taken off twice', async () => {
+  const [leaver, host, admin] = [await vouch.signUp(), await vouch.signUp(), await vouch.admin()];
+  const post = await publish(host);
+  const [rude] = [await comment(leaver, post), await comment(leaver, post), await comment(ben, post)];
+  const report = await host.call('POST /reports', {
+    body: { targetType: 'comment', targetId: rude.id, reason: 'Rude' },
+  });
+  const count = async () => (await read(post)).commentCount;
+
+  await requestDeletion(leaver);
+  expect(await count()).toBe(1);
+  await admin.call('POST /admin/reports/:id/decide', about(report, { outcome: 'remove', reason: 'Rude' }));
+  expect(await count()).toBe(1);
+  await (await leaver.signIn()).call('POST /me/restore');
+  expect(await count()).toBe(2);
+});
+
+test('a post is erased although its only comment is by someone who still waits for erasure', async () => {
+  const [author, commenter] = [await vouch.signUp(), await vouch.signUp()];
+  await comment(commenter, await publish(author, { text: 'Quetzal' }));
+  await requestDeletion(author);
+  await vouch.advance(2 * DAY_SECONDS);
+  await requestDeletion(commenter);
+  await vouch.advance(13 * DAY_SECONDS);
+  expect(JSON.stringify(await vouch.dump())).not.toMatch(/quetzal/i);
+});

@@ -1,4 +1,4 @@
-import { eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Context, UserContext } from '../platform/context';
 import { conflict, forbidden } from '../platform/refusal';
 import { releaseUploads } from '../uploads/own-uploads';
@@ -21,6 +21,18 @@ export async function removePost(ctx: Context, id: string): Promise<void> {
     ctx,
     post.media.map(({ url }) => url),
   );
+}
+
+/** Hiding them with their group is not enough, as a file is served to whoever holds its address. */
+export async function removePostsOfGroup(ctx: Context, groupId: string): Promise<void> {
+  const areInGroup = eq(posts.groupId, groupId);
+  const withFiles = await ctx.db
+    .select({ id: posts.id })
+    .from(posts)
+    .where(and(areInGroup, sql`${posts.media} <> '[]'`))
+    .orderBy(posts.id);
+  for (const { id } of withFiles) await removePost(ctx, id);
+  await emptyPosts(ctx, areInGroup);
 }
 
 export async function deleteOwnPost(ctx: UserContext, id: string): Promise<void> {

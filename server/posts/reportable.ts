@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { Feature } from '../platform/feature';
 import { removeComment } from './comments';
-import { removePost } from './remove-post';
+import { removePost, removePostsOfGroup } from './remove-post';
 import { comments, posts } from './tables';
 
 export const reportable: Feature['reportable'] = {
@@ -12,10 +12,13 @@ export const reportable: Feature['reportable'] = {
         .from(posts)
         .where(and(eq(posts.id, id), eq(posts.status, 'published')));
       if (!post?.authorId) return undefined;
-      return { ownerId: post.authorId, summary: post.text || (post.kind === 'clip' ? 'A clip' : 'Photos') };
+      const urls = post.media.map(({ url }) => url);
+      const media = post.kind === 'clip' ? { clipUrl: urls[0] } : { imageUrls: urls };
+      return { ownerId: post.authorId, summary: post.text, ...media };
     },
     remove: removePost,
   },
+  group: { remove: removePostsOfGroup },
   comment: {
     async describe(ctx, id) {
       const [comment] = await ctx.db.select().from(comments).where(eq(comments.id, id));

@@ -107,6 +107,8 @@ export const comments = pgTable(
       .notNull()
       .references(() => users.id),
     text: text().notNull(),
+    /** Whether the post's count holds it, which it does not while its author waits for erasure. */
+    isCounted: boolean().notNull().default(true),
     createdAt: moment().notNull(),
   },
   (table) => [index().on(table.postId, table.id), index().on(table.authorId, table.id)],

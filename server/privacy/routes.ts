@@ -29,7 +29,10 @@ export function privacyRoutes(routes: Routes, parts: PersonalData[]): void {
       return deletion;
     },
   });
-  routes.write('POST /me/restore', { act: restoreAccount, reply: (ctx) => viewMe(ctx, ctx.user.id) });
+  routes.write('POST /me/restore', {
+    act: (ctx) => restoreAccount(ctx, parts),
+    reply: (ctx) => viewMe(ctx, ctx.user.id),
+  });
 
   routes.read('GET /admin/deletions', (ctx, { query }) => listDeletions(ctx, query));
   routes.download('GET /admin/deletions/file', downloadDeletions);

@@ -79,26 +79,35 @@ test('a block ends both follows and hides the two from each other until it is li
 test('a follow sent beside a block never outlives it', async () => {
   const [ana, ...others] = await people(7);
   await Promise.all(
-    others.flatMap((other) => [other.attempt('PUT /users/:id/follow', at(ana)), ana.call('PUT /users/:id/block', at(other))]),
+    others.flatMap((other) => [
+      other.attempt('PUT /users/:id/follow', at(ana)),
+      ana.call('PUT /users/:id/block', at(other)),
+    ]),
   );
   expect(await countsOf(ana)).toEqual([0, 0]);
 });
 
 test('suggestions start with friends of friends, and leave out the followed and the blocked', async () => {
   const [ana, friend, friendOfFriend, blocked] = await people(4);
-  await Promise.all([follow(ana, friend), follow(friend, friendOfFriend), follow(friend, blocked), follow(friend, ana)]);
+  await Promise.all([
+    follow(ana, friend),
+    follow(friend, friendOfFriend),
+    follow(friend, blocked),
+    follow(friend, ana),
+  ]);
   await ana.call('PUT /users/:id/block', at(blocked));
   const suggested = await idsOf(ana, 'GET /people/suggested');
   expect(suggested[0]).toBe(friendOfFriend.id);
   expect(suggested.filter((id) => [ana.id, friend.id, blocked.id].includes(id))).toEqual([]);
 });
 
-test('a person who deletes their account is hidden at once, and erasure corrects the counts', async () => {
+test('a person who deletes their account leaves the lists and the counts at once, and for good at erasure', async () => {
   const [ana, leaver] = await people(2);
   await Promise.all([follow(ana, leaver), follow(leaver, ana)]);
   await requestDeletion(leaver);
   expect(await ana.refused('GET /users/:id', at(leaver))).toMatchObject({ status: 404 });
   expect(await idsOf(ana, 'GET /users/:id/followers', at(ana))).toEqual([]);
+  expect(await countsOf(ana)).toEqual([0, 0]);
   await vouch.advance(15 * DAY_SECONDS);
   expect(await countsOf(ana)).toEqual([0, 0]);
 });

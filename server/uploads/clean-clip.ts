@@ -68,6 +68,7 @@ export async function cleanClip(sentPath: string, cleanPath: string): Promise<Cl
       height: await video.getDisplayHeight(),
     };
   } catch (error) {
+    if (error instanceof bunny.UnsupportedInputFormatError) throw unsupportedFile();
     throw error instanceof Refusal || (error instanceof Error && 'syscall' in error) ? error : damaged();
   } finally {
     clip.dispose();

@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { describeSizeLimit, MAX_UPLOAD_BYTES, type UploadKind } from '@vouch/contract/rules/uploads';
 import type { FastifyRequest } from 'fastify';
 import { invalid, Refusal } from '../platform/refusal';
-import { recognise, SIGNATURE_BYTES, unsupportedFile } from './recognise';
+import { recognise, SIGNATURE_BYTES, unrecognisedFile } from './recognise';
 
 /** Room for the multipart boundaries and headers around a file. */
 const ENVELOPE_BYTES = 16 * 1024;
@@ -53,7 +53,7 @@ async function saveFile(request: FastifyRequest, path: string): Promise<Received
     }
   }, createWriteStream(path));
   const kind = recognise(start);
-  if (!kind) throw unsupportedFile();
+  if (!kind) throw unrecognisedFile(start);
   return { kind, sizeBytes, digest: hash.digest('hex') };
 }
 

@@ -22,6 +22,12 @@ export function unsupportedFile(
   return new Refusal(415, { code: 'unsupported_file', message, field: 'file' });
 }
 
+/** For a file that `recognise` does not know. An iPhone's own format is the usual one, so it gets its own advice. */
+export function unrecognisedFile(start: Buffer): Refusal {
+  const isHeif = HEIF.test(start.toString('latin1'));
+  return unsupportedFile(isHeif ? 'HEIC photos cannot be read here. Save it as a JPEG.' : undefined);
+}
+
 /** A file that is fit to be served. */
 export interface CleanFile {
   extension: string;

@@ -19,7 +19,7 @@ export const uploads = pgTable(
     sentDigest: text().notNull(),
     /** False until the file is stored, and again once it is discarded. */
     isServed: boolean().notNull().default(false),
-    /** How often it was attached to something, less the posts that let go of it. */
+    /** How often it was attached to something, less the times that it was let go. */
     useCount: integer().notNull().default(0),
     /** When the sweep removes the file and this row. Null while it is in use. */
     discardAt: moment(),

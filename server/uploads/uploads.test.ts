@@ -137,6 +137,13 @@ describe('what is not a whole image or clip', () => {
     expect(await storedFiles()).toEqual(before);
   });
 
+  test('a whole file in a format that is not taken is not called damaged', async () => {
+    const heic = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
+    expect(await upload(heic)).toMatchObject({ status: 415, body: { message: expect.stringMatching(/HEIC.*JPEG/) } });
+    const otherKind = Buffer.from(readFixture('geotagged.webm').toString('latin1').replace('webm', 'matr'), 'latin1');
+    expect(await upload(otherKind)).toMatchObject({ status: 415, body: { code: 'unsupported_file' } });
+  });
+
   test('a request with no file says how to send one', async () => {
     for (const body of [undefined, { file: 'x' }, new FormData(), asForm(photo, 'photo.jpg', 'picture')]) {
       expect(await ana.refused('POST /uploads', { body })).toMatchObject({ status: 400, field: 'file' });
@@ -181,6 +188,18 @@ describe('the life of a file', () => {
     await ana.call('DELETE /posts/:id', about(second));
     expect(await statusOf(shared)).toBe(404);
     expect(await storedFiles()).not.toContain(shared);
+  });
+
+  test('a profile photo goes when it is replaced or removed, and stays when it is saved again', async () => {
+    const bo = await vouch.signUp();
+    const [first, second] = [await uploadImage(bo), await uploadImage(bo)];
+    for (const body of [{ avatarUrl: first }, { avatarUrl: first }, { bio: 'Hi' }])
+      await bo.call('PATCH /me', { body });
+    expect(await statusOf(first)).toBe(200);
+    await bo.call('PATCH /me', { body: { avatarUrl: second } });
+    expect([await statusOf(first), await statusOf(second)]).toEqual([404, 200]);
+    await bo.call('PATCH /me', { body: { avatarUrl: null } });
+    expect(await storedFiles()).not.toContain(second);
   });
 
   test('one that is never attached is swept after 30 days', async () => {

@@ -72,7 +72,7 @@ export function ComposeForm({ start }: { start: ComposerStart }): ReactElement {
               readOnly={write.isBusy}
               value={typed.text}
               onChangeText={(text) => change({ text })}
-              className="min-h-24 min-w-0 flex-1 pt-2 font-regular text-[17px] leading-6 web:outline-none web:[field-sizing:content] web:placeholder:text-muted"
+              className="min-h-24 min-w-0 flex-1 pt-2 font-regular text-[17px] leading-6 web:outline-none web:[field-sizing:content]"
               style={{ color: colors.heading }}
             />
           </View>
@@ -98,7 +98,12 @@ export function ComposeForm({ start }: { start: ComposerStart }): ReactElement {
         {typed.kind === 'ask' ? (
           <AskFields form={composer.ask} />
         ) : (
-          <TopicChoice feed={typed.feed} value={typed.topics} onChange={(topics) => change({ topics })} />
+          <TopicChoice
+            isForGroup={typed.kind === 'group'}
+            feed={typed.feed}
+            value={typed.topics}
+            onChange={(topics) => change({ topics })}
+          />
         )}
       </View>
     </Screen>

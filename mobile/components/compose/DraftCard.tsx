@@ -66,6 +66,7 @@ export function DraftCard({ draft }: { draft: Draft }): ReactElement {
         <Notice
           tone="coin"
           icon="lock-closed-outline"
+          title="If you publish it"
           text={explainHold(rewardCoins, ask.values.isJob, daysAfter(serverNow(), ask.body.openDays), currency)}
         />
       )}

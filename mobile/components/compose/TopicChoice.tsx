@@ -6,13 +6,17 @@ import { Section } from '@/components/Group';
 
 interface TopicChoiceProps {
   feed: Feed;
+  isForGroup?: boolean;
   value: string[];
   onChange: (topics: string[]) => void;
 }
 
-export function TopicChoice({ feed, value, onChange }: TopicChoiceProps): ReactElement {
+export function TopicChoice({ feed, isForGroup, value, onChange }: TopicChoiceProps): ReactElement {
+  const reach = isForGroup
+    ? '. They never take a private group’s post outside it'
+    : ' to reach people beyond your followers';
   return (
-    <Section title="Topics" note={`Pick up to ${MAX_POST_TOPICS} to reach people beyond your followers.`}>
+    <Section title="Topics" note={`Pick up to ${MAX_POST_TOPICS}${reach}.`}>
       <ChipRow label="Topics">
         {TOPICS[feed].map((topic) => {
           const isChosen = value.includes(topic);

@@ -11,6 +11,7 @@ import { PersonRow } from '@/components/PersonRow';
 import { Text } from '@/components/Text';
 import { useMenu } from '@/hooks/useMenu';
 import { formatAge } from '@/lib/dates';
+import { ReportedMedia } from './ReportedMedia';
 
 const OUTCOME_LABELS: Record<ReportOutcome, string> = {
   dismiss: 'Dismissed',
@@ -74,6 +75,7 @@ export function ReportCard({ report, onDecide }: ReportCardProps): ReactElement 
         </View>
         {screen && <Icon name="chevron-forward" size={18} color="faint" />}
       </Strip>
+      {!outcome && <ReportedMedia {...report} />}
       <View className="gap-1">
         <Text weight="semibold">“{report.reason}”</Text>
         <Text variant="meta">

@@ -24,7 +24,7 @@ export function CommentBox({ error, isBusy, onSend, ...input }: CommentBoxProps)
           readOnly={isBusy}
           enterKeyHint="send"
           onSubmitEditing={onSend}
-          className="min-h-11 min-w-0 flex-1 rounded-full bg-page px-4 font-regular text-[16px] web:placeholder:text-muted"
+          className="min-h-11 min-w-0 flex-1 rounded-full bg-page px-4 font-regular text-[16px]"
           style={{ color: colors.heading }}
         />
         <IconButton

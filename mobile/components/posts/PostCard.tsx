@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { mediaUrl } from '@/lib/api/address';
 import { ClipPlayer } from './ClipPlayer';
+import { openPost } from './open-post';
 import { Collage, PhotoStack, ratioInFeed } from './Photos';
 import { PostActions } from './PostActions';
 import { PostByline } from './PostByline';
@@ -26,11 +27,6 @@ interface PostCardProps {
   isInView?: boolean;
   /** Opens the post's own screen unless given. */
   onComment?: () => void;
-}
-
-function openPost({ id, kind }: FeedPost): void {
-  if (kind === 'ask') openScreen('AskDetail', { id });
-  else openScreen(kind === 'collab' ? 'Collab' : 'PostDetail', { id });
 }
 
 function PostMedia({ post, isWhole, isInView }: PostCardProps): ReactElement | null {

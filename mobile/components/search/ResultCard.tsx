@@ -10,6 +10,7 @@ import { Badge, IconDisc, type Tone } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { Stars } from '@/components/market/Stars';
+import { openPost } from '@/components/posts/open-post';
 import { Text } from '@/components/Text';
 import { radii } from '@/constants/tokens';
 import { useMoney } from '@/hooks/useConfig';
@@ -36,7 +37,7 @@ function open(result: SearchResult): void {
   const { id, type, postKind } = result;
   if (isAccount(result)) openScreen('UserProfile', { id });
   else if (type !== 'posts') openScreen('Listing', { id });
-  else openScreen(postKind === 'ask' ? 'AskDetail' : 'PostDetail', { id });
+  else openPost({ id, kind: postKind ?? 'post' });
 }
 
 /** The strongest reason that the network gives for a result. */
@@ -71,7 +72,11 @@ export function ResultCard({ result }: { result: SearchResult }): ReactElement {
           <IconDisc icon={icon} tone={tone} size={PICTURE_SIZE} />
         )}
         <View className="flex-1 items-start justify-center gap-1">
-          <Text weight={type === 'posts' ? 'regular' : 'bold'} numberOfLines={type === 'posts' ? 3 : 2} className="max-w-full">
+          <Text
+            weight={type === 'posts' ? 'regular' : 'bold'}
+            numberOfLines={type === 'posts' ? 3 : 2}
+            className="max-w-full"
+          >
             {title}
           </Text>
           <Text variant="meta" numberOfLines={2} className="max-w-full">

@@ -18,6 +18,7 @@ test.each([
   ['O’Neil', ["o'neil", 'oneil', 'neil', 'O Neil'], ['eil']],
   ['Søren Łukasz Straße İpek', ['soren', 'lukasz', 'strasse', 'ipek', 'ıpek'], ['sorin']],
   ['Жуков ΟΔΥΣΣΕΑΣ Σοφία', ['ЖУК', 'οδυσσεας', 'σοφια'], ['уков']],
+  ['東京のラーメンとコーヒー', ['ラーメン', 'コーヒ', '東京のラーメン'], ['カレー']],
   ['東京の水道屋 김민수 हिन्दी مُحَمَّد', ['水道', '김민', 'हिन्', 'محمد'], ['大阪']],
   ['<b>Bo</b> =SUM(A1) ana.lopez@work.example well-known', ['<b>bo', 'sum(a1)', 'lopez', 'known'], ['bob']],
   ['Anything', [], ['', '!!!', "' & | :* \\", '😀']],

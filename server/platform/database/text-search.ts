@@ -9,8 +9,8 @@ const MAX_QUERY_WORDS = 8;
 const MARKS = String.raw`[\u00ad\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u200b-\u200f\u3099\u309a\ufe0f]`;
 /** Left in, it would make the parser keep "ana.lopez" whole and drop "<b>". */
 const ASCII_PUNCTUATION = String.raw`[\u0021-\u002f\u003a-\u0040\u005b-\u0060\u007b-\u007e]`;
-/** Chinese and Japanese have no spaces, so each of these counts as a word. */
-const IDEOGRAPH = String.raw`[\u3400-\u9fff]`;
+/** Chinese and Japanese have no spaces, so each ideograph counts as a word, and so does each run of katakana. */
+const IDEOGRAPH = String.raw`[\u3400-\u9fff]|[\u30a1-\u30fa\u30fc]+`;
 
 function replaceAll(text: SQLWrapper, pattern: string, replacement: string): SQL {
   return sql`regexp_replace(${text}, ${sql.raw(`'${pattern}', '${replacement}'`)}, 'g')`;
