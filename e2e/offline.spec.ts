@@ -48,7 +48,7 @@ test('with the server unreachable, the feed and a draft with its photos outlast 
   await pressPublish(page);
   await expect(page.getByRole('button', { name: '1 draft' })).toBeVisible();
 
-  await page.reload();
+  await page.goto('/app/');
   await expect(banner(page)).toBeVisible();
   await expect(page.getByText('Seen before the outage')).toBeVisible();
   await reconnect();

@@ -6,10 +6,15 @@ import { checkScreen, expect, test } from './support';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausenbergerdorff-Featherstone';
 
-test('the Profile tab shows the score, posts and clips, and edits the profile and the interests', async ({ demo, open }) => {
+test('the Profile tab shows the score, posts and clips, and edits the profile and the interests', async ({
+  demo,
+  open,
+}) => {
   const ana = await demo.signUp({ displayName: 'Ana Ruiz' });
   const asker = await demo.signUp({ displayName: 'Taken' });
-  const ask = await asker.call('POST /asks', { body: { text: 'A roofer?', feed: 'social', category: 'Other', isJob: false, rewardCoins: 0 } });
+  const ask = await asker.call('POST /asks', {
+    body: { text: 'A roofer?', feed: 'social', category: 'Other', isJob: false, rewardCoins: 0 },
+  });
   const referral = await ana.call('POST /asks/:id/referrals', {
     params: { id: ask.postId },
     body: { refereeContact: 'roofer@example.com', refereeName: 'Rae', note: 'Did mine.' },
@@ -31,7 +36,9 @@ test('the Profile tab shows the score, posts and clips, and edits the profile an
   await button('Edit').click();
   const chooser = page.waitForEvent('filechooser');
   await button('Add a photo').click();
-  await (await chooser).setFiles({ name: 'me.png', mimeType: 'image/png', buffer: await blankImage().png().toBuffer() });
+  await (
+    await chooser
+  ).setFiles({ name: 'me.png', mimeType: 'image/png', buffer: await blankImage().png().toBuffer() });
   await expect(button('Change photo')).toBeVisible();
   await page.getByLabel('Handle').fill('@Taken');
   await page.getByLabel('Bio').fill('Grows things.');
@@ -42,7 +49,11 @@ test('the Profile tab shows the score, posts and clips, and edits the profile an
   await page.getByLabel('Handle').fill('ana.r');
   await button('Save').click();
   await expect(button(/Business dashboard/)).toBeVisible();
-  expect(await ana.call('GET /me')).toMatchObject({ handle: 'ana.r', bio: 'Grows things.', avatarUrl: expect.any(String) });
+  expect(await ana.call('GET /me')).toMatchObject({
+    handle: 'ana.r',
+    bio: 'Grows things.',
+    avatarUrl: expect.any(String),
+  });
 
   await button(/Social interests/).click();
   await page.getByRole('checkbox', { name: 'Food' }).click();
@@ -90,7 +101,10 @@ test('someone else’s profile is followed, reviewed, reported, blocked and unbl
   await expect(page.getByText('Report sent.')).toBeVisible();
   await button('More').click();
   await button('Block').click();
-  await page.getByRole('dialog', { name: /^Block Max/ }).getByRole('button', { name: 'Block' }).click();
+  await page
+    .getByRole('dialog', { name: /^Block Max/ })
+    .getByRole('button', { name: 'Block' })
+    .click();
   await expect(page.getByText('Nobody matches')).toBeVisible();
 
   await page.goto('/app/settings/blocked');
@@ -145,7 +159,11 @@ test.describe('with the demo’s samples', () => {
   test('the Profile tab leads on by role, and a business’s profile to its shop', async ({ demo, open }) => {
     const signIn = (name: string) => new Client(demo.url).signIn(`${name}@demo.test`);
     const [maya, plumbers] = [await signIn('maya'), await signIn('brightside')];
-    for (const [user, link] of [[maya, 'My Asks'], [plumbers, 'Business dashboard'], [await demo.admin(), 'Admin']] as const) {
+    for (const [user, link] of [
+      [maya, 'My Asks'],
+      [plumbers, 'Business dashboard'],
+      [await demo.admin(), 'Admin'],
+    ] as const) {
       const page = await open(user, '/app/profile');
       await expect(page.getByRole('button', { name: /^\d+ Following/ })).toBeVisible();
       await checkScreen(page, `profile-with-${link}`);

@@ -26,5 +26,7 @@ export function describeConnection({ isFollowed, followsYou, mutualCount }: Conn
 export function describeScore({ referralsMade, referralsConverted, convertedAskers }: Score): string {
   if (referralsMade === 0) return 'No referrals yet';
   const converted = `${referralsConverted} of ${referralsMade} converted`;
-  return referralsConverted === 0 ? converted : `${converted}, for ${countOf(convertedAskers, 'asker', 'different askers')}`;
+  return referralsConverted === 0
+    ? converted
+    : `${converted}, for ${countOf(convertedAskers, 'asker', 'different askers')}`;
 }

@@ -2,7 +2,9 @@ import { expect, test } from 'vitest';
 import { Client } from '../testing/client';
 import { serverForFile } from '../testing/server';
 
-const vouch = await serverForFile({ settings: { ADMIN_CONTACTS: 'first@example.com,second@example.com,third@example.com' } });
+const vouch = await serverForFile({
+  settings: { ADMIN_CONTACTS: 'first@example.com,second@example.com,third@example.com' },
+});
 
 async function start(user: Client, typed: string) {
   const { contact } = await user.call('POST /me/contact/codes', { body: { contact: typed } });

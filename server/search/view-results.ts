@@ -47,7 +47,10 @@ export async function viewResults(ctx: UserContext, ranked: Ranked[]): Promise<R
   const details = await loadDetails(ctx, ranked);
   const reviewIds = ranked.flatMap(({ reviewId }) => reviewId ?? []);
   const quoted = reviewIds.length > 0 ? await ctx.db.select().from(reviews).where(isAnyOf(reviews.id, reviewIds)) : [];
-  const person = await loadPeople(ctx, [...ranked.map(({ ownerId }) => ownerId), ...quoted.map(({ authorId }) => authorId)]);
+  const person = await loadPeople(ctx, [
+    ...ranked.map(({ ownerId }) => ownerId),
+    ...quoted.map(({ authorId }) => authorId),
+  ]);
   return ranked.map((row) => {
     const owner = row.ownerId ? person(row.ownerId) : null;
     const review = quoted.find(({ id }) => id === row.reviewId);
@@ -55,7 +58,9 @@ export async function viewResults(ctx: UserContext, ranked: Ranked[]): Promise<R
       ...row,
       ...(details.get(row.id) ?? { title: owner?.displayName ?? '', about: owner?.bio }),
       owner,
-      networkReview: review ? { author: person(review.authorId), rating: review.rating, text: excerptOf(review.text) } : null,
+      networkReview: review
+        ? { author: person(review.authorId), rating: review.rating, text: excerptOf(review.text) }
+        : null,
     };
   });
 }

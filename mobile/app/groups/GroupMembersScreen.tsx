@@ -39,13 +39,26 @@ export function GroupMembersScreen({ route: { params } }: ScreenProps<'GroupMemb
                 member.role === 'owner' ? (
                   <Badge label="Owner" />
                 ) : (
-                  isOwner && <IconButton icon="person-remove-outline" size={20} label={`Remove ${member.user.displayName}`} onPress={() => askToRemove(member)} />
+                  isOwner && (
+                    <IconButton
+                      icon="person-remove-outline"
+                      size={20}
+                      label={`Remove ${member.user.displayName}`}
+                      onPress={() => askToRemove(member)}
+                    />
+                  )
                 )
               }
             />
           </Card>
         )}
-        empty={<EmptyState icon="people-outline" title="No members to show" text="People are hidden from you after a block." />}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            title="No members to show"
+            text="People are hidden from you after a block."
+          />
+        }
       />
     </Screen>
   );

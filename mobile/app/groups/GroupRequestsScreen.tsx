@@ -24,7 +24,13 @@ export function GroupRequestsScreen({ route: { params } }: ScreenProps<'GroupReq
         }
         skeleton={<RowSkeleton />}
         renderItem={(request) => <JoinRequest key={request.id} request={request} />}
-        empty={<EmptyState icon="checkmark-done-outline" title="Nobody is waiting" text="New requests show here and in Activity." />}
+        empty={
+          <EmptyState
+            icon="checkmark-done-outline"
+            title="Nobody is waiting"
+            text="New requests show here and in Activity."
+          />
+        }
       />
     </Screen>
   );

@@ -24,7 +24,13 @@ export function GroupScreen({ route: { params } }: ScreenProps<'Group'>): ReactE
         <PostList
           list={posts}
           header={<GroupPanel group={group} />}
-          empty={<EmptyState icon="chatbox-outline" title="No posts yet" text={isMember(group) ? 'Write the first one.' : 'Join, and write the first one.'} />}
+          empty={
+            <EmptyState
+              icon="chatbox-outline"
+              title="No posts yet"
+              text={isMember(group) ? 'Write the first one.' : 'Join, and write the first one.'}
+            />
+          }
         />
       ) : (
         <Loaded query={query}>

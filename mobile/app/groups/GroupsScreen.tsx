@@ -43,7 +43,11 @@ export function GroupsScreen(): ReactElement {
           </Card>
         )}
         empty={
-          <EmptyState icon="people-outline" title={q ? `No group matches “${q}”` : whenEmpty} text="Start one for your street, your trade or your team.">
+          <EmptyState
+            icon="people-outline"
+            title={q ? `No group matches “${q}”` : whenEmpty}
+            text="Start one for your street, your trade or your team."
+          >
             <Button capsule label="Create a group" onPress={create} />
           </EmptyState>
         }

@@ -31,7 +31,12 @@ export function NewGroupScreen(): ReactElement {
     : 'Anyone can read the posts and join.';
 
   return (
-    <Screen white title="New group" hasUnsaved={form.isUnsaved} footer={<Button label="Create group" isBusy={create.isBusy} onPress={send} />}>
+    <Screen
+      white
+      title="New group"
+      hasUnsaved={form.isUnsaved}
+      footer={<Button label="Create group" isBusy={create.isBusy} onPress={send} />}
+    >
       <Field label="Name" autoCapitalize="words" {...form.field('name')} />
       <Field label="Description" multiline hint="Who it is for. Optional." {...form.field('description')} />
       <View className="gap-1.5">

@@ -38,7 +38,13 @@ export function BlockedScreen(): ReactElement {
         list={usePaged('GET /me/blocks')}
         skeleton={<RowSkeleton />}
         renderItem={(person) => <BlockedPerson key={person.id} person={person} />}
-        empty={<EmptyState icon="ban-outline" title="You have blocked nobody" text="To block someone, open the menu on their profile." />}
+        empty={
+          <EmptyState
+            icon="ban-outline"
+            title="You have blocked nobody"
+            text="To block someone, open the menu on their profile."
+          />
+        }
       />
     </Screen>
   );

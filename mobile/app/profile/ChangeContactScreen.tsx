@@ -27,10 +27,12 @@ export function ChangeContactScreen(): ReactElement {
       ) : (
         <>
           <Text color="muted">
-            You sign in with <Text weight="semibold">{me.contact}</Text>. To change it, enter a code that we send there and
-            another that we send to the new one. Your other devices are then signed out.
+            You sign in with <Text weight="semibold">{me.contact}</Text>. To change it, enter a code that we send there
+            and another that we send to the new one. Your other devices are then signed out.
           </Text>
-          {me.type === 'admin' && <Notice text="You are an admin through this contact, so the operator has to list the new one first." />}
+          {me.type === 'admin' && (
+            <Notice text="You are an admin through this contact, so the operator has to list the new one first." />
+          )}
           <Field
             label={`New ${offered}`}
             inputMode={offers.email ? 'email' : 'tel'}

@@ -49,19 +49,39 @@ export function EditProfileScreen(): ReactElement {
             capsule
             variant="outline"
             icon="camera-outline"
-            label={upload.isBusy ? `Uploading ${Math.round(upload.progress * 100)}%` : avatarUrl ? 'Change photo' : 'Add a photo'}
+            label={
+              upload.isBusy
+                ? `Uploading ${Math.round(upload.progress * 100)}%`
+                : avatarUrl
+                  ? 'Change photo'
+                  : 'Add a photo'
+            }
             isBusy={upload.isBusy}
             onPress={changePhoto}
           />
           {!!avatarUrl && (
-            <Button capsule variant="plain" label="Remove" aria-label="Remove photo" onPress={() => setChoices({ ...choices, avatarUrl: null })} />
+            <Button
+              capsule
+              variant="plain"
+              label="Remove"
+              aria-label="Remove photo"
+              onPress={() => setChoices({ ...choices, avatarUrl: null })}
+            />
           )}
         </View>
       </View>
       <Field label="Name" autoComplete="name" autoCapitalize="words" {...form.field('displayName')} />
-      <Field label="Handle" hint="How people find you." autoCapitalize="none" autoCorrect={false} {...form.field('handle')} />
+      <Field
+        label="Handle"
+        hint="How people find you."
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...form.field('handle')}
+      />
       <Field label="Bio" multiline hint={`Up to ${MAX_BIO_CHARACTERS} characters.`} {...form.field('bio')} />
-      {type !== 'admin' && <AccountTypeChoice value={type} onChange={(chosen) => setChoices({ ...choices, type: chosen })} />}
+      {type !== 'admin' && (
+        <AccountTypeChoice value={type} onChange={(chosen) => setChoices({ ...choices, type: chosen })} />
+      )}
       <Problem error={form.error} onRetry={send} />
     </Screen>
   );

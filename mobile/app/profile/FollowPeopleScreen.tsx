@@ -19,7 +19,12 @@ export function FollowPeopleScreen(): ReactElement {
   return (
     <Screen title="Follow people" scroll={false}>
       <View className="px-3 pt-3">
-        <SearchBox label="Search by name or handle" value={typed} onChangeText={setTyped} maxLength={MAX_QUERY_CHARACTERS} />
+        <SearchBox
+          label="Search by name or handle"
+          value={typed}
+          onChangeText={setTyped}
+          maxLength={MAX_QUERY_CHARACTERS}
+        />
       </View>
       <PeopleList
         list={q ? matching : suggested}
@@ -27,15 +32,24 @@ export function FollowPeopleScreen(): ReactElement {
           !q &&
           suggested.items.length > 0 && (
             <Text variant="small" className="px-1">
-              Suggested from your network and your interests. Their posts reach your feeds, and their reviews guide your searches.
+              Suggested from your network and your interests. Their posts reach your feeds, and their reviews guide your
+              searches.
             </Text>
           )
         }
         empty={
           q ? (
-            <EmptyState icon="search-outline" title={`Nobody matches “${q}”`} text="Check the spelling, or try their handle." />
+            <EmptyState
+              icon="search-outline"
+              title={`Nobody matches “${q}”`}
+              text="Check the spelling, or try their handle."
+            />
           ) : (
-            <EmptyState icon="people-outline" title="Nobody else to suggest" text="Search for someone by name, or come back when more people have joined." />
+            <EmptyState
+              icon="people-outline"
+              title="Nobody else to suggest"
+              text="Search for someone by name, or come back when more people have joined."
+            />
           )
         }
       />

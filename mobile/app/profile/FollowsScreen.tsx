@@ -18,7 +18,11 @@ export function FollowsScreen({ route: { name, params } }: ScreenProps<keyof typ
       <PeopleList
         list={people}
         empty={
-          <EmptyState icon="people-outline" title={SIDES[name].whenEmpty} text="Follows shape the feeds and the order of search results.">
+          <EmptyState
+            icon="people-outline"
+            title={SIDES[name].whenEmpty}
+            text="Follows shape the feeds and the order of search results."
+          >
             <Button capsule label="Follow people" onPress={() => openScreen('FollowPeople')} />
           </EmptyState>
         }

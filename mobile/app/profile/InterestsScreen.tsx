@@ -26,7 +26,12 @@ export function InterestsScreen(): ReactElement {
       footer={
         <>
           <Problem error={save.error} onRetry={send} />
-          <Button label="Save" isBusy={save.isBusy} disabled={FEEDS.some((feed) => topics[feed].length < MIN_INTERESTS)} onPress={send} />
+          <Button
+            label="Save"
+            isBusy={save.isBusy}
+            disabled={FEEDS.some((feed) => topics[feed].length < MIN_INTERESTS)}
+            onPress={send}
+          />
         </>
       }
     >
@@ -35,7 +40,11 @@ export function InterestsScreen(): ReactElement {
           <Text role="heading" variant="heading" weight="bold">
             {FEED_NAMES[feed]} feed
           </Text>
-          <InterestsPicker feed={feed} value={topics[feed]} onChange={(picked) => setTopics({ ...topics, [feed]: picked })} />
+          <InterestsPicker
+            feed={feed}
+            value={topics[feed]}
+            onChange={(picked) => setTopics({ ...topics, [feed]: picked })}
+          />
         </View>
       ))}
     </Screen>

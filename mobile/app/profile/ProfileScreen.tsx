@@ -19,15 +19,30 @@ export function ProfileScreen(): ReactElement {
   const showMore = (): void =>
     openMenu([
       { label: 'Follow people', icon: 'person-add-outline', onPress: () => openScreen('FollowPeople') },
-      { label: 'Delete account', icon: 'trash-outline', isDestructive: true, onPress: () => openScreen('DeleteAccount') },
+      {
+        label: 'Delete account',
+        icon: 'trash-outline',
+        isDestructive: true,
+        onPress: () => openScreen('DeleteAccount'),
+      },
     ]);
 
   return (
-    <Screen title="Profile" scroll={false} action={<IconButton icon="ellipsis-horizontal" label="More" onPress={showMore} />}>
+    <Screen
+      title="Profile"
+      scroll={false}
+      action={<IconButton icon="ellipsis-horizontal" label="More" onPress={showMore} />}
+    >
       <ProfileContent user={me} profile={profile}>
         <View className="flex-row gap-2 pb-1">
           <Button capsule label="Edit" className="flex-1" onPress={() => openScreen('EditProfile')} />
-          <Button capsule variant="outline" label="Settings" className="flex-1" onPress={() => openScreen('Settings')} />
+          <Button
+            capsule
+            variant="outline"
+            label="Settings"
+            className="flex-1"
+            onPress={() => openScreen('Settings')}
+          />
         </View>
         <ScoreCard score={profile ?? me} />
         <Shortcuts type={me.type} />

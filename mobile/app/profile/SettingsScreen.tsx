@@ -29,7 +29,12 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title="Settings">
       <Group title="Account">
-        <Row icon="at-outline" label="Sign-in contact" detail={me.contact} onPress={() => openScreen('ChangeContact')} />
+        <Row
+          icon="at-outline"
+          label="Sign-in contact"
+          detail={me.contact}
+          onPress={() => openScreen('ChangeContact')}
+        />
         <Row icon="options-outline" label="Interests" onPress={() => openScreen('Interests')} />
         <Row icon="ban-outline" label="Blocked people" onPress={() => openScreen('Blocked')} />
       </Group>
@@ -44,8 +49,19 @@ export function SettingsScreen(): ReactElement {
       </Group>
       <Group>
         <Row icon="log-out-outline" label="Sign out" onPress={signOutHere} />
-        <Row icon="phone-portrait-outline" label="Sign out everywhere" disabled={revokeAll.isBusy} onPress={signOutEverywhere} />
-        <Row isDestructive icon="trash-outline" label="Delete account" detail="Or download your data first" onPress={() => openScreen('DeleteAccount')} />
+        <Row
+          icon="phone-portrait-outline"
+          label="Sign out everywhere"
+          disabled={revokeAll.isBusy}
+          onPress={signOutEverywhere}
+        />
+        <Row
+          isDestructive
+          icon="trash-outline"
+          label="Delete account"
+          detail="Or download your data first"
+          onPress={() => openScreen('DeleteAccount')}
+        />
       </Group>
     </Screen>
   );

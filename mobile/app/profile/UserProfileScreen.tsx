@@ -28,7 +28,11 @@ function SomeoneElse({ id }: { id: string }): ReactElement {
     );
   }
   return (
-    <Screen title="Profile" scroll={false} action={<IconButton icon="ellipsis-horizontal" label="More" onPress={() => openMenu(profile)} />}>
+    <Screen
+      title="Profile"
+      scroll={false}
+      action={<IconButton icon="ellipsis-horizontal" label="More" onPress={() => openMenu(profile)} />}
+    >
       <ProfileContent user={profile} profile={profile}>
         <View className="flex-row gap-2 pb-1">
           <FollowButton person={profile} className="flex-1" />
@@ -44,7 +48,11 @@ function SomeoneElse({ id }: { id: string }): ReactElement {
         <ScoreCard score={profile} />
         {hasListings && (
           <Group>
-            <Row icon="storefront-outline" label="Products and services" onPress={() => openScreen('Shop', { sellerId: id })} />
+            <Row
+              icon="storefront-outline"
+              label="Products and services"
+              onPress={() => openScreen('Shop', { sellerId: id })}
+            />
           </Group>
         )}
         <InterestsCard user={profile} />

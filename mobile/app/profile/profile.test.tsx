@@ -4,7 +4,10 @@ import { api, signUp } from '@/test/server';
 
 it('shows one’s own profile, and saves an edit', async () => {
   const account = await signUp({ type: 'business' });
-  await api('POST /posts', { token: account.token, body: { kind: 'post', feed: 'social', text: 'Open on Sundays now' } });
+  await api('POST /posts', {
+    token: account.token,
+    body: { kind: 'post', feed: 'social', text: 'Open on Sundays now' },
+  });
   await openApp({ as: account, link: 'profile' });
   expect(await screen.findByText('Open on Sundays now')).toBeOnTheScreen();
   expect(screen.getByText('No referrals yet')).toBeOnTheScreen();

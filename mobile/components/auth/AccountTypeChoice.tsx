@@ -15,7 +15,13 @@ const TYPE_HINTS = {
 
 type AccountType = keyof typeof TYPE_HINTS;
 
-export function AccountTypeChoice({ value, onChange }: { value: AccountType; onChange: (type: AccountType) => void }): ReactElement {
+export function AccountTypeChoice({
+  value,
+  onChange,
+}: {
+  value: AccountType;
+  onChange: (type: AccountType) => void;
+}): ReactElement {
   return (
     <View className="gap-1.5">
       <Capsules label="Account type" options={TYPES} value={value} onChange={onChange} />

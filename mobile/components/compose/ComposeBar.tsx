@@ -62,7 +62,7 @@ export function ComposeBar({ composer }: { composer: Composer }): ReactElement {
         <Text variant="meta">
           {holdsCoins
             ? 'Coins cannot be held offline. Save a draft, and publish it with one tap later.'
-            : 'This will wait as a draft, and be published when you are back online.'}
+            : 'It will be published when you are back online.'}
         </Text>
       )}
       {sent !== undefined && attachments.length > 0 && <ProgressBar fraction={sent} />}

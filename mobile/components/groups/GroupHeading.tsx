@@ -19,13 +19,19 @@ export function GroupHeading({ group, isWhole }: { group: Group; isWhole?: boole
   return (
     <>
       <View className="flex-row items-center gap-3">
-        <IconDisc size={48} icon={group.isPrivate ? 'lock-closed-outline' : 'people-outline'} tone={membership ? 'black' : 'neutral'} />
+        <IconDisc
+          size={48}
+          icon={group.isPrivate ? 'lock-closed-outline' : 'people-outline'}
+          tone={membership ? 'black' : 'neutral'}
+        />
         <View className="flex-1">
           <Text variant={isWhole ? 'title' : 'heading'} weight="bold" numberOfLines={numberOfLines}>
             {group.name}
           </Text>
           <Text variant="meta">
-            {[group.isPrivate ? 'Private' : 'Public', countOf(group.memberCount, 'member'), membership].filter(Boolean).join(' · ')}
+            {[group.isPrivate ? 'Private' : 'Public', countOf(group.memberCount, 'member'), membership]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </View>
       </View>

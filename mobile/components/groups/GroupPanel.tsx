@@ -26,18 +26,41 @@ export function GroupPanel({ group }: { group: Group }): ReactElement {
       <GroupHeading isWhole group={group} />
       <View className="flex-row gap-2">
         {isMember(group) && (
-          <Button {...capsule} label="New post" onPress={() => openScreen('Compose', { kind: 'group', groupId: group.id })} />
+          <Button
+            {...capsule}
+            label="New post"
+            onPress={() => openScreen('Compose', { kind: 'group', groupId: group.id })}
+          />
         )}
         {group.membership === 'none' && (
-          <Button {...capsule} label={group.isPrivate ? 'Ask to join' : 'Join'} isBusy={join.isBusy} onPress={() => join.run({ params })} />
+          <Button
+            {...capsule}
+            label={group.isPrivate ? 'Ask to join' : 'Join'}
+            isBusy={join.isBusy}
+            onPress={() => join.run({ params })}
+          />
         )}
         {group.membership === 'requested' && (
-          <Button {...capsule} variant="grey" label="Withdraw request" isBusy={withdraw.isBusy} onPress={() => withdraw.run({ params })} />
+          <Button
+            {...capsule}
+            variant="grey"
+            label="Withdraw request"
+            isBusy={withdraw.isBusy}
+            onPress={() => withdraw.run({ params })}
+          />
         )}
-        {canRead(group) && <Button {...capsule} variant="outline" label="Members" onPress={() => openScreen('GroupMembers', params)} />}
+        {canRead(group) && (
+          <Button {...capsule} variant="outline" label="Members" onPress={() => openScreen('GroupMembers', params)} />
+        )}
       </View>
       {group.requestCount > 0 && (
-        <Button capsule variant="grey" icon="person-add-outline" label={describeRequests(group)} onPress={() => openScreen('GroupRequests', params)} />
+        <Button
+          capsule
+          variant="grey"
+          icon="person-add-outline"
+          label={describeRequests(group)}
+          onPress={() => openScreen('GroupRequests', params)}
+        />
       )}
     </Card>
   );

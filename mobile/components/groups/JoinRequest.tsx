@@ -8,14 +8,22 @@ import { PersonRow } from '@/components/PersonRow';
 import { useWrite } from '@/hooks/useWrite';
 import { formatAge } from '@/lib/dates';
 
-export function JoinRequest({ request: { groupId, userId, user, createdAt } }: { request: GroupRequest }): ReactElement {
+export function JoinRequest({
+  request: { groupId, userId, user, createdAt },
+}: {
+  request: GroupRequest;
+}): ReactElement {
   const answers = [
     { label: 'Approve', variant: 'black', write: useWrite('POST /groups/:id/requests/:userId/approve') },
     { label: 'Decline', variant: 'grey', write: useWrite('POST /groups/:id/requests/:userId/decline') },
   ] as const;
   return (
     <Card>
-      <PersonRow person={user} detail={`@${user.handle} · ${formatAge(createdAt)}`} onPress={() => openScreen('UserProfile', { id: userId })} />
+      <PersonRow
+        person={user}
+        detail={`@${user.handle} · ${formatAge(createdAt)}`}
+        onPress={() => openScreen('UserProfile', { id: userId })}
+      />
       <View className="flex-row gap-2">
         {answers.map(({ label, variant, write }) => (
           <Button

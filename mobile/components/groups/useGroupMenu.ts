@@ -24,13 +24,27 @@ export function useGroupMenu(): (group: Group) => void {
   });
 
   async function askToLeave(group: Group): Promise<void> {
-    const question = { title: `Leave ${group.name}?`, message: describeLeaving(group), confirmLabel: 'Leave', isDestructive: true };
+    const question = {
+      title: `Leave ${group.name}?`,
+      message: describeLeaving(group),
+      confirmLabel: 'Leave',
+      isDestructive: true,
+    };
     if (await confirm(question)) await leave.run({ params: { id: group.id } });
   }
 
   return (group) =>
     openMenu([
-      group.membership !== 'owner' && { label: 'Report', icon: 'flag-outline', onPress: () => report('group', group.id) },
-      isMember(group) && { label: 'Leave group', icon: 'exit-outline', isDestructive: true, onPress: () => askToLeave(group) },
+      group.membership !== 'owner' && {
+        label: 'Report',
+        icon: 'flag-outline',
+        onPress: () => report('group', group.id),
+      },
+      isMember(group) && {
+        label: 'Leave group',
+        icon: 'exit-outline',
+        isDestructive: true,
+        onPress: () => askToLeave(group),
+      },
     ]);
 }

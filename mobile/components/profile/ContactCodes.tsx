@@ -40,7 +40,11 @@ export function ContactCodes({ contact, onStartOver }: { contact: string; onStar
         <CodeField label="Code for the new contact" {...form.field('newCode')} />
       </Section>
       <Problem error={form.error} onRetry={change.retry} />
-      <Button label="Change contact" isBusy={change.isBusy} onPress={form.submit((codes) => change.run({ body: { contact, ...codes } }))} />
+      <Button
+        label="Change contact"
+        isBusy={change.isBusy}
+        onPress={form.submit((codes) => change.run({ body: { contact, ...codes } }))}
+      />
       <Button capsule variant="plain" label="Correct it, or send new codes" onPress={onStartOver} />
     </>
   );

@@ -24,10 +24,20 @@ export function Shortcuts({ type }: Pick<Me, 'type'>): ReactElement {
   return (
     <Group>
       {type === 'business' && (
-        <Row icon="stats-chart-outline" label="Business dashboard" detail="Leads, conversions and referrers" onPress={() => openScreen('Dashboard')} />
+        <Row
+          icon="stats-chart-outline"
+          label="Business dashboard"
+          detail="Leads, conversions and referrers"
+          onPress={() => openScreen('Dashboard')}
+        />
       )}
       {type === 'admin' && (
-        <Row icon="shield-checkmark-outline" label="Admin" detail="Cashouts, reports and accounts" onPress={() => openScreen('Admin')} />
+        <Row
+          icon="shield-checkmark-outline"
+          label="Admin"
+          detail="Cashouts, reports and accounts"
+          onPress={() => openScreen('Admin')}
+        />
       )}
       <View className="flex-row flex-wrap py-1">
         {SHORTCUTS.map(({ label, icon, open }) => (

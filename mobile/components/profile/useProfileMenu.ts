@@ -20,7 +20,8 @@ export function useProfileMenu(): (person: Person) => void {
   async function askToBlock({ id, displayName }: Person): Promise<void> {
     const isConfirmed = await confirm({
       title: `Block ${displayName}?`,
-      message: 'You stop following each other, and neither sees the other’s profile, posts or listings. They are not told.',
+      message:
+        'You stop following each other, and neither sees the other’s profile, posts or listings. They are not told.',
       confirmLabel: 'Block',
       isDestructive: true,
     });

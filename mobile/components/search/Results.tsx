@@ -23,7 +23,11 @@ export function Results({ q, type, onWiden }: ResultsProps): ReactElement {
       skeleton={<RowSkeleton />}
       renderItem={(result) => <ResultCard result={result} />}
       empty={
-        <EmptyState icon="search-outline" title={`No ${type ?? 'results'} for “${q}”`} text="Try fewer or shorter words, or ask your network for a referral.">
+        <EmptyState
+          icon="search-outline"
+          title={`No ${type ?? 'results'} for “${q}”`}
+          text="Try fewer or shorter words, or ask your network for a referral."
+        >
           <Button capsule label="Post an Ask" onPress={() => openScreen('Compose', { kind: 'ask' })} />
           {type && <Button capsule variant="outline" label="Search everything" onPress={onWiden} />}
         </EmptyState>
