@@ -135,7 +135,7 @@ describe('on a live server', () => {
       'GET /listings/:id',
       'GET /posts/:id',
       'GET /posts/:id/comments',
-      'GET /share-links/:id',
+      'GET /share-links/:id/destination',
       'GET /users/:id',
       'GET /users/:id/followers',
       'GET /users/:id/following',

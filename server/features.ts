@@ -1,6 +1,6 @@
 import { accounts } from './accounts';
 import { activity } from './activity';
-import { asks } from './asks';
+import { asks, quoteAsks } from './asks';
 import { books } from './books';
 import { collabs } from './collabs';
 import { dashboard } from './dashboard';
@@ -29,7 +29,7 @@ const owning = [
   ledger,
   uploads,
   accounts,
-  activity,
+  activity(quoteAsks),
   wallet(cardOrders),
   groups,
   posts,

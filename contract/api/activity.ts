@@ -15,6 +15,12 @@ export const ActivityItem = z.object({
 });
 export type ActivityItem = Received<typeof ActivityItem>;
 
+export const InboxItem = ActivityItem.extend({
+  /** The start of the Ask that it is about, while the caller can see that. */
+  quote: z.string().nullable(),
+});
+export type InboxItem = Received<typeof InboxItem>;
+
 /** Counting stops at 100. */
 const Unread = z.object({ unreadCount: z.number() });
 
@@ -23,7 +29,7 @@ export const activityCalls = {
     summary: 'List your Activity, newest first',
     access: 'member',
     query: PageQuery,
-    reply: pageOf(ActivityItem).extend(Unread.shape),
+    reply: pageOf(InboxItem).extend(Unread.shape),
   },
   'GET /me/activity/unread': { summary: 'Count your unread Activity, up to 100', access: 'member', reply: Unread },
   'POST /me/activity/read': {

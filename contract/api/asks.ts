@@ -59,7 +59,7 @@ const NewAsk = z
       .max(MAX_POST_IMAGES, `An Ask can have at most ${MAX_POST_IMAGES} photos.`)
       .optional(),
     rewardCoins,
-    expiresAt: expiresAt.optional(),
+    expiresAt: expiresAt.nullish(),
     /** In place of `expiresAt`, for a request that may be sent later than it was written. */
     openDays: amount('The number of days')
       .max(ASK_LIMITS.maxOpenDays, `An Ask can be open for at most ${ASK_LIMITS.maxOpenDays} days.`)

@@ -5,6 +5,14 @@ import { id } from './fields';
 
 const itemType = z.enum(SHARE_ITEM_TYPES, { error: `The item type is one of: ${SHARE_ITEM_TYPES.join(', ')}.` });
 
+/** A coupon leads to its listing or, when it has none, to the shop. */
+export const Destination = z.object({
+  type: z.enum(['post', 'ask', 'collab', 'listing', 'shop']),
+  id: z.string(),
+  couponCode: z.string().optional(),
+});
+export type Destination = Received<typeof Destination>;
+
 export const ShareLink = z.object({
   id: z.string(),
   itemType,
@@ -15,14 +23,8 @@ export const ShareLink = z.object({
   url: z.string(),
   /** One line about the item, to send with the address. */
   title: z.string(),
-  /** Where the link leads in the app. A coupon leads to its listing or, when it has none, to the shop. Null once the item is gone. */
-  opens: z
-    .object({
-      type: z.enum(['post', 'ask', 'collab', 'listing', 'shop']),
-      id: z.string(),
-      couponCode: z.string().optional(),
-    })
-    .nullable(),
+  /** Null once the item is gone. */
+  opens: Destination.nullable(),
 });
 export type ShareLink = Received<typeof ShareLink>;
 
@@ -34,8 +36,13 @@ export const linkCalls = {
     reply: ShareLink,
   },
   'GET /share-links/:id': {
-    summary: 'Read a link, with its clicks and conversions',
+    summary: 'Read your link, with its clicks and conversions',
     access: 'member',
     reply: ShareLink,
+  },
+  'GET /share-links/:id/destination': {
+    summary: 'Find where anyone’s link leads in the app',
+    access: 'member',
+    reply: Destination,
   },
 } satisfies Calls;

@@ -48,9 +48,9 @@ export type ReferralOnAsk = Received<typeof ReferralOnAsk>;
 
 const NewReferral = z
   .object({
-    refereeUserId: id.optional(),
-    refereeContact: contact.optional(),
-    refereeName: line('The name', MAX_NAME_CHARACTERS).optional(),
+    refereeUserId: id.nullish(),
+    refereeContact: contact.nullish(),
+    refereeName: line('The name', MAX_NAME_CHARACTERS).nullish(),
     note: optionalText('The note', ASK_LIMITS.noteCharacters).default(''),
   })
   .refine(

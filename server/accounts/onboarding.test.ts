@@ -45,6 +45,13 @@ it('gives namesakes different handles, and refuses one that is taken', async () 
   });
 });
 
+it.each([
+  ['Bo', /^bo_\d+$/],
+  ['李明', /^member_\d+$/],
+])('gives %s, a name with too few Latin letters, a handle with digits', async (displayName, handle) => {
+  expect((await (await vouch.signUp({ displayName })).call('GET /me')).handle).toMatch(handle);
+});
+
 it('makes admins from the setting alone', async () => {
   const user = await vouch.signUp();
   expect((await user.refused('PATCH /me', { body: { type: 'admin' } })).status).toBe(400);

@@ -17,9 +17,10 @@ async function findFreeHandle(ctx: UserContext, displayName: string): Promise<st
     .toLowerCase()
     .replace(/[^a-z0-9]/g, '')
     .slice(0, HANDLE_STEM_CHARACTERS);
-  const stem = letters.length >= 3 ? letters : 'member';
+  const stem = letters || 'member';
   await takeTurn(ctx, `handle ${stem}`);
-  let handle = stem;
+  // A stem that is too short for a handle, or not from the name, starts with digits.
+  let handle = letters.length >= 3 ? stem : `${stem}_${randomInt(10, 100)}`;
   for (let digits = 2; (await ctx.db.$count(users, eq(users.handle, handle))) > 0; digits = Math.min(digits + 1, 9)) {
     handle = `${stem}_${randomInt(10 ** (digits - 1), 10 ** digits)}`;
   }

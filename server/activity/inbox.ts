@@ -12,6 +12,9 @@ import { activityItems, activityMarks } from './tables';
 
 const MAX_UNREAD_COUNTED = 100;
 
+/** By subject id. Quotes are read with the page and never stored, so none outlives what it quotes. */
+export type QuoteSubjects = (ctx: UserContext, subjectIds: string[]) => Promise<Map<string, string>>;
+
 export async function readMark(ctx: Context, userId: string): Promise<string> {
   const [mark] = await ctx.db.select().from(activityMarks).where(eq(activityMarks.userId, userId));
   return mark?.readUpToId ?? NIL;
@@ -43,7 +46,11 @@ export async function countUnread(ctx: UserContext): Promise<{ unreadCount: numb
   return { unreadCount: await ctx.db.$count(unread) };
 }
 
-export async function listActivity(ctx: UserContext, cursor?: string): Promise<OutputOf<'GET /me/activity'>> {
+export async function listActivity(
+  ctx: UserContext,
+  quoteSubjects: QuoteSubjects,
+  cursor?: string,
+): Promise<OutputOf<'GET /me/activity'>> {
   const rows = await ctx.db
     .select()
     .from(activityItems)
@@ -51,8 +58,13 @@ export async function listActivity(ctx: UserContext, cursor?: string): Promise<O
     .orderBy(desc(activityItems.id))
     .limit(PAGE_FETCH);
   const { items, nextCursor } = toPage(rows);
+  const quotes = await quoteSubjects(
+    ctx,
+    items.map(({ subjectId }) => subjectId),
+  );
+  const viewed = await viewItems(ctx, items, await readMark(ctx, ctx.user.id));
   return {
-    items: await viewItems(ctx, items, await readMark(ctx, ctx.user.id)),
+    items: viewed.map((item) => ({ ...item, quote: quotes.get(item.subjectId) ?? null })),
     nextCursor,
     ...(await countUnread(ctx)),
   };

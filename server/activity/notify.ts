@@ -18,6 +18,8 @@ export interface Notice {
   subjectId: string;
   /** When given, the notice also goes to the sign-in contact, by email with this subject or by text. */
   messageSubject?: string;
+  /** The message ends with a link to this path of the server. */
+  messagePath?: string;
 }
 
 export function withActorName(text: string, actorName: string): string {
@@ -47,15 +49,11 @@ export async function notify(ctx: Context, notices: Notice[]): Promise<void> {
     ctx,
     mailed.map((item) => item.actorId),
   );
-  const messages = mailed.flatMap(({ id, text, actorId, messageSubject: subject }) => {
+  const messages = mailed.flatMap(({ id, text, actorId, messageSubject: subject, messagePath }) => {
     const to = contacts.get(id);
-    return to && subject
-      ? {
-          to,
-          subject,
-          text: `${ctx.settings.OPERATOR_NAME}: ${actorId ? withActorName(text, person(actorId).displayName) : text}`,
-        }
-      : [];
+    const named = actorId ? withActorName(text, person(actorId).displayName) : text;
+    const link = messagePath ? `\n${ctx.publicUrl()}${messagePath}` : '';
+    return to && subject ? { to, subject, text: `${ctx.settings.OPERATOR_NAME}: ${named}${link}` } : [];
   });
   await sendMessages(ctx, messages);
 }

@@ -6,7 +6,7 @@ import { post } from '../ledger/post';
 import type { Context } from '../platform/context';
 import { preparedSql } from '../platform/database/queries';
 import { endingOf, type Winners } from './escrow';
-import { chosenNotices, endedNotice, type Parties, rejectedNotices } from './notices';
+import { chosenNotices, endedNotice, lapsedNotices, type Parties } from './notices';
 import { rescore } from './scores';
 import type { AskRow } from './tables';
 
@@ -62,15 +62,9 @@ export async function endAsks(
     awards.map(({ ask, winner }) => ({ referrerId: winner.referrerId, askerId: ask.ownerId })),
   );
 
-  // A member who was chosen through one referrer is not also told that they lost through another.
-  const losers = settled
-    .filter(({ id, askId }) => id !== winners.get(askId)?.id)
-    .map((loser) =>
-      loser.refereeUserId === winners.get(loser.askId)?.refereeUserId ? { ...loser, refereeUserId: null } : loser,
-    );
   await notify(ctx, [
     ...open.map((ask) => endedNotice(ctx, ask, ending)),
-    ...losers.flatMap((loser) => rejectedNotices(loser, rejection)),
+    ...lapsedNotices(settled, [...winners.values()], rejection),
     ...awards.flatMap(({ ask, winner }) => chosenNotices(ctx, ask, winner)),
   ]);
   await post(ctx, endingOf(open, ending, winners));

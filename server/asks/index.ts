@@ -6,6 +6,8 @@ import { reportable } from './remove-ask';
 import { askRoutes, referralRoutes } from './routes';
 import { sweeps } from './sweeps';
 
+export { quoteAsks } from './quote-asks';
+
 export const asks: Feature = {
   name: 'asks',
   routes(routes) {

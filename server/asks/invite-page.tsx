@@ -76,13 +76,13 @@ function StoredDetails({ invite: { ask, referral, askerName, referrerName } }: P
       <ul>
         <li>
           Your name and {contact}
-          {referral.note && ', and a note about you'}, as {referrerName} entered them.
+          {referral.note && ', and a note about you'}, from the person who recommended you.
         </li>
         <li>
           {wasRevealed
             ? `${askerName} has seen your ${contact}.`
             : `${askerName} sees your ${contact} only by choosing to contact you.`}{' '}
-          No other member does, and we do not write to you.
+          Nobody else is shown it, and we do not write to you.
         </li>
         <li>
           {ask.endedAt
@@ -118,10 +118,12 @@ export function InvitePage({ ctx, invite }: Props): VNode {
       <section class="card">
         <h1>{referrerName} recommended you</h1>
         <Need ctx={ctx} invite={invite} />
-        <p class="meta">
-          {referrerName} may be rewarded if you are {ask.isJob ? 'hired' : 'chosen'}. It costs you nothing, and you need
-          no account or app.
-        </p>
+        {referral.status !== 'rejected' && (
+          <p class="meta">
+            {referrerName} may be rewarded if you are {ask.isJob ? 'hired' : 'chosen'}. It costs you nothing, and you
+            need no account or app.
+          </p>
+        )}
         <Answer ctx={ctx} invite={invite} />
       </section>
       <StoredDetails ctx={ctx} invite={invite} />

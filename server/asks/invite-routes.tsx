@@ -24,9 +24,17 @@ async function readInvite(ctx: Context, token: string): Promise<Invite> {
   if (!row) throw notFound('invitation');
   const { ask, referral, text, postStatus } = row;
   const person = await loadPeople(ctx, [ask.ownerId, referral.referrerId]);
-  const asker = person(ask.ownerId);
-  const need = postStatus === 'published' && asker.status !== 'deleted' ? text : null;
-  return { ask, referral, need, askerName: asker.displayName, referrerName: person(referral.referrerId).displayName };
+  const nameOf = (id: string): string | undefined =>
+    person(id).status === 'deleted' ? undefined : person(id).displayName;
+  const askerName = nameOf(ask.ownerId);
+  const need = postStatus === 'published' && askerName ? text : null;
+  return {
+    ask,
+    referral,
+    need,
+    askerName: askerName ?? 'The asker',
+    referrerName: nameOf(referral.referrerId) ?? 'Someone',
+  };
 }
 
 /** Chat apps fetch a link to preview it, so only the form's POST changes anything. */

@@ -41,7 +41,7 @@ export function acceptedNotices(ask: AskRow, referral: Parties): Notice[] {
     ...about(
       referral,
       referral.referrerId,
-      '{actor} accepted your referral and wants to get in touch with them.',
+      '{actor} accepted your referral, and wants to contact the person.',
       ask.ownerId,
     ),
     ...about(
@@ -69,9 +69,24 @@ export function rejectedNotices(referral: Parties, rejection: Rejection, ownerId
     ...about(
       referral,
       referral.answer === 'interested' ? referral.refereeUserId : null,
-      `A referral of you has ended. ${cause}`,
+      `The referral that named you has ended. ${cause}`,
     ),
   ];
+}
+
+type OnAsk = Parties & { askId: string };
+
+/** Each person hears once how an Ask ended, so whoever won through one referral is not told that they lost through another. */
+export function lapsedNotices(settled: OnAsk[], winners: OnAsk[], rejection: Rejection): Notice[] {
+  const told = new Set(
+    winners.flatMap(({ askId, referrerId, refereeUserId }) => [`${askId} ${referrerId}`, `${askId} ${refereeUserId}`]),
+  );
+  return settled.flatMap((referral) =>
+    rejectedNotices(referral, rejection).filter(({ userId }) => {
+      const key = `${referral.askId} ${userId}`;
+      return !told.has(key) && told.add(key);
+    }),
+  );
 }
 
 export function chosenNotices(ctx: Context, ask: AskRow, winner: Parties): Notice[] {
@@ -87,6 +102,7 @@ export function chosenNotices(ctx: Context, ask: AskRow, winner: Parties): Notic
     ...toReferrer.map((notice) => ({
       ...notice,
       messageSubject: isPaid ? `You earned ${rewardOf(ctx, ask)}` : undefined,
+      messagePath: `/app/referrals/${winner.id}`,
     })),
     ...about(
       winner,
@@ -119,5 +135,6 @@ export function reminderNotice(ctx: Context, ask: AskRow): Notice {
   return {
     ...toOwner(ask, `Your Ask expires in ${left}. ${advice}${refund}`),
     messageSubject: `Your Ask expires in ${left}`,
+    messagePath: `/app/asks/${ask.id}`,
   };
 }

@@ -21,8 +21,9 @@ type Referee = Pick<ReferralRow, 'refereeUserId' | 'refereeName' | 'refereeConta
 
 const value = sql.placeholder;
 
-const selectMember = preparedSql<{ isVisibleToOwner: boolean }>(sql`
-  select ${isVisibleTo(value('ownerId'), sql`users.id`)} as "isVisibleToOwner" from users
+// A frozen member could neither give a contact nor decline.
+const selectMember = preparedSql<{ isReferable: boolean }>(sql`
+  select status = 'active' and ${isVisibleTo(value('ownerId'), sql`users.id`)} as "isReferable" from users
   where id = ${value('id')} and onboarded_at is not null and ${isVisibleTo(value('viewerId'), sql`users.id`)}`);
 
 async function readMember(ctx: UserContext, ask: AskRow, id: string): Promise<Referee> {
@@ -31,25 +32,21 @@ async function readMember(ctx: UserContext, ask: AskRow, id: string): Promise<Re
     throw invalid('owner_referral', 'You cannot refer the person who posted this Ask.', 'refereeUserId');
   const [member] = await selectMember(ctx, { id, viewerId: ctx.user.id, ownerId: ask.ownerId });
   if (!member) throw notFound('person');
-  if (!member.isVisibleToOwner)
+  if (!member.isReferable)
     throw conflict('not_referable', 'That person cannot be referred to this Ask.', 'refereeUserId');
   return { refereeUserId: id, refereeName: null, refereeContact: null, contactHash: null, inviteHash: null };
 }
 
 /** It is compared with the caller's own contact and no other account's, so the reply tells nothing about who has one. */
-function readOutsider(
-  ctx: UserContext,
-  referralId: string,
-  { refereeContact = '', refereeName = '' }: NewReferral,
-): Referee {
-  const contact = readContact(ctx, refereeContact, 'refereeContact');
+function readOutsider(ctx: UserContext, referralId: string, { refereeContact, refereeName }: NewReferral): Referee {
+  const contact = readContact(ctx, refereeContact ?? '', 'refereeContact');
   if (inboxOf(contact) === inboxOf(ctx.user.contact)) {
     throw invalid('self_referral', 'You cannot refer yourself.', 'refereeContact');
   }
   const inviteHash = hashInviteToken(ctx, inviteTokenOf(ctx, referralId));
   return {
     refereeUserId: null,
-    refereeName,
+    refereeName: refereeName ?? null,
     refereeContact: contact,
     contactHash: hashContact(ctx, contact),
     inviteHash,

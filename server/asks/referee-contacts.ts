@@ -15,6 +15,18 @@ export function maskContact(contact: string): string {
   return channelOf(contact) === 'email' ? `${contact.slice(0, 1)}•••@•••` : `••• ••• ••${contact.slice(-2)}`;
 }
 
+const EMAIL_OR_NUMBER = /[^\s@(<]+@[^\s@]*\.[\p{L}]{2,}|\+?\(?\d[\d\p{Zs}\p{Pd}.()/]{5,}\d/gu;
+/** Shorter numbers are years and prices, unless they are the end of the contact itself. */
+const PHONE_DIGITS = 9;
+
+/** People write "call her on…" in a note, which would hand over the contact with no Accept on the owner's record. */
+export function maskContactsIn(text: string, contact: string | null): string {
+  return text.replace(EMAIL_OR_NUMBER, (found) => {
+    const digits = found.replace(/\D/g, '');
+    return found.includes('@') || digits.length >= PHONE_DIGITS || contact?.endsWith(digits.slice(-7)) ? '•••' : found;
+  });
+}
+
 export function labelContact(contact: string): string {
   return channelOf(contact) === 'email' ? contact : formatIncompletePhoneNumber(contact);
 }

@@ -185,3 +185,38 @@ it('keeps people who are blocked apart', async () => {
   expect(await refusedReferral(blocked, ask, PLUMBER)).toMatchObject({ status: 404 });
   expect(await refusedReferral(referrer, ask, { refereeUserId: blocked.id })).toMatchObject({ code: 'not_referable' });
 });
+
+it.each([
+  ['Call Pat on (415) 555-2671, after six.', 'Call Pat on •••, after six.'],
+  ['555.2671 or +44 20 7946 0958', '••• or •••'],
+  ['Write to (pat.lee@example.com).', 'Write to (•••).'],
+  ['Ours for 2019-2024, at $1,200.50. See @pat.', 'Ours for 2019-2024, at $1,200.50. See @pat.'],
+])('masks a contact in the note “%s” until the owner accepts', async (note, masked) => {
+  const { owner, referrer, ask } = await openAsk(vouch);
+  const referral = await refer(referrer, ask, { note, refereeName: 'Pat 4155552671' });
+  expect(referral.note).toBe(note);
+  expect(await readReferral(owner, referral)).toMatchObject({ note: masked, refereeName: 'Pat •••' });
+  expect(await accept(owner, referral)).toMatchObject({ note, refereeName: 'Pat 4155552671' });
+});
+
+it('refuses to refer a frozen member, who could not answer', async () => {
+  const { referrer, ask } = await openAsk(vouch);
+  const member = await vouch.signUp();
+  await (
+    await vouch.admin()
+  ).call('POST /admin/users/:id/freeze', { params: { id: member.id }, body: { reason: 'Spam' } });
+  expect(await refusedReferral(referrer, ask, { refereeUserId: member.id })).toMatchObject({ code: 'not_referable' });
+});
+
+it('reads null as left out, for the expiry and for the kind of referee that is not meant', async () => {
+  const { referrer, ask } = await openAsk(vouch, { expiresAt: null });
+  const member = await vouch.signUp();
+  for (const body of [
+    { ...PLUMBER, refereeUserId: null },
+    { refereeUserId: member.id, refereeContact: null, refereeName: null },
+  ]) {
+    expect(await referrer.call('POST /asks/:id/referrals', { params: { id: ask.id }, body })).toMatchObject({
+      status: 'pending',
+    });
+  }
+});

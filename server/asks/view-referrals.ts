@@ -5,7 +5,7 @@ import { loadConnections } from '../accounts/network';
 import { loadPeople, type ServedUser } from '../accounts/people';
 import type { UserContext } from '../platform/context';
 import type { ReferralOnAsk } from './locks';
-import { invitePathOf, inviteTokenOf, labelContact, maskContact } from './referee-contacts';
+import { invitePathOf, inviteTokenOf, labelContact, maskContact, maskContactsIn } from './referee-contacts';
 import type { ReferralRow } from './tables';
 import { referralActionsOf, type Role, roleIn } from './transitions';
 
@@ -32,9 +32,13 @@ function detailsFor(ctx: UserContext, role: Role, referral: ReferralRow): Detail
   const shared = { ...NO_DETAILS, refereeName, note, rejectionReason };
   switch (role) {
     case 'owner':
-      return status === 'accepted' || status === 'converted'
-        ? { ...shared, refereeContact }
-        : { ...shared, maskedContact: refereeContact && maskContact(refereeContact) };
+      if (status === 'accepted' || status === 'converted') return { ...shared, refereeContact };
+      return {
+        ...shared,
+        refereeName: refereeName && maskContactsIn(refereeName, refereeContact),
+        note: maskContactsIn(note, refereeContact),
+        maskedContact: refereeContact && maskContact(refereeContact),
+      };
     case 'referrer':
       // A contact that a member gave is for the owner alone.
       if (refereeUserId || erasedAt) return shared;

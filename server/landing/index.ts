@@ -1,7 +1,7 @@
 import type { Feature } from '../platform/feature';
 import { addPage } from '../platform/pages/add-page';
 import { landingPage } from './landing-page';
-import { share, viewShareLink } from './share';
+import { findDestination, share, viewShareLink } from './share';
 
 export const landing: Feature = {
   name: 'landing',
@@ -11,6 +11,7 @@ export const landing: Feature = {
       reply: (ctx, _input, id) => viewShareLink(ctx, id),
     });
     routes.read('GET /share-links/:id', (ctx, { params }) => viewShareLink(ctx, params.id));
+    routes.read('GET /share-links/:id/destination', (ctx, { params }) => findDestination(ctx, params.id));
     addPage(routes, 'GET /s/:id', landingPage);
   },
 };

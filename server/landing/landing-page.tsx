@@ -35,7 +35,8 @@ const GONE: PageContent = {
 };
 
 function OpenGraph({ ctx, item, url }: { ctx: Context; item: SharedItem; url: string }): VNode {
-  const description = [item.offer, item.text || item.heading].filter(Boolean).join(' · ').replace(/\s+/g, ' ');
+  const description =
+    item.summary ?? [item.offer, item.text || item.heading].filter(Boolean).join(' · ').replace(/\s+/g, ' ');
   return (
     <>
       {/* Deleting something cannot take it back out of a search engine. */}

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { closeAsk, openAsk } from '../asks/testing';
+import { closeAsk, openAsk, postAsk, refer } from '../asks/testing';
 import { offerCollab, signUpBusiness } from '../collabs/testing';
 import { buy, openShop } from '../market/testing';
 import { publish, uploadImage } from '../posts/testing';
@@ -140,7 +140,24 @@ test('what is removed, paused or by a deleted account gets the page of a link th
   const never = await visit({ url: `${vouch.url}/s/cut-short` });
   for (const link of links) {
     expect(await visit(link)).toMatchObject({ status: 404, html: never.html });
-    expect(await author.refused('GET /share-links/:id', { params: { id: link.id } })).toMatchObject({ status: 404 });
+    expect(await author.refused('GET /share-links/:id/destination', { params: { id: link.id } })).toMatchObject({
+      status: 404,
+    });
   }
   expect(await reread(sharer, links[0])).toMatchObject({ clicks: 0, opens: null, title: '' });
+});
+
+test('whoever has a link finds where it leads, and only its sharer reads its counts', async () => {
+  const { ask, owner, referrer } = await openAsk(vouch);
+  const params = { id: (await share(referrer, 'ask', ask)).id };
+  expect(await owner.call('GET /share-links/:id/destination', { params })).toEqual({ type: 'ask', id: ask.id });
+  expect(await owner.refused('GET /share-links/:id', { params })).toMatchObject({ status: 404 });
+});
+
+test('an Ask’s preview says who asks and where, and its page shows their pay record', async () => {
+  const { ask, owner, referrer } = await openAsk(vouch);
+  await closeAsk(owner, ask, { referralId: (await refer(referrer, ask)).id });
+  const { html, tag } = await visit(await share(owner, 'ask', await postAsk(owner, { area: 'Oakland' })));
+  expect(tag('description')).toBe('Ana Asker is asking for a referral · Oakland · 200 coins ($2.00) held in escrow');
+  expect(html).toContain('Paid on 1 of 1 Ask where they took a contact');
 });

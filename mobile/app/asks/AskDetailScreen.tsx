@@ -1,14 +1,13 @@
 import type { Ask } from '@vouch/contract/api/asks';
 import { ASK_LIMITS } from '@vouch/contract/rules/asks';
-import type { ReactElement } from 'react';
-import { openScreen, type ScreenProps } from '@/app/navigation/navigate';
-import { AskBar } from '@/components/asks/AskBar';
+import { type ReactElement, useState } from 'react';
+import type { ScreenProps } from '@/app/navigation/navigate';
+import { ASK_SHEETS, AskBar, type AskSheetName } from '@/components/asks/AskBar';
 import { AskMenuButton } from '@/components/asks/AskMenuButton';
 import { AskOverview } from '@/components/asks/AskOverview';
 import { AskReferrals } from '@/components/asks/AskReferrals';
 import { AskTimeline } from '@/components/asks/AskTimeline';
 import { ReferralCard } from '@/components/asks/ReferralCard';
-import { Group, Row } from '@/components/Group';
 import { isGone, Loaded } from '@/components/Loaded';
 import { MatchingListings } from '@/components/market/MatchingListings';
 import { Notice } from '@/components/Notice';
@@ -29,12 +28,15 @@ export function AskDetailScreen({ route: { params } }: ScreenProps<'AskDetail'>)
   const query = useRead('GET /asks/:id', { params: { id } });
   const shown = isGone(query.error) ? undefined : query.data;
   const isOwner = useMe().id === shown?.ownerId;
+  // Kept here and not in the bar, so that a sheet and what is typed in it outlast an Ask that ends meanwhile.
+  const [sheet, setSheet] = useState<AskSheetName>();
+  const OpenSheet = sheet && ASK_SHEETS[sheet];
   return (
     <Screen
       pullToRefresh
       title={isOwner ? 'Your Ask' : 'Ask'}
       action={shown && <AskMenuButton ask={shown} />}
-      footer={shown && shown.actions.length > 0 && <AskBar ask={shown} />}
+      footer={shown && shown.actions.length > 0 && <AskBar ask={shown} onOpen={setSheet} />}
     >
       <Loaded query={query}>
         {(ask) => (
@@ -43,19 +45,12 @@ export function AskDetailScreen({ route: { params } }: ScreenProps<'AskDetail'>)
             {ask.referralOfMe && <ReferralCard referral={ask.referralOfMe} ask={ask} />}
             <ReferralsBarred ask={ask} />
             <AskReferrals ask={ask} />
-            <Group note={isOwner && ask.status === 'open' ? 'You cannot refer on your own Ask.' : undefined}>
-              <Row
-                icon="chatbubbles-outline"
-                label="Comments"
-                detail={isOwner ? 'Consult friends before you decide' : 'Public, so leave contacts out'}
-                onPress={() => openScreen('PostDetail', { id })}
-              />
-            </Group>
             {isOwner && ask.status === 'open' && <MatchingListings askId={id} />}
             <AskTimeline ask={ask} />
           </>
         )}
       </Loaded>
+      {OpenSheet && query.data && <OpenSheet ask={query.data} onClose={() => setSheet(undefined)} />}
     </Screen>
   );
 }

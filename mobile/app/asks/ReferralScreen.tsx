@@ -15,10 +15,14 @@ export function ReferralScreen({ route: { params } }: ScreenProps<'Referral'>): 
       <Loaded query={query}>
         {(referral) => (
           <>
+            {/* Someone who is referred reads the need before they are asked to answer it. */}
+            {referral.role === 'referee' && <AskListCard ask={referral.ask} offersRefer={false} />}
             <ReferralCard referral={referral} ask={referral.ask} />
-            <Section title="The Ask">
-              <AskListCard ask={referral.ask} />
-            </Section>
+            {referral.role !== 'referee' && (
+              <Section title="The Ask">
+                <AskListCard ask={referral.ask} offersRefer={false} />
+              </Section>
+            )}
             <ReferralTimeline referral={referral} />
           </>
         )}

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/navigate';
-import { ReferralCard } from '@/components/asks/ReferralCard';
+import { ShortlistItem } from '@/components/asks/ShortlistItem';
 import { ChoiceChips } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
@@ -26,7 +26,7 @@ export function ShortlistScreen({ route: { params } }: ScreenProps<'Shortlist'>)
           <PagedList
             list={list}
             header={<ChoiceChips scroll label="Show" options={FILTERS} value={only} onChange={setOnly} />}
-            renderItem={(referral) => <ReferralCard referral={referral} ask={ask} />}
+            renderItem={(referral) => <ShortlistItem referral={referral} ask={ask} among={list.items} />}
             empty={
               <EmptyState
                 icon="people-outline"

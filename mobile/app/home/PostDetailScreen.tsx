@@ -32,7 +32,12 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactEle
     </>
   );
   return (
-    <Screen title="Post" scroll={false} hasUnsaved={form.isUnsaved} footer={post && footer}>
+    <Screen
+      title={post?.kind === 'ask' ? 'Comments' : 'Post'}
+      scroll={false}
+      hasUnsaved={form.isUnsaved}
+      footer={post && footer}
+    >
       {post ? (
         <Comments postId={post.id} header={<PostCard isWhole post={post} onComment={() => input.current?.focus()} />} />
       ) : (

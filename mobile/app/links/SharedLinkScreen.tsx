@@ -1,4 +1,4 @@
-import type { ShareLink } from '@vouch/contract/api/links';
+import type { Destination } from '@vouch/contract/api/links';
 import { type ReactElement, useEffect } from 'react';
 import { openTab, replaceScreen, type ScreenProps } from '@/app/navigation/navigate';
 import { Button } from '@/components/Button';
@@ -10,7 +10,7 @@ import { useRead } from '@/hooks/useRead';
 
 const SCREENS = { post: 'PostDetail', ask: 'AskDetail', collab: 'Collab' } as const;
 
-function openItem(shareLinkId: string, { type, id, couponCode }: NonNullable<ShareLink['opens']>): void {
+function openItem(shareLinkId: string, { type, id, couponCode }: Destination): void {
   const attribution = { shareLinkId, ...(couponCode && { couponCode }) };
   if (type === 'listing') replaceScreen('Listing', { id, ...attribution });
   else if (type === 'shop') replaceScreen('Shop', { sellerId: id, ...attribution });
@@ -19,8 +19,8 @@ function openItem(shareLinkId: string, { type, id, couponCode }: NonNullable<Sha
 
 /** Finds what a shared link stands for, and gives its place to that. */
 export function SharedLinkScreen({ route: { params } }: ScreenProps<'SharedLink'>): ReactElement {
-  const link = useRead('GET /share-links/:id', { params: { id: params.id } });
-  const opens = link.data?.opens;
+  const link = useRead('GET /share-links/:id/destination', { params: { id: params.id } });
+  const opens = link.data;
   const isOnScreen = useIsOnScreen();
   useEffect(() => {
     if (opens && isOnScreen) openItem(params.id, opens);
@@ -28,7 +28,7 @@ export function SharedLinkScreen({ route: { params } }: ScreenProps<'SharedLink'
 
   return (
     <Screen title="Shared link">
-      {opens === null || isGone(link.error) ? (
+      {isGone(link.error) ? (
         <EmptyState icon="link-outline" title="This is no longer available" text="It may have ended or been removed.">
           <Button capsule label="Go to Home" onPress={() => openTab('Home')} />
         </EmptyState>

@@ -1,4 +1,4 @@
-import type { ActivityItem } from '@vouch/contract/api/activity';
+import type { InboxItem } from '@vouch/contract/api/activity';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
@@ -8,12 +8,12 @@ import { Touchable } from '@/components/Touchable';
 import { formatAge } from '@/lib/dates';
 import { SUBJECTS } from './subjects';
 
-export function ActivityRow({ item, isNew }: { item: ActivityItem; isNew: boolean }): ReactElement {
+export function ActivityRow({ item, isNew }: { item: InboxItem; isNew: boolean }): ReactElement {
   const { icon, tone, open } = SUBJECTS[item.subjectType];
   const age = formatAge(item.createdAt);
   return (
     <Touchable
-      aria-label={`${isNew ? 'New: ' : ''}${item.text} ${age}`}
+      aria-label={`${isNew ? 'New: ' : ''}${item.text} ${item.quote ? `“${item.quote}” ` : ''}${age}`}
       onPress={() => open(item.subjectId)}
       className="flex-row items-center gap-3 rounded-card bg-white p-3"
     >
@@ -24,6 +24,11 @@ export function ActivityRow({ item, isNew }: { item: ActivityItem; isNew: boolea
       )}
       <View className="flex-1 gap-0.5">
         <Text weight={isNew ? 'semibold' : 'regular'}>{item.text}</Text>
+        {!!item.quote && (
+          <Text variant="small" numberOfLines={1}>
+            “{item.quote}”
+          </Text>
+        )}
         <Text variant="meta">{age}</Text>
       </View>
       {isNew && <View className="h-2.5 w-2.5 rounded-full bg-link" />}

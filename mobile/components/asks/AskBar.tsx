@@ -1,5 +1,5 @@
 import type { Ask } from '@vouch/contract/api/asks';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { openScreen } from '@/app/navigation/navigate';
 import { Button } from '@/components/Button';
@@ -7,29 +7,25 @@ import { ExtendSheet } from './ExtendSheet';
 import { RaiseSheet } from './RaiseSheet';
 import { ReferSheet } from './ReferSheet';
 
-const SHEETS = { refer: ReferSheet, raise: RaiseSheet, extend: ExtendSheet };
+export const ASK_SHEETS = { refer: ReferSheet, raise: RaiseSheet, extend: ExtendSheet };
+export type AskSheetName = keyof typeof ASK_SHEETS;
 
-/** The fixed bar of an open Ask, and the sheets that it opens. */
-export function AskBar({ ask }: { ask: Ask }): ReactElement {
-  const [sheet, setSheet] = useState<keyof typeof SHEETS>();
-  const OpenSheet = sheet && SHEETS[sheet];
+/** The fixed bar of an open Ask. */
+export function AskBar({ ask, onOpen }: { ask: Ask; onOpen: (sheet: AskSheetName) => void }): ReactElement {
+  if (ask.actions.includes('refer')) {
+    const label = ask.referrals.length > 0 ? 'Refer someone else' : 'Refer someone';
+    return <Button icon="person-add-outline" label={label} onPress={() => onOpen('refer')} />;
+  }
   return (
     <View className="flex-row flex-wrap gap-2">
-      {ask.actions.includes('refer') ? (
-        <Button
-          className="grow"
-          icon="person-add-outline"
-          label={ask.referrals.length > 0 ? 'Refer someone else' : 'Refer someone'}
-          onPress={() => setSheet('refer')}
-        />
-      ) : (
-        <>
-          <Button variant="grey" label="Raise" aria-label="Raise the reward" onPress={() => setSheet('raise')} />
-          <Button variant="grey" label="Extend" onPress={() => setSheet('extend')} />
-          <Button className="grow" label="Close Ask" onPress={() => openScreen('CloseAsk', { id: ask.id })} />
-        </>
-      )}
-      {OpenSheet && <OpenSheet ask={ask} onClose={() => setSheet(undefined)} />}
+      <Button variant="grey" label="Raise" aria-label="Raise the reward" onPress={() => onOpen('raise')} />
+      <Button variant="grey" label="Extend" onPress={() => onOpen('extend')} />
+      <Button
+        className="grow"
+        variant={ask.actions.includes('award') ? 'black' : 'grey'}
+        label="Close Ask"
+        onPress={() => openScreen('CloseAsk', { id: ask.id })}
+      />
     </View>
   );
 }

@@ -20,22 +20,23 @@ export function AskFields({ form }: { form: AskForm }): ReactElement {
   const { rewardCoins, openDays, values } = form;
   return (
     <View className="gap-3">
-      <TermsFields form={form} />
-      <DaysField label="Days open" maxDays={ASK_LIMITS.maxOpenDays} {...form.field('openDays')} />
-      <CoinsField
-        label="Reward in coins"
-        placeholder="0"
-        hint={availableCoins === undefined ? undefined : `You have ${formatCoins(availableCoins)} available`}
-        {...form.field('rewardCoins')}
-      />
-      <Shortfall neededCoins={rewardCoins ?? 0} availableCoins={availableCoins} />
-      {rewardCoins !== undefined && openDays !== undefined && (
-        <Notice
-          tone={rewardCoins > 0 ? 'coin' : 'info'}
-          icon={rewardCoins > 0 ? 'lock-closed-outline' : undefined}
-          text={explainHold(rewardCoins, values.isJob, daysAfter(serverNow(), openDays), currency)}
+      <TermsFields form={form}>
+        <CoinsField
+          label="Reward in coins"
+          placeholder="0"
+          hint={availableCoins === undefined ? undefined : `You have ${formatCoins(availableCoins)} available`}
+          {...form.field('rewardCoins')}
         />
-      )}
+        <Shortfall neededCoins={rewardCoins ?? 0} availableCoins={availableCoins} />
+        {rewardCoins !== undefined && openDays !== undefined && (
+          <Notice
+            tone={rewardCoins > 0 ? 'coin' : 'info'}
+            icon={rewardCoins > 0 ? 'lock-closed-outline' : undefined}
+            text={explainHold(rewardCoins, values.isJob, daysAfter(serverNow(), openDays), currency)}
+          />
+        )}
+        <DaysField label="Days open" maxDays={ASK_LIMITS.maxOpenDays} {...form.field('openDays')} />
+      </TermsFields>
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { formatAge } from '@/lib/dates';
 import { AskStrip } from './AskStrip';
 
-export function AskListCard({ ask }: { ask: AskCard }): ReactElement {
+export function AskListCard({ ask, offersRefer }: { ask: AskCard; offersRefer?: boolean }): ReactElement {
   const { id, author } = ask;
   if (!ask.isAvailable) {
     return (
@@ -26,7 +26,7 @@ export function AskListCard({ ask }: { ask: AskCard }): ReactElement {
           {ask.text}
         </Text>
       </Touchable>
-      <AskStrip ask={ask} />
+      <AskStrip ask={ask} offersRefer={offersRefer} />
     </Card>
   );
 }

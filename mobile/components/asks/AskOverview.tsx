@@ -12,8 +12,12 @@ import { useMoney } from '@/hooks/useConfig';
 import { useRead } from '@/hooks/useRead';
 import { useShare } from '@/hooks/useShare';
 import { formatAge } from '@/lib/dates';
+import { AskComments } from './AskComments';
 import { PayRecord } from './PayRecord';
 import { RewardPanel } from './RewardPanel';
+
+/** A longer text, such as a job's description, is too heavy in a heading's weight. */
+const HEADLINE_CHARACTERS = 200;
 
 /** Who asks for what, and what is in escrow for it. */
 export function AskOverview({ ask }: { ask: Ask }): ReactElement {
@@ -29,7 +33,7 @@ export function AskOverview({ ask }: { ask: Ask }): ReactElement {
           detail={`@${author.handle} · ${formatAge(ask.createdAt)}`}
           onPress={() => openScreen('UserProfile', { id: author.id })}
         />
-        <Text selectable variant="heading">
+        <Text selectable variant={ask.text.length <= HEADLINE_CHARACTERS ? 'heading' : 'body'}>
           {ask.text}
         </Text>
         <View className="flex-row flex-wrap gap-1.5">
@@ -57,6 +61,7 @@ export function AskOverview({ ask }: { ask: Ask }): ReactElement {
           />
         )}
       </View>
+      {post && <AskComments post={post} isDeciding={ask.actions.includes('close')} />}
     </Card>
   );
 }

@@ -13,10 +13,16 @@ import { serverNow } from '@/lib/clock';
 import { useMe } from '@/stores/session';
 import { describeAskState, describeEscrow } from './ask-words';
 
+interface AskStripProps {
+  ask: AskSummary;
+  /** False where the reader already has a part in the Ask. */
+  offersRefer?: boolean;
+}
+
 /** The offer inside an Ask's card. It opens the Ask, so that nobody refers before seeing the asker's pay record. */
-export function AskStrip({ ask }: { ask: AskSummary }): ReactElement {
+export function AskStrip({ ask, offersRefer = true }: AskStripProps): ReactElement {
   const isOpen = statusAt(ask, serverNow()) === 'open';
-  const canRefer = ask.ownerId !== useMe().id && isOpen;
+  const canRefer = ask.ownerId !== useMe().id && isOpen && offersRefer;
   const isFunded = isOpen && ask.rewardCoins > 0;
   const { reward, fate } = describeEscrow(ask, useConfig().currency);
   const facts = `${describeAskState(ask)} · ${countOf(ask.referralCount, 'referral')}`;

@@ -3,6 +3,7 @@ import type { Referral } from '@vouch/contract/api/referrals';
 import { statusAt } from '@vouch/contract/rules/asks-states';
 import { UNPAID_ASK_REASON } from '@vouch/contract/rules/moderation';
 import type { ReactElement } from 'react';
+import { openTab } from '@/app/navigation/navigate';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
@@ -55,6 +56,9 @@ export function MadeReferralCard({ referral, ask }: { referral: Referral; ask: A
         <Text selectable variant="small">
           {contactLabel}
         </Text>
+      )}
+      {status === 'converted' && ask.rewardCoins > 0 && (
+        <Button capsule icon="wallet-outline" label="See your wallet" onPress={() => openTab('Wallet')} />
       )}
       {!!inviteUrl &&
         (isLive && !referral.answer ? (

@@ -1,14 +1,20 @@
 import { describePayRecord, type PayRecord as Counts } from '@vouch/contract/rules/asks';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import type { Color } from '@/constants/tokens';
+
+function lookOf({ contactAsks, paidAsks }: Counts): { name: IconName; color: Color } {
+  if (paidAsks * 2 < contactAsks) return { name: 'warning', color: 'danger' };
+  const isClean = contactAsks > 0 && paidAsks === contactAsks;
+  return isClean ? { name: 'shield-checkmark', color: 'success' } : { name: 'shield-outline', color: 'muted' };
+}
 
 export function PayRecord({ record }: { record: Counts }): ReactElement {
-  const isClean = record.contactAsks > 0 && record.paidAsks === record.contactAsks;
   return (
     <View className="flex-row items-center gap-2">
-      <Icon name={isClean ? 'shield-checkmark' : 'shield-outline'} size={18} color={isClean ? 'success' : 'muted'} />
+      <Icon size={18} {...lookOf(record)} />
       <Text variant="small" className="flex-1">
         {describePayRecord(record)}
       </Text>

@@ -9,7 +9,9 @@ import { Problem } from '@/components/Notice';
 import { PersonPicker } from '@/components/PersonPicker';
 import { PersonRow } from '@/components/PersonRow';
 import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
 import { Checkbox } from '@/components/Toggles';
+import { useMoney } from '@/hooks/useConfig';
 import { toast } from '@/stores/toast';
 import { ContactField } from './ContactField';
 import { PayRecord } from './PayRecord';
@@ -19,6 +21,21 @@ const KINDS = [
   { value: false, label: 'A contact', icon: 'call-outline' },
   { value: true, label: 'A member', icon: 'person-outline' },
 ] as const;
+
+/** What a referral can earn, beside how its asker has paid before. */
+function Stakes({ ask }: { ask: Ask }): ReactElement | null {
+  const money = useMoney();
+  if (ask.rewardCoins === 0) return null;
+  return (
+    <View className="gap-1.5 rounded-strip border border-line p-2.5">
+      <Text variant="small" weight="semibold" color="coin">
+        You earn {money.withWorth(ask.rewardCoins)} if {ask.author.displayName}{' '}
+        {ask.isJob ? 'hires through' : 'chooses'} your referral.
+      </Text>
+      <PayRecord record={ask.payRecord} />
+    </View>
+  );
+}
 
 function MemberChoice({ form, ask }: { form: ReferForm; ask: Ask }): ReactElement {
   const takenIds = [ask.ownerId, ...ask.referrals.flatMap(({ refereeUserId }) => refereeUserId ?? [])];
@@ -59,7 +76,7 @@ export function ReferSheet({ ask, onClose }: { ask: Ask; onClose: () => void }):
   });
   return (
     <Sheet isOpen title="Refer someone" onClose={onClose} hasUnsaved={form.isUnsaved}>
-      <PayRecord record={ask.payRecord} />
+      <Stakes ask={ask} />
       <Capsules label="Who to refer" options={KINDS} value={form.isMember} onChange={form.setIsMember} />
       {form.isMember ? (
         <MemberChoice form={form} ask={ask} />

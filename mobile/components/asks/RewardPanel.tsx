@@ -38,9 +38,12 @@ export function RewardPanel({ ask }: { ask: AskSummary }): ReactElement {
       <Text variant="small" color={color}>
         {explainReward(ask, money.worth(ask.rewardCoins))}
       </Text>
-      <Text variant="small" weight="semibold" color={color}>
-        {countOf(ask.referralCount, 'referral')}
-      </Text>
+      {ask.referralCount > 0 && (
+        <Text variant="small" weight="semibold" color={color}>
+          {countOf(ask.referralCount, 'referral')}
+          {isOpen && ' so far'}
+        </Text>
+      )}
     </View>
   );
 }

@@ -73,23 +73,32 @@ function Decision({ referral, ask }: ShortlistCardProps): ReactElement {
   );
 }
 
-/** A referral as the Ask's owner sees it. A later referral of the same person hangs under the earliest. */
+/** A referral as the Ask's owner sees it. One that is out of the running takes less room. */
 export function ShortlistCard({ referral, ask }: ShortlistCardProps): ReactElement {
   const { currency } = useConfig();
   return (
-    <View className={referral.duplicate?.isEarliest === false ? 'ml-2 border-l-2 border-faint pl-2' : ''}>
-      <Card testID="referral">
-        <RefereeRow referral={referral} ask={ask} />
-        <DuplicateBadge referral={referral} />
-        <Voucher referral={referral} />
-        <ContactStrip referral={referral} />
-        <ReferralOffer askId={ask.id} referralId={referral.id} role="owner" />
-        {referral.actions.includes('reject') ? (
-          <Decision key={referral.id} referral={referral} ask={ask} />
-        ) : (
-          <Text variant="small">{describeOutcome(referral, ask, currency)}</Text>
-        )}
-      </Card>
-    </View>
+    <Card testID="referral">
+      <RefereeRow referral={referral} ask={ask} />
+      {referral.rejection ? (
+        <Text variant="small" numberOfLines={3}>
+          From {referral.referrer.displayName}
+          {referral.note && `: “${referral.note}”`}
+        </Text>
+      ) : (
+        <>
+          <DuplicateBadge referral={referral} />
+          <Voucher referral={referral} />
+        </>
+      )}
+      <ContactStrip referral={referral} />
+      <ReferralOffer askId={ask.id} referralId={referral.id} role="owner" />
+      {referral.actions.includes('reject') ? (
+        <Decision key={referral.id} referral={referral} ask={ask} />
+      ) : (
+        <Text variant="small" weight="semibold" color={referral.status === 'converted' ? 'success' : 'muted'}>
+          {describeOutcome(referral, ask, currency)}
+        </Text>
+      )}
+    </Card>
   );
 }

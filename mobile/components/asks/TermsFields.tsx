@@ -1,5 +1,5 @@
 import { TOPICS } from '@vouch/contract/rules/topics';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { PriceField } from '@/components/AmountFields';
 import { ChoiceChips } from '@/components/Chip';
@@ -8,8 +8,8 @@ import { Section } from '@/components/Group';
 import { SwitchRow } from '@/components/Toggles';
 import type { AskForm } from './useAskForm';
 
-/** What an Ask is about. These lock at its first referral. */
-export function TermsFields({ form }: { form: AskForm }): ReactElement {
+/** What an Ask is about. These lock at its first referral. The children go above the optional ones. */
+export function TermsFields({ form, children }: { form: AskForm; children?: ReactNode }): ReactElement {
   const category = form.field('category');
   return (
     <>
@@ -26,11 +26,12 @@ export function TermsFields({ form }: { form: AskForm }): ReactElement {
         <SwitchRow
           icon="briefcase-outline"
           label="This is a job"
-          detail="The reward is paid when you mark someone hired"
+          detail="The reward is paid on a hire"
           value={form.values.isJob}
           onChange={form.setIsJob}
         />
       </View>
+      {children}
       <Field label="Area (optional)" placeholder="A town or neighbourhood, or Remote" {...form.field('area')} />
       <PriceField label="Budget (optional)" hint="For the work itself. It is not held." {...form.field('budget')} />
     </>

@@ -43,14 +43,14 @@ export function explainUnpaidEnd(ask: Ask): string {
   const { contactAsks, paidAsks } = ask.payRecord;
   const hasReward = ask.rewardCoins > 0;
   const record = describePayRecord({ contactAsks: contactAsks + 1, paidAsks });
-  return [
-    hasReward &&
-      tookContact(ask) &&
-      `You took a contact, so your Asks will show “${record}”, and its referrer can report it.`,
+  const outcome = [
     hasReward && `The reward of ${formatCoins(ask.rewardCoins)} comes back to your wallet.`,
     ask.referralCount > 0 && 'Referrers are told.',
     'This cannot be undone.',
   ]
     .filter(Boolean)
     .join(' ');
+  return hasReward && tookContact(ask)
+    ? `${outcome}\n\nYou took a contact, so your Asks will show “${record}”, and its referrer can report it.`
+    : outcome;
 }

@@ -44,5 +44,6 @@ export function describeOutcome(referral: Referral, ask: AskSummary, currency: s
   if (role === 'owner') return status === 'pending' ? 'Waiting for your decision.' : 'You took this contact.';
   if (status === 'pending') return 'Waiting for the asker to decide.';
   if (role === 'referee') return 'The asker wants to contact you.';
-  return `The asker took the contact.${ask.rewardCoins > 0 ? ` You are paid if they ${ask.isJob ? 'hire' : 'choose'} this person.` : ''}`;
+  const step = referral.referee && !referral.answer ? 'wants to contact them' : 'took the contact';
+  return `The asker ${step}.${ask.rewardCoins > 0 ? ` You are paid if they ${ask.isJob ? 'hire' : 'choose'} this person.` : ''}`;
 }

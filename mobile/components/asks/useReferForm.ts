@@ -6,9 +6,6 @@ import { useState } from 'react';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useWrite, type WriteState } from '@/hooks/useWrite';
 import { anyText, requiredText, type Rule } from '@/lib/field-rules';
-import { toast } from '@/stores/toast';
-
-const ASK_REFUSALS = ['ask_closed', 'ask_expired', 'ask_limit', 'owner_frozen'];
 
 type Rules = Record<'refereeUserId' | 'refereeName' | 'refereeContact' | 'consent' | 'note', Rule<string>>;
 
@@ -25,12 +22,7 @@ export interface ReferForm extends Form<Rules> {
 export function useReferForm(askId: string, onSent: (referral: Referral) => void): ReferForm {
   const [isMember, setIsMember] = useState(false);
   const [member, setMember] = useState<Person>();
-  const write = useWrite('POST /asks/:id/referrals', {
-    inline: true,
-    onSuccess: onSent,
-    // These take the form away with the Ask's Refer button, so it cannot show them.
-    onError: ({ code, message }) => ASK_REFUSALS.includes(code) && toast(message),
-  });
+  const write = useWrite('POST /asks/:id/referrals', { inline: true, onSuccess: onSent });
   const ofOutsider = (rule: Rule<string>): Rule<string> => (isMember ? anyText() : rule);
   const form = useForm<Rules>(
     {

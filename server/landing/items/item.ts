@@ -7,6 +7,8 @@ export interface SharedItem {
   title: string;
   /** Over the text on the card: "Ana is asking for a referral". */
   heading: string;
+  /** The preview's second line, where the offer and the text would only repeat its title. */
+  summary?: string;
   text: string;
   /** The reward, price or discount. */
   offer?: string;

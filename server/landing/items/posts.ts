@@ -1,10 +1,12 @@
+import { describePayRecord, type PayRecord } from '@vouch/contract/rules/asks';
+import { statusAt } from '@vouch/contract/rules/asks-states';
 import { formatCoinsWithWorth, formatMoney } from '@vouch/contract/rules/coins';
 import { PAYOUT_RULES, RATE_UNITS } from '@vouch/contract/rules/collabs';
 import { countOf, shorten } from '@vouch/contract/rules/text';
 import { describeDay } from '@vouch/contract/rules/time';
 import { and, eq } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
-import { type AskRow, asks } from '../../asks/tables';
+import { askerRecords, type AskRow, asks } from '../../asks/tables';
 import { type CollabRow, collabs } from '../../collabs/tables';
 import { summarise } from '../../collabs/view-collabs';
 import type { Context } from '../../platform/context';
@@ -18,8 +20,13 @@ function excerptOf(text: string): string {
   return shorten(text.replace(/\s+/g, ' '), TITLE_CHARACTERS);
 }
 
-function describeAsk({ settings, now }: Context, ask: AskRow, author: string, need: string): Omit<SharedItem, 'text'> {
-  const isOpen = ask.status === 'open' && ask.expiresAt > now;
+function describeAsk(
+  { settings, now }: Context,
+  ask: AskRow & { payRecord: PayRecord | null },
+  author: string,
+  need: string,
+): Omit<SharedItem, 'text'> {
+  const isOpen = statusAt(ask, now) === 'open';
   const reward = isOpen && ask.rewardCoins > 0 && formatCoinsWithWorth(ask.rewardCoins, settings.CURRENCY);
   const facts = [
     reward &&
@@ -27,12 +34,15 @@ function describeAsk({ settings, now }: Context, ask: AskRow, author: string, ne
     [ask.category, ask.area].filter(Boolean).join(' · '),
     ask.budgetCents !== null && `Budget for the work: ${formatMoney(ask.budgetCents, settings.CURRENCY)}`,
     isOpen && `Open until ${describeDay(ask.expiresAt)} · ${countOf(ask.referralCount, 'referral')} so far`,
+    reward && ask.payRecord?.contactAsks && describePayRecord(ask.payRecord),
   ];
+  const heading = isOpen
+    ? `${author} ${ask.isJob ? 'is hiring' : 'is asking for a referral'}`
+    : `${author} asked for a referral`;
   return {
     title: reward ? `${reward} for a referral: ${excerptOf(need)}` : `${author} asks: ${excerptOf(need)}`,
-    heading: isOpen
-      ? `${author} ${ask.isJob ? 'is hiring' : 'is asking for a referral'}`
-      : `${author} asked for a referral`,
+    heading,
+    summary: [heading, ask.area, reward && `${reward} held in escrow`].filter(Boolean).join(' · '),
     offer: isOpen ? (reward ? `Reward: ${reward}` : 'No reward') : 'This Ask has ended',
     facts: facts.filter((fact): fact is string => !!fact),
     opens: { type: 'ask', id: ask.id },
@@ -70,17 +80,18 @@ function describeCollab(ctx: Context, collab: CollabRow, author: string, brief: 
 export function describePost(kind?: PostRow['kind']): DescribeItem {
   return async (ctx, id, viewerId) => {
     const [row] = await ctx.db
-      .select({ post: posts, ask: asks, collab: collabs, authorName: users.displayName })
+      .select({ post: posts, ask: asks, payRecord: askerRecords, collab: collabs, authorName: users.displayName })
       .from(posts)
       .leftJoin(users, eq(users.id, posts.authorId))
       .leftJoin(asks, eq(asks.id, posts.id))
+      .leftJoin(askerRecords, eq(askerRecords.userId, asks.ownerId))
       .leftJoin(collabs, eq(collabs.id, posts.id))
       .where(and(eq(posts.id, id), kind && eq(posts.kind, kind), isPostVisibleTo(viewerId)));
     if (!row) return undefined;
-    const { post, ask, collab } = row;
+    const { post, ask, payRecord, collab } = row;
     const author = row.authorName ?? ctx.settings.OPERATOR_NAME;
     const shown = { text: post.text, imagePath: post.kind === 'clip' ? undefined : post.media[0]?.url };
-    if (ask) return { ...shown, ...describeAsk(ctx, ask, author, post.text) };
+    if (ask) return { ...shown, ...describeAsk(ctx, { ...ask, payRecord }, author, post.text) };
     if (collab) return { ...shown, ...describeCollab(ctx, collab, author, post.text) };
     const heading = `${author} ${post.kind === 'clip' ? 'posted a clip' : 'posted'}`;
     return {
