@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { approvedCashout, decide, setFrozen, signUpPayee } from '../server/desk/testing';
-import { cashOut, finishCheckout, linkBank, TEST_IBAN } from '../server/wallet/testing';
+import { cashOut, finishCheckout, linkBank, postCardResult, resultOf, TEST_IBAN } from '../server/wallet/testing';
 import { checkScreen, expect, test } from './support';
 
 const WIDE = { viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false };
@@ -158,6 +158,30 @@ test('a transfer is found by its reference, confirmed with what arrived, and rev
   await expect(page.getByTestId('table-row')).toContainText('Reversed');
   await checkScreen(page, 'admin-payments-wide');
   expect((await user.call('GET /me')).status).toBe('frozen');
+});
+
+test('of two card charges for the wrong amount, one is credited and one is dismissed', async ({ demo, open }) => {
+  const user = await demo.signUp({ displayName: 'Bo Lindqvist' });
+  const topUp = () => user.call('POST /payments', { body: { method: 'card', coins: 2_000 } });
+  const [short, foreign] = [await topUp(), await topUp()];
+  await postCardResult(demo, resultOf(short, { amountCents: 1_950 }));
+  await postCardResult(demo, resultOf(foreign, { currency: 'EUR' }));
+  const payersPage = await open(user, `/app/payments/${short.id}`);
+  await expect(payersPage.getByText('Being checked')).toBeVisible();
+  await checkScreen(payersPage, 'payment-mismatched');
+
+  const page = await open(await demo.admin(), '/app/admin');
+  await press(page, /^Payments/);
+  await expect(page.getByText('Charged 20.00 EUR')).toBeVisible();
+  await checkScreen(page, 'admin-mismatched');
+  await press(page, `Check ${short.reference}`);
+  await checkScreen(page, 'admin-check-charge');
+  await answer(page, 'Amount received', '19.50', 'Credit 1,950 coins');
+  await press(page, `Check ${foreign.reference}`);
+  await press(page, 'I refunded it instead');
+  await answer(page, 'Reason', 'Refunded to your card', 'Dismiss the charge');
+  await expect(page.getByText('No payments here')).toBeVisible();
+  expect((await user.call('GET /wallet')).balance).toBe(1_950);
 });
 
 test('a business is found, verified, frozen and unfrozen, and the audit log and books show it', async ({

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { postAsk } from '../server/asks/testing';
+import { offerCollab } from '../server/collabs/testing';
 import { TEST_PIN } from '../server/testing/client';
 import { cashOut, setPin, signUpWithBank } from '../server/wallet/testing';
 import { checkScreen, expect, test } from './support';
@@ -47,6 +48,18 @@ test('the wallet shows where every coin is, and is read-only offline, also after
     await expect(page.getByRole('button', { name, exact: true })).toBeDisabled();
   }
   await checkScreen(page, 'wallet-offline');
+});
+
+test('a collaboration’s budget is listed in escrow, and opens it', async ({ demo, open }) => {
+  const business = await demo.signUp({ type: 'business', coins: 99_999_999 });
+  await offerCollab(business, { brief: 'Film our bakery at dawn', budgetCoins: 12_345_678 });
+  const page = await open(business, '/app/wallet');
+  await expect(balance(page)).toHaveAccessibleName('Balance: 87,654,321 coins ($876,543.21)');
+  await checkScreen(page, 'wallet-large');
+  await press(page, 'In escrow: 12,345,678 coins');
+  await checkScreen(page, 'escrow-budget');
+  await press(page, /^Film our bakery at dawn, 12,345,678 coins.*Collaboration budget/);
+  await expect(page).toHaveURL(/collab/);
 });
 
 test('a Send whose reply is dropped is retried after a reload, and debits once', async ({ demo, open }) => {
@@ -191,6 +204,8 @@ test('a first cashout leads through the PIN and the bank account to its timeline
   await expect(page.getByRole('button', { name: /Bank account •••• 6789/ })).toBeVisible();
   await checkScreen(page, 'cash-out');
   await press(page, 'Cash out');
+  await expect(page.getByText('Cash out these coins?')).toBeVisible();
+  expect(await page.getByText('Linked the account').count()).toBe(0);
   await checkScreen(page, 'cash-out-review');
   await press(page, 'Request cashout');
   await fill(page, 'PIN', TEST_PIN);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { CASHOUT_REJECTIONS, CASHOUT_STATES } from '../rules/cashouts';
 import { MAX_AMOUNT } from '../rules/coins';
 import type { Calls, Received } from './call';
-import { amount, confirmation, pageOf, PageQuery } from './fields';
+import { amount, confirmation, optionalText, pageOf, PageQuery } from './fields';
 
 export const Cashout = z.object({
   id: z.string(),
@@ -36,8 +36,12 @@ export const cashoutCalls = {
   'POST /cashouts': {
     summary: 'Ask for 500 coins or more to be paid to your bank account',
     access: 'member',
-    // Every amount that is too small gets one refusal, the action's, which names the minimum.
-    body: z.object({ coins: amount('The amount', -MAX_AMOUNT), ...confirmation }),
+    // The action judges the amount and then the PIN's form, so that the minimum is always what is named first.
+    body: z.object({
+      coins: amount('The amount', -MAX_AMOUNT),
+      ...confirmation,
+      pin: optionalText('The PIN', 300).optional(),
+    }),
     reply: Cashout,
   },
   'GET /cashouts': {

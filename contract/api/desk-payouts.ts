@@ -4,7 +4,7 @@ import { CASHOUT_FLAGS, COIN_ORIGINS, DESK_LIMITS } from '../rules/desk';
 import { Person } from './accounts';
 import type { Calls, Received } from './call';
 import { Cashout } from './cashouts';
-import { Done, id, line, pageOf, PageQuery, reason } from './fields';
+import { amount, Done, id, line, pageOf, PageQuery, reason } from './fields';
 
 export const QueuedCashout = Cashout.extend({
   user: Person,
@@ -100,6 +100,12 @@ export const payoutCalls = {
     access: 'admin',
     body: z.object({ ids, reference }),
     reply: Decided,
+  },
+  'POST /admin/users/:id/missing-payouts': {
+    summary: 'While payouts are paused after a restore, debit a wallet for a payout that the backup does not hold',
+    access: 'admin',
+    body: z.object({ coins: amount('The amount'), reference }),
+    reply: Done,
   },
   'POST /admin/payout-batches': {
     summary: 'Make a batch of the approved cashouts that are in none, leaving out frozen users',

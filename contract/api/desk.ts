@@ -14,6 +14,7 @@ export const DeskOverview = z.object({
   cashoutsToBatch: z.number(),
   batchedCashouts: z.number(),
   pendingTransfers: z.number(),
+  mismatchedCharges: z.number(),
   openReports: z.number(),
   disputedOrders: z.number(),
   payoutsPausedAt: z.date().nullable(),
@@ -66,9 +67,16 @@ export const deskCalls = {
     reply: pageOf(DeskPayment),
   },
   'POST /admin/payments/:id/confirm': {
-    summary: 'Credit a bank transfer with the amount that arrived',
+    summary: 'Credit a bank transfer, or a mismatched card charge, with the amount that arrived',
     access: 'admin',
     body: z.object({ receivedCoins: amount('The amount received') }),
+    reply: DeskPayment,
+  },
+  'POST /admin/payments/:id/dismiss': {
+    summary:
+      'End a mismatched card charge with no coins, once it is refunded at the processor. The payer sees the reason',
+    access: 'admin',
+    body: z.object({ reason }),
     reply: DeskPayment,
   },
   'POST /admin/payments/:id/reverse': {

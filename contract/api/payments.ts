@@ -14,6 +14,8 @@ export const Payment = z.object({
   coins: z.number(),
   /** What arrived, which for a bank transfer may differ. */
   receivedCoins: z.number().nullable(),
+  /** What the gateway says that it charged, when that is not what was asked for: "12.49 EUR". */
+  reportedCharge: z.string().nullable(),
   /** To quote with a bank transfer. */
   reference: z.string(),
   /** The operator's account, while a bank transfer is pending. */

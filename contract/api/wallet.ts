@@ -13,7 +13,7 @@ export const CoinTxn = z.object({
   state: z.enum(['pending', 'settled', 'failed']),
   label: z.string(),
   /** What `refId` names. */
-  source: z.enum(['user', 'payment', 'ask', 'cashout', 'order', 'collab', 'pool']),
+  source: z.enum(['user', 'payment', 'ask', 'cashout', 'order', 'collab', 'pool', 'restore']),
   refId: z.string(),
   /** The other party, when the source is a user. */
   person: Person.nullable(),

@@ -2,7 +2,7 @@ export const COIN_TXN_KINDS = ['reward', 'send', 'receive', 'purchase', 'cashout
 export type CoinTxnKind = (typeof COIN_TXN_KINDS)[number];
 
 /** What a transfer's `refId` names. For `user` it is the other party. */
-export type TransferSource = 'user' | 'payment' | 'ask' | 'cashout' | 'order' | 'collab' | 'pool';
+export type TransferSource = 'user' | 'payment' | 'ask' | 'cashout' | 'order' | 'collab' | 'pool' | 'restore';
 
 export interface WalletLine {
   kind: CoinTxnKind;
@@ -40,6 +40,7 @@ export const TRANSFER_REASONS = {
   cashoutApproved: { source: 'cashout' },
   cashoutPaid: { source: 'cashout' },
   cashoutBounced: { source: 'cashout', payee: { kind: 'refund', label: 'Cashout returned by the bank' } },
+  payoutRestored: { source: 'restore', payer: { kind: 'cashout', label: 'Earlier payout, recorded again' } },
   owedPaid: { source: 'cashout', payer: { kind: 'cashout', label: 'Paid after deletion' } },
 
   orderHold: { source: 'order', payer: { kind: 'purchase', label: 'Purchase' } },

@@ -11,7 +11,8 @@ export const PIN_LIMITS = {
 export const PAYMENT_METHODS = ['card', 'bank', 'play'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
-export const PAYMENT_STATES = ['pending', 'paid', 'declined', 'cancelled', 'reversed'] as const;
+/** `mismatched`: the gateway charged another amount or currency than was asked for, and the operator decides. */
+export const PAYMENT_STATES = ['pending', 'mismatched', 'paid', 'declined', 'cancelled', 'reversed'] as const;
 export type PaymentState = (typeof PAYMENT_STATES)[number];
 
 export const PAYMENT_LIMITS = {

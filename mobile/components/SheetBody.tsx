@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { confirmDiscard } from '@/stores/dialog';
+import { dismissToast } from '@/stores/toast';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -20,6 +21,8 @@ export async function requestClose({ hasUnsaved, onClose }: SheetProps): Promise
 }
 
 export function SheetBody(props: SheetProps): ReactElement {
+  // An earlier toast would cover what the sheet asks the person to confirm.
+  useEffect(dismissToast, []);
   return (
     <View className="gap-3 px-4" style={{ paddingBottom: useSafeAreaInsets().bottom + 16 }}>
       <View className="-mr-2 flex-row items-center">

@@ -1,8 +1,13 @@
-import { eq } from 'drizzle-orm';
-import type { UserContext } from '../platform/context';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import type { Context, UserContext } from '../platform/context';
 import { conflict, notFound } from '../platform/refusal';
 import { logAdminActions } from './audit';
 import { users } from './tables';
+
+/** Also true for a deleted account, whose status no longer shows its freeze. */
+export async function isFrozen(ctx: Context, userId: string): Promise<boolean> {
+  return (await ctx.db.$count(users, and(eq(users.id, userId), isNotNull(users.frozenReason)))) > 0;
+}
 
 async function setFrozenReason(ctx: UserContext, userId: string, frozenReason: string | null): Promise<void> {
   if (userId === ctx.user.id) throw conflict('own_account', 'Another admin has to do that to your own account.');

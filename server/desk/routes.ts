@@ -1,7 +1,7 @@
 import { freezeUser, unfreezeUser } from '../accounts/freeze';
 import type { Routes } from '../platform/http/routes';
 import { reversePayment } from '../wallet/payments/reverse-payment';
-import { confirmPayment } from '../wallet/payments/settle-payment';
+import { confirmPayment, dismissCharge } from '../wallet/payments/settle-payment';
 import { viewWallet } from '../wallet/view-wallet';
 import { listAudit } from './list-audit';
 import { setVerified } from './verify-business';
@@ -16,6 +16,10 @@ export function deskRoutes(routes: Routes): void {
   routes.read('GET /admin/payments', (ctx, { query }) => listPayments(ctx, query));
   routes.write('POST /admin/payments/:id/confirm', {
     act: (ctx, { params, body }) => confirmPayment(ctx, params.id, body.receivedCoins),
+    reply: viewDeskPayment,
+  });
+  routes.write('POST /admin/payments/:id/dismiss', {
+    act: (ctx, { params, body }) => dismissCharge(ctx, params.id, body.reason),
     reply: viewDeskPayment,
   });
   routes.write('POST /admin/payments/:id/reverse', {

@@ -17,6 +17,7 @@ export async function viewOverview(ctx: Context): Promise<OutputOf<'GET /admin/o
       cashoutsToBatch: countOf(sql`cashouts where ${awaitsBatch}`),
       batchedCashouts: countOf(sql`cashouts where state = 'approved' and batch_id is not null`),
       pendingTransfers: countOf(sql`payments where state = 'pending' and method = 'bank'`),
+      mismatchedCharges: countOf(sql`payments where state = 'mismatched'`),
       openReports: countOf(sql`reports where state = 'open' and owner_id is not null`),
       disputedOrders: countOf(sql`orders where stage = 'disputed'`),
       payoutsPausedAt: deployment.payoutsPausedAt,

@@ -11,7 +11,7 @@ test('a seller’s deletion undoes unsent orders, lets sent ones finish, and era
   const { seller, buyer, listing } = await openShop(vouch, { title: 'Quince paddle', description: 'Zebrawood inlay' });
   await list(seller, { title: 'Unsold zither' });
   await seller.call('POST /coupons', { body: { code: 'XYLO', percentOff: 5 } });
-  await review(buyer, listing, { text: 'A fine quince paddle' });
+  await review(buyer, listing, { text: 'Well balanced' });
   await referListing(buyer, await vouch.signUp(), listing);
   const orders = [await buy(buyer, listing, { coinsUsed: 100 }), await buy(buyer, listing), await buy(buyer, listing)];
   await step(seller, orders[2], 'send');
@@ -33,6 +33,10 @@ test('a seller’s deletion undoes unsent orders, lets sent ones finish, and era
   await vouch.advance(ERASURE);
   expect(await statuses()).toEqual(['cancelled', 'refunded', 'fulfilled']);
   expect(await everything()).not.toMatch(/quince|zebrawood|zither|xylo/i);
+  expect(JSON.parse(String((await unzipExport(buyer))['reviews.json']))).toMatchObject([{ text: 'Well balanced' }]);
+  expect((await buyer.refused('GET /reviews', { query: { targetType: 'listing', targetId: listing.id } })).status).toBe(
+    404,
+  );
   expect(await reread(buyer, orders[2])).toMatchObject({ amountCents: 1000 });
   expect((await vouch.books()).owedCoins).toBe(1000);
 });

@@ -13,6 +13,7 @@ function involves(userId: string): SQL | undefined {
 }
 
 const isUnsent = inArray(orders.stage, ['pending', 'paid']);
+const isSent = inArray(orders.stage, ['sent', 'disputed']);
 
 async function preview(ctx: Context, userId: string): Promise<PreviewLine[]> {
   const { all, unsent, sent, returnedCoins } = onlyRow(
@@ -20,7 +21,7 @@ async function preview(ctx: Context, userId: string): Promise<PreviewLine[]> {
       .select({
         all: sql<number>`count(*)`,
         unsent: sql<number>`count(*) filter (where ${isUnsent})`,
-        sent: sql<number>`count(*) filter (where ${orders.stage} in ('sent', 'disputed'))`,
+        sent: sql<number>`count(*) filter (where ${isSent})`,
         returnedCoins: sql<number>`coalesce(sum(case ${orders.stage} when 'pending' then ${orders.coinsUsed} when 'paid' then ${orders.amountCents} end)
           filter (where ${orders.buyerId} = ${userId}), 0)::bigint`,
       })
@@ -46,6 +47,9 @@ async function preview(ctx: Context, userId: string): Promise<PreviewLine[]> {
     }),
     ...line('ends', await ctx.db.$count(coupons, eq(coupons.sellerId, userId)), 'coupon', { detail: 'Removed.' }),
     ...line('erased', await ctx.db.$count(reviews, eq(reviews.authorId, userId)), 'review'),
+    ...line('kept', await ctx.db.$count(reviews, eq(reviews.targetOwnerId, userId)), 'review', {
+      detail: 'What others wrote of you or your listings. It is hidden from everyone but its author.',
+    }),
     ...line('kept', all, 'order', {
       detail: 'Only the amounts, as financial records. Your delivery details and listing titles are erased.',
     }),
@@ -67,6 +71,10 @@ async function windDown(ctx: Context, userId: string): Promise<void> {
   }
 }
 
+async function mayCreditLater(ctx: Context, userId: string): Promise<boolean> {
+  return (await ctx.db.$count(orders, and(involves(userId), isSent))) > 0;
+}
+
 async function erase(ctx: Context, userId: string): Promise<void> {
   const { db } = ctx;
   // A decision on an order is filed under its seller, and may name its buyer.
@@ -77,7 +85,7 @@ async function erase(ctx: Context, userId: string): Promise<void> {
   const ownListings = db.select({ id: listings.id }).from(listings).where(eq(listings.sellerId, userId));
   await db.delete(referralListings).where(inArray(referralListings.listingId, ownListings));
   await db.delete(referralListings).where(eq(referralListings.referrerId, userId));
-  await db.delete(reviews).where(or(eq(reviews.authorId, userId), eq(reviews.targetOwnerId, userId)));
+  await db.delete(reviews).where(eq(reviews.authorId, userId));
   await db.update(orders).set({ deliveryDetails: '', problem: '' }).where(eq(orders.buyerId, userId));
   await db.update(orders).set({ title: '' }).where(eq(orders.sellerId, userId));
   await db.update(listings).set({ title: '', description: '', imageUrls: [] }).where(eq(listings.sellerId, userId));
@@ -103,14 +111,19 @@ const orderAmounts = {
 };
 
 export const personalData: PersonalData = {
-  erasedTables: [coupons, reviews, referralListings],
+  erasedTables: [coupons, referralListings],
   keptTables: [
     { table: orders, reason: 'Order amounts are financial records.' },
+    {
+      table: reviews,
+      reason: 'Other people’s reviews of the person are their own words, and only they can read them.',
+    },
     { table: listings, reason: 'A listing that was ordered stays as a row without text, for its orders to point to.' },
   ],
   preview,
   windDown,
   erase,
+  mayCreditLater,
   exports: {
     listings: exportRows(listings.sellerId, listings.id, listingColumns),
     coupons: exportRows(coupons.sellerId, coupons.id, {

@@ -552,6 +552,7 @@ CREATE TABLE "payments" (
 	"state" text DEFAULT 'pending' NOT NULL,
 	"coins" bigint NOT NULL,
 	"received_coins" bigint,
+	"reported_charge" text,
 	"reference" text NOT NULL,
 	"checkout_url" text,
 	"created_at" timestamp (3) with time zone NOT NULL,

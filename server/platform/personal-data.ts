@@ -36,6 +36,8 @@ export interface PersonalData {
   /** Names in the media store, for the export. */
   files?(ctx: Context, userId: string): AsyncIterable<string>;
   erase?(ctx: Context, userId: string): Promise<void>;
+  /** Whether coins may still reach an erased person through this feature, who then needs a way to claim them. */
+  mayCreditLater?(ctx: Context, userId: string): Promise<boolean>;
   /** Erases what others entered about a contact, whether or not it has an account. Gives the number of records. */
   forgetContact?(ctx: Context, contact: string): Promise<number>;
 }

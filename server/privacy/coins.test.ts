@@ -113,6 +113,7 @@ test('a frozen account’s coins are owed though it has a bank account, and a cl
   const request = await leave(ana);
   await vouch.advance(ERASURE);
 
+  expect((await ana.messages())[0]!.text).toMatch(/We owe you 900 coins.*frozen.*\/support$/);
   expect(await claim(ana)).toContain('was frozen');
   expect(await cashoutsOf(vouch, ana, 'requested')).toEqual([]);
   expect(await findReceipt(vouch, request)).toMatchObject({ owedCoins: 900, isFrozen: true });
@@ -159,7 +160,7 @@ test('a seller’s unsent order is refunded, a sent one is paid, and one release
   expect((await buyer.call('GET /wallet')).balance).toBe(1000);
 });
 
-test('a bank transfer that arrives after erasure is owed', async () => {
+test('a bank transfer that arrives after erasure is owed, and can be claimed', async () => {
   const ana = await vouch.signUp();
   const { id } = await ana.call('POST /payments', { body: { method: 'bank', coins: 700 } });
   const request = await leave(ana);
@@ -168,4 +169,38 @@ test('a bank transfer that arrives after erasure is owed', async () => {
     await vouch.admin()
   ).call('POST /admin/payments/:id/confirm', { params: { id }, body: { receivedCoins: 700 } });
   expect((await findReceipt(vouch, request)).owedCoins).toBe(700);
+  expect(await claim(ana)).toContain('700 coins ($7.00) will go');
+});
+
+test('a payout that bounces long after its approval can still be claimed', async () => {
+  const ana = await signUpWithBank(vouch, 600);
+  const cashout = await cashOut(ana, 600);
+  await move('approve', cashout);
+  await leave(ana);
+  await vouch.advance(45 * DAY);
+  await move('paid', cashout);
+  await vouch.advance(20 * DAY);
+  await move('bounced', cashout);
+  expect(await claim(ana)).toContain('600 coins ($6.00) will go');
+});
+
+test('a refund for an order that was still disputed at erasure can be claimed', async () => {
+  const [seller, buyer] = [await vouch.signUp({ type: 'business' }), await vouch.signUp({ coins: 1000 })];
+  const order = await buy(buyer, await list(seller));
+  await step(seller, order, 'send');
+  await buyer.call('POST /orders/:id/report', { params: { id: order.id }, body: { reason: 'Cracked' } });
+  await leave(buyer);
+  await vouch.advance(ERASURE + 3 * DAY);
+  await (await vouch.admin()).call('POST /admin/orders/:id/refund', { params: order, body: { reason: 'Broken' } });
+  expect(await claim(buyer)).toContain('1,000 coins ($10.00) will go');
+});
+
+test('a frozen leaver is not promised that their cashout goes to the bank', async () => {
+  const ana = await signUpWithBank(vouch, 900);
+  await cashOut(ana, 900);
+  await freeze(vouch, ana);
+  expect(JSON.stringify(await ana.call('GET /me/deletion'))).toContain('wait while your account is frozen');
+  await leave(ana);
+  await vouch.advance(ERASURE);
+  expect((await ana.messages())[0]!.text).not.toContain('bank account');
 });

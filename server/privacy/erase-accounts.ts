@@ -2,6 +2,7 @@ import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { HOUR_SECONDS, MINUTE_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
 import { and, eq, isNull, lte } from 'drizzle-orm';
 import { readOwnContact } from '../accounts/deletion-state';
+import { isFrozen } from '../accounts/freeze';
 import { markWalletOwed, readHoldings } from '../ledger/wallets';
 import type { Context } from '../platform/context';
 import { transact } from '../platform/database/transact';
@@ -42,8 +43,8 @@ async function erase(ctx: Context, parts: PersonalData[], userId: string): Promi
     .update(deletions)
     .set({ erasedAt: ctx.now, nextAttemptAt: null, contactHash: contactHashOf(ctx, contact) })
     .where(eq(deletions.id, deletion.id));
-  await reviewContactHash(ctx, userId);
-  await sendCompletion(ctx, contact, deletion.receipt, await readHoldings(ctx, userId));
+  await reviewContactHash(ctx, parts, userId);
+  await sendCompletion(ctx, contact, deletion.receipt, await readHoldings(ctx, userId), await isFrozen(ctx, userId));
 }
 
 async function attemptErasure(ctx: Context, parts: PersonalData[], userId: string): Promise<void> {

@@ -18,7 +18,7 @@ export function privacy(features: Feature[]): Feature {
       addClaimPages(routes);
       addLegalPages(routes);
     },
-    sweeps: [erasureSweep(parts), contactHashSweep],
+    sweeps: [erasureSweep(parts), contactHashSweep(parts)],
     personalData: {
       erasedTables: [],
       keptTables: [{ table: deletions, reason: 'The receipt proves the deletion, and finds what is owed.' }],

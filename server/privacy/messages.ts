@@ -27,11 +27,31 @@ export function sendRestored(ctx: Context, to: string): Promise<void> {
   return send(ctx, to, 'Your account is restored', ['Your account is restored, and its data will not be erased.']);
 }
 
-export function sendCompletion(ctx: Context, to: string, receipt: string, left: Holdings): Promise<void> {
+function describeCoinsLeft(
+  ctx: Context,
+  { balance, pending, available }: Holdings,
+  isFrozen: boolean,
+): (string | false)[] {
+  if (isFrozen) {
+    const support = `${ctx.publicUrl()}/support`;
+    return [balance > 0 && `We owe you ${worthOf(ctx, balance)}. As the account was frozen, ask for it at ${support}`];
+  }
+  return [
+    pending > 0 && `A payout of ${worthOf(ctx, pending)} is waiting to go to your bank account.`,
+    available > 0 && `We owe you ${worthOf(ctx, available)}. Claim it at ${ctx.publicUrl()}/claim`,
+  ];
+}
+
+export function sendCompletion(
+  ctx: Context,
+  to: string,
+  receipt: string,
+  left: Holdings,
+  isFrozen: boolean,
+): Promise<void> {
   return send(ctx, to, 'Your data is erased', [
     `Your data is erased, and leaves our backups within ${BACKUP_KEEP_DAYS} days. Only financial records stay, with no profile.`,
-    left.pending > 0 && `A payout of ${worthOf(ctx, left.pending)} is waiting to go to your bank account.`,
-    left.available > 0 && `We owe you ${worthOf(ctx, left.available)}. Claim it at ${ctx.publicUrl()}/claim`,
     `Keep your receipt: ${receipt}.`,
+    ...describeCoinsLeft(ctx, left, isFrozen),
   ]);
 }

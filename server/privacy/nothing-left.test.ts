@@ -15,6 +15,8 @@ import { joinGroups, keepAccount, post, report } from './testing/social-life';
 /** Writes that the leaver's story does not make, each with why it can leave nothing of theirs. */
 const EXEMPT: Partial<Record<CallName, string>> = {
   'POST /admin/cashouts/already-paid': 'It works only after a restore, and stores what marking a cashout paid does.',
+  'POST /admin/users/:id/missing-payouts': 'It works only after a restore, and files its text under the account.',
+  'POST /admin/payments/:id/dismiss': 'It needs a faulty gateway, and files its reason under the account.',
   'POST /admin/payouts/resume': 'It concerns the whole service, and takes no text.',
   'POST /admin/deletions': 'It makes the same request as DELETE /me, and files its reason under the account.',
   'POST /admin/deletions/:id/settle': 'It comes after erasure, and stores only a bank reference.',

@@ -41,7 +41,7 @@ export function privacyRoutes(routes: Routes, parts: PersonalData[]): void {
     reply: async (_ctx, _input, count) => ({ appliedCount: Number(count) }),
   });
   routes.write('POST /admin/deletions/:id/settle', {
-    act: (ctx, { params, body }) => settleOwed(ctx, params.id, body),
+    act: (ctx, { params, body }) => settleOwed(ctx, parts, params.id, body),
     reply: (ctx, { params }) => viewDeletion(ctx, params.id),
   });
 }

@@ -5,6 +5,7 @@ import { HOUSE } from '../ledger/house-accounts';
 import { post } from '../ledger/post';
 import { lockBalance } from '../ledger/wallets';
 import type { UserContext } from '../platform/context';
+import type { PersonalData } from '../platform/personal-data';
 import { conflict, forbidden, notFound } from '../platform/refusal';
 import { requirePayoutsRunning } from '../wallet/cashouts/move-cashouts';
 import { contactHashOf, reviewContactHash } from './contact-hashes';
@@ -15,6 +16,7 @@ import { deletions } from './tables';
 /** `coins` is what the operator saw and paid, so a stale screen cannot write off a later credit or pay twice. */
 export async function settleOwed(
   ctx: UserContext,
+  parts: PersonalData[],
   id: string,
   { coins, reference }: BodyOf<'POST /admin/deletions/:id/settle'>,
 ): Promise<void> {
@@ -38,5 +40,5 @@ export async function settleOwed(
 
   await post(ctx, { transfers: [{ from: userId, to: HOUSE.paidOut, coins, reason: 'owedPaid', refId: id }] });
   await logAdminActions(ctx, [{ action: 'Paid what was owed', userId, targetId: id, reason: reference }]);
-  await reviewContactHash(ctx, userId);
+  await reviewContactHash(ctx, parts, userId);
 }

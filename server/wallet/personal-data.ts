@@ -1,5 +1,7 @@
 import { countOf } from '@vouch/contract/rules/text';
-import { and, count, eq, inArray, isNotNull, sum } from 'drizzle-orm';
+import { DAY_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
+import { and, count, eq, gt, inArray, isNotNull, or, sum } from 'drizzle-orm';
+import { isFrozen } from '../accounts/freeze';
 import type { Context } from '../platform/context';
 import { onlyRow } from '../platform/database/queries';
 import { exportRows, type PersonalData, type PreviewLine } from '../platform/personal-data';
@@ -10,6 +12,9 @@ import { listPending } from './payments/payment-rows';
 import { bankAccounts, cashouts, payments, payoutBatches, walletDevices, walletPins } from './tables';
 import { viewSecurity } from './view-wallet';
 import { worthOf } from './worth';
+
+/** A bank can send a payout back for this long. */
+const BOUNCE_SECONDS = 30 * DAY_SECONDS;
 
 async function preview(ctx: Context, userId: string): Promise<PreviewLine[]> {
   const { hasPin, bank } = await viewSecurity(ctx, userId);
@@ -22,6 +27,7 @@ async function preview(ctx: Context, userId: string): Promise<PreviewLine[]> {
       .from(cashouts)
       .where(and(own, inArray(cashouts.state, ['requested', 'approved']))),
   );
+  const openWorth = worthOf(ctx, Number(open.coins));
   const lines: (PreviewLine | false)[] = [
     topUps > 0 && {
       fate: 'ends',
@@ -33,7 +39,9 @@ async function preview(ctx: Context, userId: string): Promise<PreviewLine[]> {
     open.count > 0 && {
       fate: 'kept',
       title: `${countOf(open.count, 'cashout')} under way`,
-      detail: `${worthOf(ctx, Number(open.coins))} still go to your bank. If it returns them, they are owed to you.`,
+      detail: (await isFrozen(ctx, userId))
+        ? `${openWorth} wait while your account is frozen. Ask support about them, with your receipt.`
+        : `${openWorth} still go to your bank. If it returns them, they are owed to you.`,
     },
     all > 0 && {
       fate: 'kept',
@@ -65,6 +73,14 @@ async function erase(ctx: Context, userId: string): Promise<void> {
     .where(and(eq(payments.userId, userId), isNotNull(payments.checkoutUrl)));
 }
 
+async function mayCreditLater({ db, now }: Context, userId: string): Promise<boolean> {
+  const isNewlyPaid = and(eq(cashouts.state, 'paid'), gt(cashouts.paidAt, secondsAfter(now, -BOUNCE_SECONDS)));
+  const mayBounce = and(eq(cashouts.userId, userId), or(eq(cashouts.state, 'approved'), isNewlyPaid));
+  const isStillAwaited = and(eq(payments.state, 'cancelled'), gt(payments.expiresAt, now));
+  const mayArrive = and(eq(payments.userId, userId), or(eq(payments.state, 'mismatched'), isStillAwaited));
+  return (await db.$count(cashouts, mayBounce)) + (await db.$count(payments, mayArrive)) > 0;
+}
+
 /** A token alone can fetch the export, so it shows no more of the account than the app does. */
 async function* exportBank(ctx: Context, userId: string): AsyncIterable<object> {
   const bank = await viewBank(ctx, userId);
@@ -81,6 +97,7 @@ export const walletPersonalData: PersonalData = {
   preview,
   windDown,
   erase,
+  mayCreditLater,
   exports: {
     'bank-account': exportBank,
     'biometric-devices': exportRows(walletDevices.userId, walletDevices.id, {

@@ -59,6 +59,8 @@ export const payments = pgTable(
     state: text({ enum: PAYMENT_STATES }).notNull().default('pending'),
     coins: amount().notNull(),
     receivedCoins: amount(),
+    /** What the gateway says that it charged, when that is not what was asked for: "12.49 EUR". */
+    reportedCharge: text(),
     reference: text().notNull().unique(),
     checkoutUrl: text(),
     createdAt: moment().notNull(),

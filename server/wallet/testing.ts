@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { Webhook } from 'standardwebhooks';
+import { DEMO_CARD_SECRET } from '../demo/settings';
 import { type Client, type Demo, TEST_PIN } from '../testing/client';
 
 export const TEST_IBAN = 'DE89370400440532013000';
@@ -31,4 +34,29 @@ export async function finishCheckout(checkoutUrl: string, outcome: 'approve' | '
     redirect: 'manual',
   });
   if (response.status !== 303) throw new Error(`The checkout page answered ${response.status}`);
+}
+
+export function resultOf(payment: { id: string; coins: number }, changes = {}) {
+  const result = { type: 'payment.succeeded', paymentId: payment.id, amountCents: payment.coins, currency: 'USD' };
+  return JSON.stringify({ ...result, ...changes }, null, 1);
+}
+
+/** Reports as a gateway does, and gives the status. */
+export async function postCardResult(
+  demo: Demo,
+  body: string,
+  { secret = DEMO_CARD_SECRET, sentAt = new Date(), signed = body } = {},
+) {
+  const id = randomUUID();
+  const response = await demo.visitor.fetch('/hooks/card', {
+    method: 'POST',
+    body,
+    headers: {
+      'content-type': 'application/json',
+      'webhook-id': id,
+      'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1000)),
+      'webhook-signature': new Webhook(secret).sign(id, sentAt, signed),
+    },
+  });
+  return response.status;
 }

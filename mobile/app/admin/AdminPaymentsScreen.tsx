@@ -15,13 +15,14 @@ import { usePaged } from '@/hooks/usePaged';
 
 const STATES: Choice<DeskPayment['state']>[] = [
   { value: 'pending', label: 'To confirm' },
+  { value: 'mismatched', label: 'Wrong amount' },
   { value: 'paid', label: 'Received' },
   { value: 'reversed', label: 'Reversed' },
 ];
 
 export function AdminPaymentsScreen({ route }: ScreenProps<'AdminPayments'>): ReactElement {
   const userId = route.params?.userId;
-  const [state, setState] = useState<DeskPayment['state']>(userId ? 'paid' : 'pending');
+  const [state, setState] = useState<DeskPayment['state']>(route.params?.state ?? (userId ? 'paid' : 'pending'));
   const [typed, setTyped] = useState('');
   const [confirming, setConfirming] = useState<DeskPayment>();
   const q = useDebounced(typed.trim());
@@ -60,7 +61,11 @@ export function AdminPaymentsScreen({ route }: ScreenProps<'AdminPayments'>): Re
           )
         }
       />
-      <Sheet isOpen={!!confirming} title="Confirm a transfer" onClose={stopConfirming}>
+      <Sheet
+        isOpen={!!confirming}
+        title={confirming?.method === 'card' ? 'Check a card charge' : 'Confirm a transfer'}
+        onClose={stopConfirming}
+      >
         {confirming && <ConfirmTransfer payment={confirming} onDone={stopConfirming} />}
       </Sheet>
     </Screen>

@@ -36,8 +36,10 @@ export function AdminScreen(): ReactElement {
                 icon="card-outline"
                 label="Payments"
                 detail="Confirm or reverse top-ups"
-                right={<Waiting count={waiting.pendingTransfers} />}
-                onPress={() => openScreen('AdminPayments')}
+                right={<Waiting count={waiting.pendingTransfers + waiting.mismatchedCharges} />}
+                onPress={() =>
+                  openScreen('AdminPayments', waiting.mismatchedCharges > 0 ? { state: 'mismatched' } : undefined)
+                }
               />
               <Row icon="sparkles-outline" label="Creator pool" onPress={() => openScreen('AdminPool')} />
             </Group>

@@ -3,6 +3,7 @@ import type { ScreenProps } from '@/app/navigation/navigate';
 import { AccountActions } from '@/components/admin/AccountActions';
 import { AccountFacts } from '@/components/admin/AccountFacts';
 import { LedgerRow } from '@/components/admin/LedgerRow';
+import { MissingPayout } from '@/components/admin/MissingPayout';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { PagedList } from '@/components/PagedList';
@@ -26,6 +27,7 @@ export function AdminUserScreen({ route }: ScreenProps<'AdminUser'>): ReactEleme
               {(loaded) => (
                 <>
                   <AccountFacts account={loaded} wallet={wallet} />
+                  <MissingPayout userId={loaded.id} />
                   <AccountActions account={loaded} />
                 </>
               )}

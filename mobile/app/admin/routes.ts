@@ -1,11 +1,12 @@
 import type { CashoutState } from '@vouch/contract/rules/cashouts';
+import type { PaymentState } from '@vouch/contract/rules/wallet';
 import type { Paths } from '@/app/navigation/area';
 
 export type AdminParams = {
   Admin: undefined;
   AdminCashouts: { state?: CashoutState; userId?: string; batchId?: string } | undefined;
   AdminBatches: undefined;
-  AdminPayments: { userId?: string } | undefined;
+  AdminPayments: { userId?: string; state?: PaymentState } | undefined;
   AdminUsers: undefined;
   AdminUser: { id: string };
   AdminAudit: { userId?: string } | undefined;

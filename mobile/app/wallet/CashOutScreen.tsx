@@ -53,8 +53,8 @@ export function CashOutScreen(): ReactElement {
           <Card>
             <Fact isTotal label="Available" value={money.withWorth(availableCoins)} />
             <Fact label="Minimum" value={money.withWorth(minimumCoins)} />
-            <Fact label="Most in 24 hours" value={money.coins(dailyCoins)} />
-            {leftTodayCoins < dailyCoins && <Fact label="Left of that" value={money.coins(leftTodayCoins)} />}
+            <Fact label="24-hour limit" value={money.withWorth(dailyCoins)} />
+            {leftTodayCoins < dailyCoins && <Fact label="Left of that" value={money.withWorth(leftTodayCoins)} />}
             <Fact label="Usually paid" value={`Within ${countOf(waitDays, 'day')}`} />
           </Card>
         )}

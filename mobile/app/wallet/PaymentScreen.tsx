@@ -20,6 +20,7 @@ const METHOD_NAMES = { card: 'Card', bank: 'Bank transfer', play: 'Play money' }
 
 const STATES = {
   pending: { label: 'Waiting for your payment', tone: 'coin' },
+  mismatched: { label: 'Being checked', tone: 'coin' },
   paid: { label: 'Paid', tone: 'success' },
   declined: { label: 'Card declined', tone: 'danger' },
   cancelled: { label: 'Cancelled', tone: 'neutral' },
@@ -28,16 +29,18 @@ const STATES = {
 
 const NOTES: Partial<Record<Payment['state'], string>> = {
   pending: 'The card page opens in your browser, and we never see your card. The result shows here by itself.',
+  mismatched: 'Your card was charged another amount than we asked for. We will credit or refund it, and tell you.',
   declined: 'Nothing was charged.',
   cancelled: 'If your money still arrives, it is added to your wallet.',
   reversed: 'The money was taken back, so the coins were too.',
 };
 
 function Receipt({ payment }: { payment: Payment }): ReactElement {
-  const { state, method, coins, receivedCoins, reference, createdAt, paidAt, reversedAt } = payment;
+  const { state, method, coins, receivedCoins, reportedCharge, reference, createdAt, paidAt, reversedAt } = payment;
   const money = useMoney();
   const awaitsTransfer = state === 'pending' && method === 'bank';
-  const note = NOTES[state];
+  const note =
+    reportedCharge && state === 'cancelled' ? 'We checked this charge, and added no coins for it.' : NOTES[state];
   return (
     <>
       <Card>
@@ -45,6 +48,7 @@ function Receipt({ payment }: { payment: Payment }): ReactElement {
           <Badge {...STATES[state]} />
         </Amount>
         <Fact label="Method" value={METHOD_NAMES[method]} />
+        {!!reportedCharge && <Fact label="Charged" value={reportedCharge} />}
         <Fact label="Started" value={formatDateTime(createdAt)} />
         {!!paidAt && <Fact label="Arrived" value={formatDateTime(paidAt)} />}
         {!!reversedAt && <Fact label="Reversed" value={formatDateTime(reversedAt)} />}

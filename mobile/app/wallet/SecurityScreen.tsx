@@ -20,7 +20,7 @@ export function SecurityScreen(): ReactElement {
               <Row
                 icon="keypad-outline"
                 label={security.hasPin ? 'Reset your PIN' : 'Set a PIN'}
-                value={security.hasPin ? 'On' : 'Off'}
+                detail={security.hasPin ? 'Your PIN is on' : undefined}
                 onPress={() => openScreen('SetPin')}
               />
             </Group>

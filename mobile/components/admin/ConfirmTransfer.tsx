@@ -8,12 +8,13 @@ import { Notice, Problem } from '@/components/Notice';
 import { useMoney } from '@/hooks/useConfig';
 import { useForm } from '@/hooks/useForm';
 import { useWrite } from '@/hooks/useWrite';
+import { askReason } from '@/stores/dialog';
 import { toast } from '@/stores/toast';
 
 /** The amount is not filled in ahead: it must come from the statement, not from what the user announced. */
 export function ConfirmTransfer({ payment, onDone }: { payment: DeskPayment; onDone: () => void }): ReactElement {
   const money = useMoney();
-  const { id, user, reference, coins } = payment;
+  const { id, user, reference, coins, reportedCharge } = payment;
   const confirm = useWrite('POST /admin/payments/:id/confirm', {
     inline: true,
     onSuccess: (_payment, { body }) => {
@@ -21,15 +22,29 @@ export function ConfirmTransfer({ payment, onDone }: { payment: DeskPayment; onD
       onDone();
     },
   });
+  const dismiss = useWrite('POST /admin/payments/:id/dismiss', { onSuccess: () => toast('Dismissed, with no coins.') });
   const form = useForm({ receivedCoins: parsePrice }, { write: confirm });
   const cents = parsePrice(form.values.receivedCoins).value;
   const submit = form.submit((body) => confirm.run({ params: { id }, body }));
+
+  async function askToDismiss(): Promise<void> {
+    onDone();
+    const reason = await askReason({
+      title: 'Add no coins for this charge?',
+      message: `Refund it at your card processor first. ${user.displayName} sees your reason.`,
+      suggestions: ['Refunded to your card', 'Your card was not charged'],
+      confirmLabel: 'Dismiss the charge',
+    });
+    if (reason) await dismiss.run({ params: { id }, body: { reason } });
+  }
+
   return (
     <>
       <Fact label="From" value={user.displayName} />
       <Fact label="Reference" value={reference} />
       <Fact label="Announced" value={money.worth(coins)} />
-      <PriceField label="Amount received" hint="As your bank statement shows it" {...form.field('receivedCoins')} />
+      {!!reportedCharge && <Fact label="The gateway reports" value={reportedCharge} />}
+      <PriceField label="Amount received" hint="As your statement shows it" {...form.field('receivedCoins')} />
       {!!cents && cents !== coins && (
         <Notice
           tone="coin"
@@ -42,6 +57,7 @@ export function ConfirmTransfer({ payment, onDone }: { payment: DeskPayment; onD
         isBusy={confirm.isBusy}
         onPress={submit}
       />
+      {!!reportedCharge && <MoneyButton variant="grey" label="I refunded it instead" onPress={askToDismiss} />}
     </>
   );
 }

@@ -15,6 +15,7 @@ function openAtDesk({ source, refId: id, userId, state }: CoinTxn): void {
     order: () => openScreen('AdminOrders'),
     collab: () => openScreen('PostDetail', { id }),
     pool: () => openScreen('AdminPool'),
+    restore: () => openScreen('AdminAudit', { userId }),
   })[source]();
 }
 

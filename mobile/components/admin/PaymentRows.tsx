@@ -14,6 +14,7 @@ const METHODS = { bank: 'Bank transfer', card: 'Card', play: 'Play coins' };
 
 const STATES: Record<DeskPayment['state'], { label: string; tone: Tone }> = {
   pending: { label: 'Waiting', tone: 'coin' },
+  mismatched: { label: 'Wrong amount', tone: 'danger' },
   paid: { label: 'Received', tone: 'success' },
   declined: { label: 'Declined', tone: 'neutral' },
   cancelled: { label: 'Cancelled', tone: 'neutral' },
@@ -33,11 +34,12 @@ function Reference({ payment }: { payment: DeskPayment }): ReactElement {
   return <TwoLines first={reference} second={second} />;
 }
 
-function State({ payment: { state, lostCoins } }: { payment: DeskPayment }): ReactElement {
+function State({ payment: { state, lostCoins, reportedCharge } }: { payment: DeskPayment }): ReactElement {
   const money = useMoney();
   return (
     <View className="gap-0.5">
       <Badge {...STATES[state]} />
+      {state === 'mismatched' && <Text variant="meta">Charged {reportedCharge}</Text>}
       {lostCoins > 0 && <Text variant="meta">{money.worth(lostCoins)} lost</Text>}
     </View>
   );
@@ -55,6 +57,9 @@ function Action({ payment, onConfirm, onReverse }: RowProps): ReactElement | nul
         onPress={() => onReverse(payment)}
       />
     );
+  }
+  if (state === 'mismatched') {
+    return <MoneyButton capsule label="Check" aria-label={`Check ${reference}`} onPress={() => onConfirm(payment)} />;
   }
   // Money can still arrive for a transfer that was cancelled.
   if (method !== 'bank' || state === 'reversed') return null;

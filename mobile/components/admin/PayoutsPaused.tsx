@@ -8,7 +8,7 @@ import { useWrite } from '@/hooks/useWrite';
 import { formatDateTime } from '@/lib/dates';
 import { toast } from '@/stores/toast';
 
-const PAUSE_LOOK = { tone: 'coin', icon: 'pause-circle-outline', title: 'Payouts are paused' } as const;
+export const PAUSE_LOOK = { tone: 'coin', icon: 'pause-circle-outline', title: 'Payouts are paused' } as const;
 
 export function PausedNotice(): ReactElement {
   return (

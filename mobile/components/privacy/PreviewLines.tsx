@@ -5,7 +5,11 @@ import { Group, Row } from '@/components/Group';
 import type { IconName } from '@/components/Icon';
 import { formatDate } from '@/lib/dates';
 
-const ICONS: Record<Fate, IconName> = { ends: 'stop-circle-outline', erased: 'trash-outline', kept: 'archive-outline' };
+const ICONS: Record<Fate, IconName> = {
+  ends: 'close-circle-outline',
+  erased: 'trash-outline',
+  kept: 'archive-outline',
+};
 
 export function PreviewLines({ preview: { lines, purgeAt } }: { preview: DeletionPreview }): ReactElement[] {
   return FATES.map((fate) => (

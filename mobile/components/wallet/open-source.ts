@@ -13,5 +13,7 @@ const SCREENS = {
 /** Opens what coins moved for, or are held for. */
 export function openSource(source: TransferSource, id: string): void {
   if (source === 'pool') openScreen('CreatorEarnings');
+  // Only its notice explains a payout that was recorded after a restore.
+  else if (source === 'restore') openScreen('Activity');
   else openScreen(SCREENS[source], { id });
 }

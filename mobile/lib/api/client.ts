@@ -20,11 +20,6 @@ interface CallOptions {
 
 const readJson = (response: Response): Promise<unknown> => response.json();
 
-/** The first attempt under this key is still running. */
-function isStillRunning(error: ApiError): boolean {
-  return error.status === 409 && /progress|running/.test(error.code);
-}
-
 /** These refusals are made before the server looks at the key, so they say nothing of an earlier attempt. */
 function isTurnedAwayEarly({ status, code, field }: ApiError): boolean {
   return [401, 403, 429].includes(status) || /(^|_)(pin|code|device)/.test(`${code}_${field}`);
@@ -34,7 +29,7 @@ async function sendWithKey(name: string, request: AnyRequest, key: string): Prom
   try {
     return await send(name, request, readJson, key);
   } catch (error) {
-    throw error instanceof ApiError && (!error.isRefusal || isStillRunning(error)) ? unconfirmed(error.status) : error;
+    throw error instanceof ApiError && !error.isRefusal ? unconfirmed(error.status) : error;
   }
 }
 

@@ -27,8 +27,8 @@ interface Attempt extends UnresolvedWrite {
 const stored = createAccountStore<UnresolvedWrite[]>('unresolved-writes', []);
 const useKeysInFlight = create<string[]>(() => []);
 
-/** Kept in memory only, so that a corrected bank number is never taken for a repeat. */
-const bankNumbersByKey = new Map<string, string>();
+/** Kept in memory only, so that a corrected bank number or another new PIN is never taken for a repeat. */
+const chosenSecretsByKey = new Map<string, string>();
 
 /** Writes that Retry was pressed for. Another tab or screen may have resolved one, and dropped its stored key. */
 const resumedByKey = new Map<string, UnresolvedWrite>();
@@ -50,25 +50,32 @@ function withoutSecrets(name: string, { params, query, body = {} }: AnyRequest):
   return { params, query, body: Object.fromEntries(kept.sort(([a], [b]) => a.localeCompare(b))) };
 }
 
+/** The secrets that a request asks to have saved, as opposed to those that only confirm it. */
+function chosenSecretsOf(name: WriteName, { body = {} }: AnyRequest): string {
+  return (name === 'PUT /wallet/pin' ? ['pin'] : BANK_FIELDS).map((field) => body[field] ?? '').join('');
+}
+
 /** Finds the key of the same unresolved request, or makes one, and has it stored before anything is sent. */
 export async function beginWrite(name: WriteName, fullRequest: AnyRequest): Promise<Attempt> {
   const request = withoutSecrets(name, fullRequest);
-  const bankNumbers = BANK_FIELDS.map((field) => fullRequest.body?.[field] ?? '').join('');
+  const chosenSecrets = chosenSecretsOf(name, fullRequest);
   const fresh: UnresolvedWrite = { key: randomKey(), name, request, sentAtMs: Date.now() };
   let chosen = fresh;
   await stored.update((writes) => {
     const live = writes.filter(({ sentAtMs }) => fresh.sentAtMs - sentAtMs < KEY_LIFE_MS);
+    // Whoever asks for a code afresh wants a new one, and a replay would send none.
+    const repeatable = name === 'POST /me/code' ? [] : live;
     chosen =
-      [...resumedByKey.values(), ...live].find(
+      [...resumedByKey.values(), ...repeatable].find(
         (write) =>
           write.name === name &&
           JSON.stringify(write.request) === JSON.stringify(request) &&
-          (bankNumbersByKey.get(write.key) ?? '') === bankNumbers,
+          (chosenSecretsByKey.get(write.key) ?? '') === chosenSecrets,
       ) ?? fresh;
     useKeysInFlight.setState((keys) => [...keys, chosen.key], true);
     return live.some(({ key }) => key === chosen.key) ? live : [...live, chosen];
   });
-  if (bankNumbers) bankNumbersByKey.set(chosen.key, bankNumbers);
+  if (chosenSecrets) chosenSecretsByKey.set(chosen.key, chosenSecrets);
   return { ...chosen, isRepeat: chosen !== fresh };
 }
 
@@ -87,7 +94,7 @@ function dropWrites(isDropped: (write: UnresolvedWrite) => boolean): Promise<voi
 
 export async function endWrite(attempt: Attempt, outcome: 'succeeded' | 'refused' | 'unknown'): Promise<void> {
   if (outcome !== 'unknown') {
-    bankNumbersByKey.delete(attempt.key);
+    chosenSecretsByKey.delete(attempt.key);
     await dropWrites((write) => write.key === attempt.key || (outcome === 'succeeded' && isOvertaken(write, attempt)));
   }
   useKeysInFlight.setState((keys) => keys.filter((key) => key !== attempt.key), true);

@@ -3,8 +3,6 @@ import { CASHOUT_FLAG_LABELS } from '@vouch/contract/rules/desk';
 import { asc } from 'drizzle-orm';
 import type { Context, UserContext } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/queries';
-import { readDeployment } from '../../platform/deployment';
-import { conflict } from '../../platform/refusal';
 import { moveCashouts } from '../../wallet/cashouts/move-cashouts';
 import { toCashout } from '../../wallet/cashouts/view-cashouts';
 import { cashouts } from '../../wallet/tables';
@@ -18,14 +16,6 @@ export async function approveCashouts(ctx: UserContext, ids: string[]): Promise<
     return labels.length > 0 ? `Chosen despite: ${labels.join('; ')}` : 'No flags';
   };
   await moveCashouts(ctx, 'approve', ids, { whyOf });
-}
-
-/** A restore can put a cashout that the bank has paid back in the queue. At any other time, approval comes first. */
-export async function recordAlreadyPaid(ctx: UserContext, ids: string[], reference: string): Promise<void> {
-  if (!(await readDeployment(ctx)).payoutsPausedAt) {
-    throw conflict('payouts_running', 'That is only for the pause after a restore. Approve the cashouts first.');
-  }
-  await moveCashouts(ctx, 'reconcile', ids, { reference });
 }
 
 export async function viewDecided(

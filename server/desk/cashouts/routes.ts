@@ -1,6 +1,7 @@
 import { done, type Routes } from '../../platform/http/routes';
 import { moveCashouts } from '../../wallet/cashouts/move-cashouts';
-import { approveCashouts, recordAlreadyPaid, viewDecided } from './decide-cashouts';
+import { recordAlreadyPaid, recordMissingPayout } from './after-restore';
+import { approveCashouts, viewDecided } from './decide-cashouts';
 import { listQueue } from './list-queue';
 import { listUnflagged } from './list-unflagged';
 import { resumePayouts } from './resume-payouts';
@@ -27,6 +28,10 @@ export function queueRoutes(routes: Routes): void {
   routes.write('POST /admin/cashouts/already-paid', {
     act: (ctx, { body }) => recordAlreadyPaid(ctx, body.ids, body.reference),
     reply: viewDecided,
+  });
+  routes.write('POST /admin/users/:id/missing-payouts', {
+    act: (ctx, { params, body }) => recordMissingPayout(ctx, params.id, body),
+    reply: done,
   });
   routes.write('POST /admin/payouts/resume', { act: resumePayouts, reply: done });
 }

@@ -114,7 +114,7 @@ export async function trade({ leaver, admin, ben, cat, uploadImage }: Cast) {
   await review(leaver, 'listing', bens, mark('review'));
   await leaver.call('DELETE /reviews/:id', on(await review(leaver, 'business', ben, mark('review'))));
   await review(cat, 'listing', bens, stays('review'));
-  await review(cat, 'listing', own, mark('about'));
-  await review(cat, 'user', leaver, mark('about'));
+  await review(cat, 'listing', own, stays('review'));
+  await review(cat, 'user', leaver, stays('review'));
   return bens;
 }

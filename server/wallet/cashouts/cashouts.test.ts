@@ -31,6 +31,8 @@ test('the minimum is named first, then the bank, then the PIN', async () => {
     await refusedCashout(linked, 1001),
   ];
   expect(refusals.map(({ code }) => code)).toEqual(['below_minimum', 'bank_needed', 'wrong_pin', 'not_enough_coins']);
+  expect((await refusedCashout(linked, 499, '12')).code).toBe('below_minimum');
+  expect((await refusedCashout(linked, 500, '12')).message).toBe('The PIN has six digits.');
 });
 
 test('a requested cashout is a pending debit that cannot be spent, until its owner cancels it', async () => {

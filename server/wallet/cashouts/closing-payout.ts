@@ -1,6 +1,7 @@
 import type { BankDetails } from '@vouch/contract/rules/bank';
 import { ERASURE_WAIT_DAYS } from '@vouch/contract/rules/privacy';
-import { and, eq, gte, isNotNull, sql, sum } from 'drizzle-orm';
+import { and, eq, gte, sql, sum } from 'drizzle-orm';
+import { isFrozen } from '../../accounts/freeze';
 import { users } from '../../accounts/tables';
 import { lockBalance } from '../../ledger/wallets';
 import type { Context } from '../../platform/context';
@@ -9,10 +10,6 @@ import { findBank } from '../bank/bank-account';
 import { sealPayee } from '../bank/payee';
 import { cashouts } from '../tables';
 import { openCashout } from './open-cashout';
-
-async function isFrozen(ctx: Context, userId: string): Promise<boolean> {
-  return (await ctx.db.$count(users, and(eq(users.id, userId), isNotNull(users.frozenReason)))) > 0;
-}
 
 /** What the bank sent back after the deletion request is owed, and is not sent to that bank again unasked. */
 async function countBouncedSinceRequest(ctx: Context, userId: string): Promise<number> {

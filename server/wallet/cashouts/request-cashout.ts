@@ -1,3 +1,4 @@
+import { parseSixDigits } from '@vouch/contract/rules/accounts';
 import { CASHOUT_LIMITS, findCashoutProblem } from '@vouch/contract/rules/cashouts';
 import { secondsAfter } from '@vouch/contract/rules/time';
 import { and, eq, gt, ne, sum } from 'drizzle-orm';
@@ -5,9 +6,9 @@ import { notify } from '../../activity/notify';
 import { lockBalance } from '../../ledger/wallets';
 import type { UserContext } from '../../platform/context';
 import { onlyRow } from '../../platform/database/queries';
-import { conflict } from '../../platform/refusal';
+import { conflict, invalid } from '../../platform/refusal';
 import { findBank } from '../bank/bank-account';
-import { type Confirmation, requireConfirmation } from '../pin/confirmation';
+import { checkConfirmation, type Confirmation, type Proof, requireConfirmation } from '../pin/confirmation';
 import { cashouts } from '../tables';
 import { cashoutNotice } from './notices';
 import { openCashout } from './open-cashout';
@@ -19,6 +20,15 @@ export async function countLeftToday(ctx: UserContext): Promise<number> {
     .from(cashouts)
     .where(and(eq(cashouts.userId, ctx.user.id), gt(cashouts.createdAt, windowStart), ne(cashouts.state, 'rejected')));
   return CASHOUT_LIMITS.dailyCoins - Number(onlyRow(rows).coins);
+}
+
+/** A PIN that is not six digits is a complaint like any other, which waits its turn and costs no try. */
+export async function checkTypedProof(ctx: UserContext, { pin, deviceSecret }: Proof): Promise<Confirmation> {
+  const typed = pin ? parseSixDigits(pin, 'PIN') : undefined;
+  const confirmation = await checkConfirmation(ctx, { pin: typed?.value, deviceSecret });
+  return typed?.problem
+    ? { ...confirmation, complaint: invalid('invalid_request', typed.problem, 'pin') }
+    : confirmation;
 }
 
 export async function requestCashout(ctx: UserContext, coins: number, confirmation: Confirmation): Promise<string> {

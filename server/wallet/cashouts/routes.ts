@@ -1,13 +1,12 @@
 import { readHoldings } from '../../ledger/wallets';
 import type { Routes } from '../../platform/http/routes';
-import { checkConfirmation } from '../pin/confirmation';
 import { moveCashouts } from './move-cashouts';
-import { countLeftToday, requestCashout } from './request-cashout';
+import { checkTypedProof, countLeftToday, requestCashout } from './request-cashout';
 import { listCashouts, viewCashout } from './view-cashouts';
 
 export function cashoutRoutes(routes: Routes): void {
   routes.write('POST /cashouts', {
-    prepare: (ctx, { body }) => checkConfirmation(ctx, body),
+    prepare: (ctx, { body }) => checkTypedProof(ctx, body),
     act: (ctx, { body }, confirmation) => requestCashout(ctx, body.coins, confirmation),
     reply: (ctx, _input, id) => viewCashout(ctx, id),
   });

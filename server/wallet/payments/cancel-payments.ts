@@ -22,7 +22,8 @@ export async function cancelPending(ctx: Context, chosen: SQL): Promise<PaymentR
 export async function cancelOwnPayment(ctx: UserContext, id: string): Promise<void> {
   const payment = await lockPayment(ctx, id);
   if (payment.userId !== ctx.user.id) throw notFound('payment');
-  if (isSettled(payment)) throw conflict('wrong_payment_state', 'That payment has already arrived.');
+  if (isSettled(payment) || payment.state === 'mismatched')
+    throw conflict('wrong_payment_state', 'That payment has already arrived.');
   await cancelPending(ctx, eq(payments.id, id));
 }
 

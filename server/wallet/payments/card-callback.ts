@@ -1,4 +1,4 @@
-import { formatMoney } from '@vouch/contract/rules/coins';
+import { formatCurrencyUnits, formatMoney } from '@vouch/contract/rules/coins';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { Webhook } from 'standardwebhooks';
@@ -6,7 +6,7 @@ import { notify } from '../../activity/notify';
 import { type Context, contextOf } from '../../platform/context';
 import { transact } from '../../platform/database/transact';
 import { done, type Routes } from '../../platform/http/routes';
-import { conflict, forbidden, invalid, notFound } from '../../platform/refusal';
+import { forbidden, invalid, notFound } from '../../platform/refusal';
 import { type PaymentRow, payments } from '../tables';
 import type { CardOrders } from './card-orders';
 import { CALLBACK_PATH, cardHookOf, CardResult } from './gateway';
@@ -43,17 +43,26 @@ async function decline(ctx: Context, { id, userId, coins, state }: PaymentRow): 
   await notify(ctx, [{ userId, text, subjectType: 'payment', subjectId: id }]);
 }
 
+/** A card was charged, so the money must not be forgotten, but a faulty adapter must not mint coins either. */
+async function setAside(ctx: Context, payment: PaymentRow, { amountCents, currency }: CardResult): Promise<void> {
+  if (payment.reportedCharge !== null) return;
+  const { id, userId } = payment;
+  const reportedCharge = `${formatCurrencyUnits(amountCents)} ${currency}`;
+  await ctx.db.update(payments).set({ state: 'mismatched', reportedCharge }).where(eq(payments.id, id));
+  const text =
+    'Your card was charged another amount than we asked for. We are checking it, and will credit or refund it.';
+  await notify(ctx, [{ userId, text, subjectType: 'payment', subjectId: id }]);
+  ctx.log.warn({ paymentId: id, reportedCharge }, 'A card charge is not what was asked for, and waits in Admin');
+}
+
 /** Success is final and counts once, so results may come twice, late or in any order. */
 async function applyResult(ctx: Context, orders: CardOrders, result: CardResult): Promise<void> {
   const payment = await lockPayment(ctx, result.paymentId);
   const { id, method, coins, orderId } = payment;
   if (method !== 'card') throw notFound('payment');
-  if (result.amountCents !== coins || result.currency !== ctx.settings.CURRENCY) {
-    ctx.log.warn({ paymentId: id }, 'A card callback named another amount or currency, and was refused');
-    throw conflict('amount_mismatch', `That payment is for ${coins} cents in ${ctx.settings.CURRENCY}.`);
-  }
   if (result.type === 'payment.failed') return decline(ctx, payment);
   if (isSettled(payment)) return;
+  if (result.amountCents !== coins || result.currency !== ctx.settings.CURRENCY) return setAside(ctx, payment, result);
   const isTaken = orderId !== null && (await orders.takePayment(ctx, orderId, coins));
   await (isTaken ? markPaid(ctx, id, coins) : creditPayment(ctx, payment, coins));
 }

@@ -27,7 +27,7 @@ export const CardResult = z.object({
   type: z.enum(['payment.succeeded', 'payment.failed']),
   paymentId: z.guid(),
   amountCents: z.int().positive(),
-  currency: z.string().toUpperCase(),
+  currency: z.string().length(3).toUpperCase(),
 });
 export type CardResult = z.output<typeof CardResult>;
 

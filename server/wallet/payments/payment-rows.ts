@@ -7,7 +7,7 @@ import { notFound } from '../../platform/refusal';
 import { type PaymentRow, payments } from '../tables';
 
 /** No vowels, so that it spells nothing, and nothing that can be misread as another character. */
-const REFERENCE_ALPHABET = '2346789BCDFGHJKMNPQRTVWX';
+const REFERENCE_ALPHABET = '2346789BCDFGHJKMNPQRTWX';
 const REFERENCE_CHARACTERS = 11;
 
 /** Letters and digits alone, because banks drop or change anything else. */

@@ -9,6 +9,7 @@ import { RETURN_PATH } from './gateway';
 
 const HEADINGS: Record<PaymentState, string> = {
   pending: 'We are waiting to hear from your bank',
+  mismatched: 'We are checking the amount that was charged',
   paid: 'Your payment arrived',
   declined: 'Your card was declined',
   cancelled: 'This payment was cancelled',
