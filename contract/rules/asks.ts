@@ -1,6 +1,6 @@
 import type { Rejection } from './asks-states';
 import { formatCoinsWithWorth } from './coins';
-import { countOf } from './text';
+import { countOf, formatCount } from './text';
 import { DAY_SECONDS, secondsAfter } from './time';
 
 export const ASK_LIMITS = {
@@ -44,7 +44,7 @@ export interface PayRecord {
 
 export function describePayRecord({ contactAsks, paidAsks }: PayRecord): string {
   if (contactAsks === 0) return 'No pay record yet';
-  return `Paid on ${paidAsks.toLocaleString('en-US')} of ${countOf(contactAsks, 'Ask')} where they took a contact`;
+  return `Paid on ${formatCount(paidAsks)} of ${countOf(contactAsks, 'Ask')} where they took a contact`;
 }
 
 export const REJECTION_WORDS: Record<Rejection, string> = {

@@ -1,5 +1,5 @@
 import type { Parsed } from './parsed';
-import { countOf } from './text';
+import { countOf, formatCount } from './text';
 
 /** The most that one amount may be, in coins or cents. Sums of such amounts stay exact in a JavaScript number. */
 export const MAX_AMOUNT = 100_000_000;
@@ -67,5 +67,5 @@ export function parsePrice(typed: string): Parsed<number> {
     (PLAIN_OR_GROUPED.test(whole) && !(mark && whole.includes(mark)));
   if (!isReadable) return { problem: 'Use digits with at most two decimals, such as 12.50.' };
   const value = digitsOf(whole) * 100 + Number(fraction.padEnd(2, '0'));
-  return value > MAX_AMOUNT ? { problem: `The most is ${(MAX_AMOUNT / 100).toLocaleString('en-US')}.` } : { value };
+  return value > MAX_AMOUNT ? { problem: `The most is ${formatCount(MAX_AMOUNT / 100)}.` } : { value };
 }

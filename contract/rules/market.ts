@@ -1,4 +1,5 @@
 import type { Parsed } from './parsed';
+import { formatCount } from './text';
 import { DAY_SECONDS, MINUTE_SECONDS } from './time';
 
 export const LISTING_TYPES = ['product', 'service'] as const;
@@ -57,7 +58,7 @@ export function parsePercent(typed: string, least: number, most: number): Parsed
 /** Left empty, a listing has no limit. */
 export function parseStock(typed: string): Parsed<number | null> {
   const digits = typed.normalize('NFKC').trim();
-  const problem = `Enter a whole number up to ${MAX_STOCK.toLocaleString('en-US')}, or leave it empty for no limit.`;
+  const problem = `Enter a whole number up to ${formatCount(MAX_STOCK)}, or leave it empty for no limit.`;
   return digits === '' ? { value: null } : readWhole(digits, 0, MAX_STOCK, problem);
 }
 

@@ -3,9 +3,17 @@ export function countCharacters(text: string): number {
   return [...text].length;
 }
 
+// On Hermes each `toLocaleString` builds a formatter anew in native code, and a feed's card shows several counts.
+const COUNT_FORMAT = new Intl.NumberFormat('en-US');
+
+/** "1,200". */
+export function formatCount(count: number): string {
+  return COUNT_FORMAT.format(count);
+}
+
 /** "1 referral", "1,200 referrals". */
 export function countOf(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${formatCount(count)} ${count === 1 ? singular : plural}`;
 }
 
 export function shorten(text: string, maxCharacters: number): string {

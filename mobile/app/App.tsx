@@ -1,29 +1,26 @@
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import { type ReactElement, useEffect } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { DialogHost } from '@/components/DialogHost';
 import { NativeRoot } from '@/components/frame/NativeRoot';
+import { Splash } from '@/components/frame/Splash';
 import { NotLoaded } from '@/components/Loaded';
 import { ToastHost } from '@/components/ToastHost';
-import { Wordmark } from '@/components/Wordmark';
-import { fontFiles } from '@/constants/font-files';
 import { ConfigContext } from '@/hooks/useConfig';
+import { useHasFonts } from '@/hooks/useHasFonts';
 import { useRead } from '@/hooks/useRead';
 import { watchLinks } from '@/lib/opened-link';
 import { queryClient } from '@/lib/query/cache';
 import { watchConnection } from '@/stores/connection';
 import { restoreSession, useSession } from '@/stores/session';
+import { prefetchFeed } from './home/prefetch-feed';
 import { RootNavigator } from './navigation/RootNavigator';
+import { useLater } from './useLater';
 
-function Splash(): ReactElement {
-  return (
-    <View className="absolute inset-0 items-center justify-center bg-ink">
-      <Wordmark large />
-    </View>
-  );
+function Dialogs(): ReactElement | undefined {
+  const { parts } = useLater();
+  return parts && <parts.DialogHost />;
 }
 
 /** A signed-in start has the config saved, so it waits for no call here. */
@@ -39,7 +36,7 @@ function Configured(): ReactElement {
   return (
     <ConfigContext value={config.data}>
       <RootNavigator />
-      <DialogHost />
+      <Dialogs />
       <ToastHost />
     </ConfigContext>
   );
@@ -47,13 +44,13 @@ function Configured(): ReactElement {
 
 export function App(): ReactElement | null {
   const isRestored = useSession((session) => session.isRestored);
-  const [areFontsLoaded, fontError] = useFonts(fontFiles);
+  const hasFonts = useHasFonts();
   useEffect(() => watchConnection(), []);
   useEffect(() => watchLinks(), []);
   useEffect(() => void restoreSession(), []);
+  useEffect(prefetchFeed, [isRestored]);
 
-  // A browser swaps fonts in as they arrive. A phone would keep the fallback in text that it has already drawn.
-  if (!isRestored || !(areFontsLoaded || fontError || Platform.OS === 'web')) return null;
+  if (!isRestored || !hasFonts) return null;
   return (
     <NativeRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

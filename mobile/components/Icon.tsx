@@ -5,7 +5,7 @@ import { type Color, colors } from '@/constants/tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: Color;

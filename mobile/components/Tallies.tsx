@@ -1,3 +1,4 @@
+import { formatCount } from '@vouch/contract/rules/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
@@ -7,7 +8,7 @@ export function Tallies({ counts, most = Infinity }: { counts: Record<string, nu
   return (
     <View className="flex-row">
       {Object.entries(counts).map(([name, count], index) => {
-        const shown = `${count.toLocaleString('en-US')}${count >= most ? '+' : ''}`;
+        const shown = `${formatCount(count)}${count >= most ? '+' : ''}`;
         return (
           <View
             key={name}

@@ -3,11 +3,11 @@ import semibold from '@expo-google-fonts/open-sans/600SemiBold/OpenSans_600SemiB
 import bold from '@expo-google-fonts/open-sans/700Bold/OpenSans_700Bold.ttf';
 import wordmark from '@expo-google-fonts/poppins/300Light/Poppins_300Light.ttf';
 import display from '@expo-google-fonts/poppins/600SemiBold/Poppins_600SemiBold.ttf';
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { fonts } from './tokens';
+import icons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
+import { fonts, ICON_FONT } from './tokens';
 
 export const fontFiles = {
-  ...Ionicons.font,
+  [ICON_FONT]: icons,
   [fonts.regular]: regular,
   [fonts.semibold]: semibold,
   [fonts.bold]: bold,

@@ -43,6 +43,9 @@ export const fonts = {
   display: 'Poppins_600SemiBold',
 } as const;
 
+/** The name that @expo/vector-icons looks its font up by. */
+export const ICON_FONT = 'ionicons';
+
 /** Size and line height. */
 export const textSizes = {
   figure: [36, 46],

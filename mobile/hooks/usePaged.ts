@@ -1,5 +1,5 @@
 import { type InfiniteData, keepPreviousData, type QueryState, useInfiniteQuery } from '@tanstack/react-query';
-import type { ReplyOf } from '@vouch/contract/api';
+import type { ReplyOf, RequestOf } from '@vouch/contract/api';
 import { useMemo } from 'react';
 import { call, type ReadName, type RequestArgs } from '@/lib/api/client';
 import type { ApiError } from '@/lib/api/errors';
@@ -39,6 +39,30 @@ function isWorthRefetching({ state }: { state: QueryState<InfiniteData<unknown>>
   return state.isInvalidated || (state.data?.pages.length ?? 0) <= MAX_PAGES_REFETCHED_FOR_AGE;
 }
 
+interface PagedQuery<Page> {
+  queryKey: unknown[];
+  queryFn: (context: { pageParam: string | null }) => Promise<Page>;
+  initialPageParam: string | null;
+  getNextPageParam: (page: Page) => string | null;
+}
+
+function pagedQuery<Name extends ReadName>(name: Name, request: AnyRequest): PagedQuery<PageOf<ItemOf<Name>>> {
+  return {
+    queryKey: [name, request, 'pages'],
+    queryFn: async ({ pageParam: cursor }) => {
+      const paged: unknown = [{ ...request, query: { ...request.query, cursor: cursor ?? undefined } }];
+      return (await call<Name>(name, ...(paged as RequestArgs<Name, never>))) as unknown as PageOf<ItemOf<Name>>;
+    },
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  };
+}
+
+/** Starts a list's first page before its screen is drawn. */
+export function prefetchPaged<Name extends ReadName>(name: Name, request: RequestOf<Name>): void {
+  void queryClient.prefetchInfiniteQuery(pagedQuery(name, request as AnyRequest));
+}
+
 /** Reads a list page by page, under the key `[name, request, 'pages']`. */
 export function usePaged<Name extends ReadName>(
   name: Name,
@@ -46,16 +70,9 @@ export function usePaged<Name extends ReadName>(
 ): Paged<ItemOf<Name>, ReplyOf<Name>> {
   type Page = PageOf<ItemOf<Name>>;
   const [given = {}, { keepPrevious, ...options } = {}] = args;
-  const request = given as AnyRequest;
-  const queryKey = [name, request, 'pages'];
+  const paging = pagedQuery(name, given as AnyRequest);
   const query = useInfiniteQuery({
-    queryKey,
-    queryFn: async ({ pageParam: cursor }) => {
-      const paged: unknown = [{ ...request, query: { ...request.query, cursor: cursor ?? undefined } }];
-      return (await call<Name>(name, ...(paged as RequestArgs<Name, never>))) as unknown as Page;
-    },
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...paging,
     subscribed: useIsOnScreen(),
     refetchOnMount: isWorthRefetching,
     refetchOnWindowFocus: isWorthRefetching,
@@ -79,7 +96,7 @@ export function usePaged<Name extends ReadName>(
     loadMore: () => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })),
     refetch: query.isFetchNextPageError ? () => query.fetchNextPage() : () => query.refetch(),
     refresh: () => {
-      queryClient.setQueryData<InfiniteData<Page>>(queryKey, (data) => data && firstPageOf(data), {
+      queryClient.setQueryData<InfiniteData<Page>>(paging.queryKey, (data) => data && firstPageOf(data), {
         updatedAt: query.dataUpdatedAt,
       });
       return refreshReads();

@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { TabBar } from '@/components/frame/TabBar';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { AnyScreen } from './AnyScreen';
 import { paths, TAB_NAMES } from './routes';
-import { screens } from './screens';
 
 const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
@@ -14,17 +14,11 @@ const RISING_SCREENS = ['Compose', 'RecordClip'];
 
 const STACK_NAMES = Object.keys(paths).filter((name) => !TAB_NAMES.some((tab) => tab === name));
 
-const Unregistered = (): null => null;
-
-export function componentOf(name: string): ComponentType {
-  return (screens[name as keyof typeof screens]?.() ?? Unregistered) as ComponentType;
-}
-
 function Tabs(): ReactElement {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       {TAB_NAMES.map((name) => (
-        <Tab.Screen key={name} name={name} getComponent={() => componentOf(name)} />
+        <Tab.Screen key={name} name={name} component={AnyScreen} />
       ))}
     </Tab.Navigator>
   );
@@ -41,7 +35,7 @@ export function MemberNavigator(): ReactElement {
     >
       <Stack.Screen name="Tabs" component={Tabs} />
       {STACK_NAMES.map((name) => (
-        <Stack.Screen key={name} name={name} getComponent={() => componentOf(name)} />
+        <Stack.Screen key={name} name={name} component={AnyScreen} />
       ))}
     </Stack.Navigator>
   );

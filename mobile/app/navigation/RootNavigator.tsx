@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect } from 'react';
-import { Background } from '@/app/Background';
+import { useLater } from '@/app/useLater';
 import { Banners } from '@/components/frame/Banners';
 import { SheetProvider } from '@/components/frame/NativeRoot';
 import { colors } from '@/constants/tokens';
@@ -9,8 +9,9 @@ import { useRead } from '@/hooks/useRead';
 import { dismissDialog } from '@/stores/dialog';
 import { setMe, useSession } from '@/stores/session';
 import { dismissToast } from '@/stores/toast';
+import { AnyScreen } from './AnyScreen';
 import { linking } from './linking';
-import { componentOf, MemberNavigator } from './MemberNavigator';
+import { MemberNavigator } from './MemberNavigator';
 import { navigationRef } from './navigate';
 import type { GateName } from './routes';
 
@@ -51,6 +52,11 @@ function SignedIn(): null {
   return null;
 }
 
+function Background(): ReactElement | undefined {
+  const { parts } = useLater();
+  return parts && <parts.Background />;
+}
+
 export function RootNavigator(): ReactElement {
   const gate = useGate();
   const accountId = useSession((session) => session.me?.id);
@@ -68,7 +74,7 @@ export function RootNavigator(): ReactElement {
         <SheetProvider>
           {gate ? (
             <Stack.Navigator screenOptions={{ headerShown: false }}>
-              <Stack.Screen name={gate} getComponent={() => componentOf(gate)} />
+              <Stack.Screen name={gate} component={AnyScreen} />
             </Stack.Navigator>
           ) : (
             <>

@@ -5,4 +5,4 @@ import type { ComponentType } from 'react';
 export type Paths<Params extends object> = Required<PathConfigMap<Params>>;
 
 /** An area's components. Each sits behind a function, so that its module is evaluated only when it is opened. */
-export type Screens<Params> = { [Name in keyof Params]?: () => ComponentType<never> };
+export type Screens<Params> = { [Name in keyof Params]: () => ComponentType<never> };

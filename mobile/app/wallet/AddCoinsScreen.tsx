@@ -1,3 +1,4 @@
+import { formatCount } from '@vouch/contract/rules/text';
 import { type ReactElement, useState } from 'react';
 import { goBack, replaceScreen, type ScreenProps } from '@/app/navigation/navigate';
 import { CoinsField } from '@/components/AmountFields';
@@ -15,7 +16,7 @@ import { useWrite } from '@/hooks/useWrite';
 import { toast } from '@/stores/toast';
 
 const USUAL_COINS = 1000;
-const AMOUNTS = [500, USUAL_COINS, 2500, 5000].map((value) => ({ value, label: value.toLocaleString('en-US') }));
+const AMOUNTS = [500, USUAL_COINS, 2500, 5000].map((value) => ({ value, label: formatCount(value) }));
 
 const METHODS = [
   { value: 'card', offer: 'card', label: 'Card', note: 'You pay on a secure page, and the coins arrive at once.' },
@@ -40,7 +41,7 @@ function PlayCoins({ coins }: { coins: number }): ReactElement {
       <MoneyButton
         capsule
         variant="outline"
-        label={`Add ${coins.toLocaleString('en-US')} play coins`}
+        label={`Add ${formatCount(coins)} play coins`}
         isBusy={add.isBusy}
         onPress={() => add.run({ body: { coins } })}
       />

@@ -1,9 +1,10 @@
 import { DESK_LIMITS } from '@vouch/contract/rules/desk';
+import { formatCount } from '@vouch/contract/rules/text';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/Badge';
 
 export function formatWaiting(count: number): string {
-  return `${count.toLocaleString('en-US')}${count >= DESK_LIMITS.counted ? '+' : ''}`;
+  return `${formatCount(count)}${count >= DESK_LIMITS.counted ? '+' : ''}`;
 }
 
 /** How many wait in a queue. An empty queue shows nothing. */

@@ -1,4 +1,5 @@
 import type { Listing } from '@vouch/contract/api/listings';
+import { formatCount } from '@vouch/contract/rules/text';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { openScreen } from '@/app/navigation/navigate';
@@ -81,7 +82,7 @@ export function ListingDetails({ listing }: { listing: Listing }): ReactElement 
           }
         />
         <Fact label="Pay with" value={ways} />
-        {!!stock && <Fact label="Left" value={stock.toLocaleString('en-US')} />}
+        {!!stock && <Fact label="Left" value={formatCount(stock)} />}
         {cashbackPercent > 0 && <Fact label="Asker’s cashback" value={`${cashbackPercent}%`} />}
         {commissionPercent > 0 && <Fact label="Referrer’s commission" value={`${commissionPercent}%`} />}
         {cashbackPercent + commissionPercent > 0 && (

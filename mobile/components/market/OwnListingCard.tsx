@@ -1,4 +1,5 @@
 import type { Listing } from '@vouch/contract/api/listings';
+import { formatCount } from '@vouch/contract/rules/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { openScreen } from '@/app/navigation/navigate';
@@ -36,7 +37,7 @@ export function OwnListingCard({ listing }: { listing: Listing }): ReactElement 
     <Card>
       <ListingRow
         listing={listing}
-        detail={stock === null ? 'No stock limit' : `${stock.toLocaleString('en-US')} left`}
+        detail={stock === null ? 'No stock limit' : `${formatCount(stock)} left`}
         onPress={() => openScreen('Listing', { id })}
       />
       <View className="flex-row gap-2">

@@ -1,6 +1,6 @@
 import type { Post } from '@vouch/contract/api/posts';
 import { REACTIONS } from '@vouch/contract/rules/posts';
-import { countOf } from '@vouch/contract/rules/text';
+import { countOf, formatCount } from '@vouch/contract/rules/text';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
@@ -28,7 +28,7 @@ function Action({ icon, label, count = 0, color, onPress }: ActionProps): ReactE
       <Icon name={icon} size={22} color={color} />
       {count > 0 && (
         <Text variant="small" weight="semibold" color="heading">
-          {count.toLocaleString('en-US')}
+          {formatCount(count)}
         </Text>
       )}
     </Touchable>

@@ -1,6 +1,7 @@
 import type { User } from '@vouch/contract/api/accounts';
 import type { Profile } from '@vouch/contract/api/profile';
 import { describeConnection } from '@vouch/contract/rules/people';
+import { formatCount } from '@vouch/contract/rules/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { openScreen } from '@/app/navigation/navigate';
@@ -14,7 +15,7 @@ function Count({ label, count, onPress }: { label: string; count?: number; onPre
   return (
     <Touchable onPress={onPress} className="min-h-11 flex-1 items-center justify-center">
       <Text variant="heading" weight="bold">
-        {count?.toLocaleString('en-US') ?? '–'}
+        {count === undefined ? '–' : formatCount(count)}
       </Text>
       <Text variant="meta">{label}</Text>
     </Touchable>

@@ -1,3 +1,4 @@
+import { formatCount } from '@vouch/contract/rules/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
@@ -19,7 +20,7 @@ export function Balance({ coins, asOfMs }: BalanceProps): ReactElement {
         {caption}
       </Text>
       <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <Text variant="figure">{coins.toLocaleString('en-US')}</Text>
+        <Text variant="figure">{formatCount(coins)}</Text>
         <Text weight="semibold" color="wallet">
           {coins === 1 ? 'coin' : 'coins'} · {money.worth(coins)}
         </Text>

@@ -1,3 +1,4 @@
+import { formatCount } from '@vouch/contract/rules/text';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
@@ -37,7 +38,7 @@ export function ReceiptRow(props: ReceiptRowProps): ReactElement {
       </View>
       <View className="items-end">
         <Text weight="bold" color={color} className={isVoid ? 'line-through' : ''}>
-          {`${sign ?? ''}${coins.toLocaleString('en-US')}`}
+          {`${sign ?? ''}${formatCount(coins)}`}
         </Text>
         <Text variant="meta">{money.worth(coins)}</Text>
       </View>

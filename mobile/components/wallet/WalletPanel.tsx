@@ -1,5 +1,6 @@
 import type { Wallet } from '@vouch/contract/api/wallet';
 import { formatCoins } from '@vouch/contract/rules/coins';
+import { formatCount } from '@vouch/contract/rules/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { openScreen } from '@/app/navigation/navigate';
@@ -30,7 +31,7 @@ function Part({ label, coins, onPress }: { label: string; coins: number; onPress
         <Text variant="meta">{label}</Text>
         {onPress && <Icon name="chevron-forward" size={12} color="muted" />}
       </View>
-      <Text variant="heading">{coins.toLocaleString('en-US')}</Text>
+      <Text variant="heading">{formatCount(coins)}</Text>
     </Box>
   );
 }

@@ -1,6 +1,13 @@
+import { PAGE_FONTS } from '@vouch/contract/rules/page-fonts';
 import { PALETTE as color } from '@vouch/contract/rules/palette';
 
+const fontFaces = PAGE_FONTS.map(
+  ({ file, family, weight }) =>
+    `@font-face{font-family:"${family}";font-weight:${weight};font-display:swap;src:url(/app/fonts/${file}.ttf)}`,
+);
+
 export const PAGE_STYLE = `
+${fontFaces.join('\n')}
 *{box-sizing:border-box}
 body{margin:0;background:${color.page};color:${color.heading};font:15px/1.5 "Open Sans",system-ui,sans-serif;overflow-wrap:anywhere}
 header{background:${color.ink};color:${color.card};padding:20px 12px;text-align:center;font:300 22px Poppins,system-ui,sans-serif;letter-spacing:.4em}
