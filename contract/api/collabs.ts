@@ -5,7 +5,7 @@ import { findTermsProblem, MAX_COLLAB_DAYS, PAYOUT_MODELS } from '../rules/colla
 import { MAX_POST_CHARACTERS } from '../rules/posts';
 import { Person, Score } from './accounts';
 import type { Calls, Received } from './call';
-import { amount, confirmation, id, moment, optionalText, pageOf, PageQuery, text } from './fields';
+import { amount, confirmation, Done, id, moment, optionalText, pageOf, PageQuery, text } from './fields';
 import { feed, readTopics, typedTopics } from './posts';
 
 /** What a collaboration's strip shows on its post. */
@@ -55,6 +55,8 @@ export const Collaboration = CollabSummary.extend({
   topics: z.array(z.string()),
   listingId: z.string().nullable(),
   listingTitle: z.string().nullable(),
+  /** The caller's own share link to that listing. */
+  link: z.object({ clicks: z.number(), conversions: z.number() }).nullable(),
   /** These four add up to the budget. */
   freeCoins: z.number(),
   reservedCoins: z.number(),
@@ -111,6 +113,11 @@ export const collabCalls = {
     summary: 'Take no more creators, and get the free budget back. Accepted creators go on until the end date',
     access: 'member',
     reply: Collaboration,
+  },
+  'DELETE /collabs/:id': {
+    summary: 'Delete your collaboration, which closes it first. Refused while an accepted creator can still earn',
+    access: 'member',
+    reply: Done,
   },
   'POST /collabs/:id/apply': { summary: 'Apply to a collaboration', access: 'member', reply: CollabApplication },
   'GET /collabs/:id/applications': {

@@ -5,6 +5,7 @@ import type { Calls, Received } from './call';
 import { Done, id, optionalText, pageOf } from './fields';
 
 export const ReviewSummary = z.object({
+  /** Stops at 500, and the average is of those latest ones. */
   reviewCount: z.number(),
   averageRating: z.number().nullable(),
   /** Reviews by people within two follow hops of the caller. */

@@ -24,6 +24,8 @@ export const MAX_COUPON_DAYS = 365;
 
 export const MAX_REVIEW_CHARACTERS = 1000;
 export const MAX_RATING = 5;
+/** A count and an average cover this many of the latest reviews, which bounds the work of a page of listings. */
+export const COUNTED_REVIEWS = 500;
 
 export const MAX_DELIVERY_CHARACTERS = 500;
 /** Each unpaid order holds a unit of stock, so one buyer cannot keep many. */

@@ -17,17 +17,17 @@ function ordersBroughtIn(condition: SQL): SQL {
       and orders.created_at >= application.accepted_at and orders.created_at < collabs.ends_at and ${condition}`;
 }
 
-const isUnpaid = sql`orders.fulfilled_at >= application.accepted_at
-  and not exists (select from collab_paid_orders where order_id = orders.id)`;
+const hasNotPaid = sql`not exists (select from collab_paid_orders where order_id = orders.id)`;
+const isUnpaid = sql`orders.fulfilled_at >= application.accepted_at and ${hasNotPaid}`;
 
 export async function findCollabsOwingForOrders(ctx: Context): Promise<{ id: string }[]> {
   return queryRows(ctx, sql`select distinct collabs.id ${ordersBroughtIn(isUnpaid)} limit ${SWEEP_BATCH_ROWS}`);
 }
 
-/** Such an order still pays when it completes, so the creator's reserve must wait for it. */
+/** The creator's reserve waits for an order that may still pay, also one that completed since `payForOrders` looked. */
 export async function hasOrdersUnderWay(ctx: Context, { collab }: Change, { id }: ApplicationRow): Promise<boolean> {
   if (collab.model !== 'conversion') return false;
-  const isUnderWay = sql`application.id = ${id} and orders.fulfilled_at is null and orders.undone_at is null`;
+  const isUnderWay = sql`application.id = ${id} and orders.undone_at is null and ${hasNotPaid}`;
   return (await queryRows(ctx, sql`select 1 ${ordersBroughtIn(isUnderWay)} limit 1`)).length > 0;
 }
 

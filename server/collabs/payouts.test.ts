@@ -1,9 +1,13 @@
 import { DAY_SECONDS } from '@vouch/contract/rules/time';
 import { expect, test } from 'vitest';
 import { requestDeletion } from '../accounts/testing';
+import { lockOrder, moveOrder } from '../market/orders/move-order';
 import { balanceOf, buy, list, step } from '../market/testing';
+import { contextOf } from '../platform/context';
+import { transact } from '../platform/database/transact';
 import { about } from '../posts/testing';
 import { serverForFile } from '../testing/server';
+import { changeCollab, runTimer, selectLive } from './change-collab';
 import {
   answer,
   applyTo,
@@ -114,6 +118,29 @@ test('an order placed before the end date pays after it, and one placed later do
   expect(await readCollab(business, collab)).toMatchObject({ reservedCoins: 0, returnedCoins: 400 });
 });
 
+test('an order that completes just as its application ends keeps the reserve, and is paid', async () => {
+  const { collab, creator, order } = await runAffiliate();
+  const { id } = await order();
+  const status = await transact(contextOf(vouch.server.services), (ctx) =>
+    changeCollab(ctx, collab.id, async (change) => {
+      await moveOrder(ctx, await lockOrder(ctx, id), 'confirm', 'buyer');
+      const [live] = await selectLive(ctx, change);
+      await runTimer(ctx, change, { ...live, status: 'accepted', dueAt: ctx.now });
+      return (await selectLive(ctx, change))[0]?.status;
+    }),
+  );
+  expect(status).toBe('submitted');
+  await vouch.advance(1);
+  expect(await balanceOf(creator)).toBe(100);
+});
+
+test('a creator sees how their own link to the listing is doing', async () => {
+  const { business, collab, creator, order } = await runAffiliate();
+  await order();
+  expect((await readCollab(creator, collab)).link).toEqual({ clicks: 0, conversions: 1 });
+  expect((await readCollab(business, collab)).link).toBeNull();
+});
+
 test('closing early returns the free budget, and accepted creators go on until the end date', async () => {
   const { business, collab, creator, application } = await startCollab(vouch);
   const idle = await hire(vouch, business, collab);
@@ -124,6 +151,21 @@ test('closing early returns the free budget, and accepted creators go on until t
   await deliver(creator, application);
   await vouch.advance(30 * DAY_SECONDS);
   expect([await balanceOf(creator), await balanceOf(idle.creator), await balanceOf(business)]).toEqual([300, 0, 700]);
+});
+
+test('a business can delete its collaboration, but not from under an accepted creator', async () => {
+  const { business, collab, creator, application } = await startCollab(vouch);
+  const waiting = await applyTo(await vouch.signUp(), collab);
+  expect((await creator.refused('DELETE /collabs/:id', about(collab))).code).toBe('not_the_business');
+  expect((await business.refused('DELETE /collabs/:id', about(collab))).code).toBe('creators_at_work');
+  expect(await readCollab(business, collab)).toMatchObject({ status: 'open', returnedCoins: 0 });
+
+  await answer(business, await deliver(creator, application), 'approve');
+  await business.call('DELETE /collabs/:id', about(collab));
+  expect(await business.call('GET /wallet')).toMatchObject({ balance: 700, escrow: 0 });
+  expect(await readApplication(business, waiting)).toMatchObject({ ending: 'lapse' });
+  expect((await creator.refused('GET /posts/:id', about(collab))).code).toBe('not_found');
+  expect((await business.call('GET /collabs', { query: { list: 'own' } })).items).toEqual([]);
 });
 
 test('removing its post pays those who delivered and ends the escrow', async () => {

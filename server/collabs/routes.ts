@@ -1,10 +1,10 @@
 import type { OutputOf } from '@vouch/contract/api';
 import type { UserContext } from '../platform/context';
-import type { Routes } from '../platform/http/routes';
+import { done, type Routes } from '../platform/http/routes';
 import { checkConfirmation } from '../wallet/pin/confirmation';
 import { acceptCreator, approvePost, rejectApplication, submitPost, withdrawApplication } from './act-on-application';
 import { apply } from './apply';
-import { closeEarly } from './close-early';
+import { closeEarly, deleteCollab } from './end-collab';
 import { publishCollab } from './publish-collab';
 import { listApplicants, viewApplication } from './view-applications';
 import { listCollabs, viewCollab } from './view-collabs';
@@ -24,6 +24,7 @@ export function collabRoutes(routes: Routes): void {
     act: (ctx, { params }) => closeEarly(ctx, params.id),
     reply: (ctx, { params }) => viewCollab(ctx, params.id),
   });
+  routes.write('DELETE /collabs/:id', { act: (ctx, { params }) => deleteCollab(ctx, params.id), reply: done });
 
   routes.write('POST /collabs/:id/apply', {
     act: (ctx, { params }) => apply(ctx, params.id),

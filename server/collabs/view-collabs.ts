@@ -3,6 +3,7 @@ import type { Served } from '@vouch/contract/api/call';
 import type { Collaboration, CollabSummary } from '@vouch/contract/api/collabs';
 import { and, desc, eq, gt, ne, or, type SQL, sql } from 'drizzle-orm';
 import { loadPeople } from '../accounts/people';
+import { shareLinks } from '../links/tables';
 import { listings } from '../market/tables';
 import type { Context, UserContext } from '../platform/context';
 import { isAnyOf } from '../platform/database/queries';
@@ -32,10 +33,18 @@ export async function loadCollabSummaries(
 
 async function viewCollabs(ctx: UserContext, condition: SQL | undefined): Promise<ServedCollab[]> {
   const rows = await ctx.db
-    .select({ collab: collabs, brief: posts.text, feed: posts.feed, topics: posts.topics, title: listings.title })
+    .select({
+      collab: collabs,
+      brief: posts.text,
+      feed: posts.feed,
+      topics: posts.topics,
+      listingTitle: listings.title,
+      link: { clicks: shareLinks.clicks, conversions: shareLinks.conversions },
+    })
     .from(collabs)
     .innerJoin(posts, eq(posts.id, collabs.id))
     .leftJoin(listings, and(eq(listings.id, collabs.listingId), ne(listings.status, 'deleted')))
+    .leftJoin(shareLinks, and(eq(shareLinks.sharerId, ctx.user.id), eq(shareLinks.itemId, collabs.listingId)))
     .where(condition)
     .orderBy(desc(collabs.id))
     .limit(PAGE_FETCH);
@@ -48,14 +57,13 @@ async function viewCollabs(ctx: UserContext, condition: SQL | undefined): Promis
     ctx,
     rows.map(({ collab }) => collab.businessId),
   );
-  return rows.map(({ collab, title, ...post }) => ({
+  return rows.map(({ collab, ...facts }) => ({
     ...collab,
     ...summarise(ctx, collab),
-    ...post,
+    ...facts,
     ...(person(collab.businessId).status === 'deleted' && { brief: '', topics: [] }),
     postId: collab.id,
     business: person(collab.businessId),
-    listingTitle: title,
     freeCoins: freeCoinsOf(collab),
     application: own.find(({ collabId }) => collabId === collab.id) ?? null,
   }));
@@ -89,7 +97,7 @@ export async function listCollabs(ctx: UserContext, { list, cursor }: ListQuery)
     matched: and(isOpen, isMatched),
     open: isOpen,
     applied: hasApplied(userId),
-    own: eq(collabs.businessId, userId),
+    own: and(eq(collabs.businessId, userId), eq(posts.status, 'published')),
   }[list];
   return toPage(await viewCollabs(ctx, and(condition, olderThan(collabs.id, cursor))));
 }

@@ -54,6 +54,26 @@ test('the pool comes from an admin’s wallet and is split by others’ points, 
   ]);
 });
 
+test('a like or a reaction that is taken back and given again in a later week earns nothing more', async () => {
+  const { vouch, ana, ben, fund, anas, bens } = await openPool();
+  const applaud = async () => {
+    await ben.call('PUT /posts/:id/like', about(anas));
+    await ben.call('PUT /posts/:id/reaction', about(anas, { reaction: 'wow' }));
+  };
+  await fund(100);
+  await applaud();
+  await vouch.advance(WEEK_SECONDS);
+
+  await fund(300);
+  await ben.call('DELETE /posts/:id/like', about(anas));
+  await ben.call('DELETE /posts/:id/reaction', about(anas));
+  await applaud();
+  await ana.call('PUT /posts/:id/like', about(bens));
+  expect((await ana.call('GET /earnings')).thisWeek).toEqual({ views: 0, likes: 0, reactions: 0 });
+  await vouch.advance(WEEK_SECONDS);
+  expect([await balanceOf(ana), await balanceOf(ben)]).toEqual([100, 300]);
+});
+
 test('after downtime each week gets its own coins and points, once, however many run the split', async () => {
   const { vouch, ana, ben, fund, anas, bens } = await openPool();
   await fund(300);

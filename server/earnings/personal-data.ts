@@ -1,12 +1,13 @@
 import { countOf } from '@vouch/contract/rules/text';
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { exportRows, type PersonalData } from '../platform/personal-data';
-import { poolShares, poolWeeks } from './tables';
+import { posts } from '../posts/tables';
+import { poolPoints, poolShares, poolWeeks } from './tables';
 
 const { userId: owner, weekId, views, likes, reactions, coins } = poolShares;
 
 export const personalData: PersonalData = {
-  erasedTables: [poolShares],
+  erasedTables: [poolShares, poolPoints],
   keptTables: [{ table: poolWeeks, reason: 'A week’s totals are financial records, and name nobody.' }],
   async preview({ db }, userId) {
     const weeks = await db.$count(poolShares, eq(owner, userId));
@@ -22,6 +23,9 @@ export const personalData: PersonalData = {
     }),
   },
   async erase({ db }, userId) {
+    const theirPosts = db.select({ id: posts.id }).from(posts).where(eq(posts.authorId, userId));
     await db.delete(poolShares).where(eq(owner, userId));
+    await db.delete(poolPoints).where(eq(poolPoints.userId, userId));
+    await db.delete(poolPoints).where(inArray(poolPoints.postId, theirPosts));
   },
 };

@@ -12,10 +12,13 @@ export const COUNT_BATCH_ROWS = 2000;
 
 const SOURCES = { views: postViews, likes: postLikes, reactions: postReactions };
 
-/** On `posts` and `event`, a row of one of the sources. */
-const earnsAPoint = sql`posts.kind in ('post', 'clip') and posts.status = 'published' and posts.author_id <> event.user_id
+/** On `posts` and `event`, a row of the source. */
+const earnsAPoint = (
+  source: string,
+): SQL => sql`posts.kind in ('post', 'clip') and posts.status = 'published' and posts.author_id <> event.user_id
   and (select status from users where users.id = event.user_id) = 'active'
-  and (select status from users where users.id = posts.author_id) <> 'deleted'`;
+  and (select status from users where users.id = posts.author_id) <> 'deleted'
+  and not exists (select from pool_points where post_id = event.post_id and user_id = event.user_id and source = ${source})`;
 
 /** Adds the next batch of one source to the creators' shares. `countedTo` is null when nothing was left. */
 export async function countBatch(
@@ -25,16 +28,20 @@ export async function countBatch(
 ): Promise<Pick<WeekRow, 'countedTo' | 'points'>> {
   const [time, postId, userId] = week.countedTo ?? [secondsAfter(week.endsAt, -WEEK_SECONDS).toISOString(), NIL, NIL];
   const column = sql.identifier(source);
+  const canBeTakenBack = source !== 'views';
   const query = sql`
     with event as (
       select created_at, post_id, user_id from ${SOURCES[source]}
       where created_at >= ${time} and created_at < ${week.endsAt}
         and (created_at, post_id, user_id) > (${time}, ${postId}, ${userId})
       order by 1, 2, 3 limit ${COUNT_BATCH_ROWS}
+    ), earning as (
+      select post_id, user_id, author_id
+      from event, lateral (select author_id from posts where posts.id = event.post_id and ${earnsAPoint(source)} limit 1) as post
+    ), remembered as (
+      insert into pool_points (post_id, user_id, source) select post_id, user_id, ${source} from earning where ${canBeTakenBack}
     ), earned as (
-      select author_id, count(*) as points
-      from event, lateral (select author_id from posts where posts.id = event.post_id and ${earnsAPoint} limit 1) as post
-      group by 1
+      select author_id, count(*) as points from earning group by 1
     ), added as (
       insert into pool_shares (user_id, week_id, ${column}) select author_id, ${week.id}, points from earned
       on conflict (user_id, week_id) do update set ${column} = pool_shares.${column} + excluded.${column}
@@ -51,7 +58,7 @@ export async function countThisWeek(ctx: UserContext): Promise<Points> {
   const counts = Object.entries(SOURCES).map(
     ([name, table]): SQL => sql`(select count(*) from (
       select from posts join ${table} as event on event.post_id = posts.id
-      where posts.author_id = ${ctx.user.id} and event.created_at >= ${since} and ${earnsAPoint}
+      where posts.author_id = ${ctx.user.id} and event.created_at >= ${since} and ${earnsAPoint(name)}
       limit ${MAX_RUNNING_COUNT}) as counted) as ${sql.identifier(name)}`,
   );
   return onlyRow(await queryRows<Points>(ctx, sql`select ${sql.join(counts, sql`, `)}`));

@@ -52,4 +52,18 @@ export const poolShares = pgTable(
   ],
 );
 
+/** The likes and reactions that have earned their point, so that one taken back and given again earns no other. */
+export const poolPoints = pgTable(
+  'pool_points',
+  {
+    /** No foreign key, so that a post can be erased without knowing of this table. */
+    postId: uuid().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    source: text({ enum: ['likes', 'reactions'] }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.postId, table.userId, table.source] }), index().on(table.userId)],
+);
+
 export type WeekRow = typeof poolWeeks.$inferSelect;

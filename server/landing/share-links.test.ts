@@ -161,3 +161,11 @@ test('an Ask’s preview says who asks and where, and its page shows their pay r
   expect(tag('description')).toBe('Ana Asker is asking for a referral · Oakland · 200 coins ($2.00) held in escrow');
   expect(html).toContain('Paid on 1 of 1 Ask where they took a contact');
 });
+
+test('a frozen seller’s listing is off sale on its shared page too', async () => {
+  const { seller, buyer, listing } = await openShop(vouch);
+  const link = await share(buyer, 'listing', listing);
+  const admin = await vouch.admin();
+  await admin.call('POST /admin/users/:id/freeze', { params: { id: seller.id }, body: { reason: 'Fraud' } });
+  expect((await visit(link)).status).toBe(404);
+});

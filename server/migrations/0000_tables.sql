@@ -210,6 +210,13 @@ CREATE TABLE "payout_files" (
 	"downloaded_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "pool_points" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"source" text NOT NULL,
+	CONSTRAINT "pool_points_post_id_user_id_source_pk" PRIMARY KEY("post_id","user_id","source")
+);
+--> statement-breakpoint
 CREATE TABLE "pool_shares" (
 	"user_id" uuid NOT NULL,
 	"week_id" uuid NOT NULL,
@@ -607,6 +614,7 @@ ALTER TABLE "collabs" ADD CONSTRAINT "collabs_business_id_users_id_fk" FOREIGN K
 ALTER TABLE "collab_paid_orders" ADD CONSTRAINT "collab_paid_orders_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collab_paid_orders" ADD CONSTRAINT "collab_paid_orders_application_id_collab_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."collab_applications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payout_files" ADD CONSTRAINT "payout_files_batch_id_payout_batches_id_fk" FOREIGN KEY ("batch_id") REFERENCES "public"."payout_batches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pool_points" ADD CONSTRAINT "pool_points_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pool_shares" ADD CONSTRAINT "pool_shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pool_shares" ADD CONSTRAINT "pool_shares_week_id_pool_weeks_id_fk" FOREIGN KEY ("week_id") REFERENCES "public"."pool_weeks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -683,6 +691,7 @@ CREATE INDEX "collabs_id_index" ON "collabs" USING btree ("id") WHERE "collabs".
 CREATE INDEX "collabs_ends_at_index" ON "collabs" USING btree ("ends_at") WHERE "collabs"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "collabs_paying_for_orders" ON "collabs" USING btree ("id") WHERE "collabs"."model" = 'conversion' and "collabs"."reserved_coins" > 0;--> statement-breakpoint
 CREATE INDEX "collab_paid_orders_application_id_index" ON "collab_paid_orders" USING btree ("application_id");--> statement-breakpoint
+CREATE INDEX "pool_points_user_id_index" ON "pool_points" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "pool_shares_week_id_user_id_index" ON "pool_shares" USING btree ("week_id","user_id") WHERE "pool_shares"."coins" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_unsplit_week" ON "pool_weeks" USING btree ((true)) WHERE "pool_weeks"."stage" <> 'split';--> statement-breakpoint
 CREATE INDEX "group_members_group_id_id_index" ON "group_members" USING btree ("group_id","id");--> statement-breakpoint

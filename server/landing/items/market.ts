@@ -4,6 +4,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import { NIL as NOBODY } from 'uuid';
 import { isVisibleTo } from '../../accounts/people';
 import { users } from '../../accounts/tables';
+import { isOnSaleTo } from '../../market/listings/find-listings';
 import { coupons, listings } from '../../market/tables';
 import type { DescribeItem } from './item';
 
@@ -12,7 +13,7 @@ export const describeListing: DescribeItem = async (ctx, id, viewerId) => {
     .select({ listing: listings, seller: users.displayName })
     .from(listings)
     .innerJoin(users, eq(users.id, listings.sellerId))
-    .where(and(eq(listings.id, id), eq(listings.status, 'active'), isVisibleTo(viewerId ?? NOBODY, listings.sellerId)));
+    .where(and(eq(listings.id, id), isOnSaleTo(viewerId ?? NOBODY)));
   if (!row) return undefined;
   const { listing, seller } = row;
   const price = formatMoney(listing.priceCents, ctx.settings.CURRENCY);

@@ -1,3 +1,4 @@
+import { COUNTED_REVIEWS } from '@vouch/contract/rules/market';
 import { expect, test } from 'vitest';
 import type { Client } from '../../testing/client';
 import { serverForFile } from '../../testing/server';
@@ -71,4 +72,23 @@ test('a review says that its author bought the listing, and only they can delete
   expect((await seller.refused('DELETE /reviews/:id', { params: { id } })).status).toBe(404);
   await buyer.call('DELETE /reviews/:id', { params: { id } });
   expect(await reviewsOf(buyer, listing)).toMatchObject({ canReview: true, reviewCount: 0, averageRating: null });
+});
+
+test('the count and the average cover the latest reviews, and the network’s count all of them', async () => {
+  const { seller, buyer: viewer, listing } = await openShop(vouch);
+  const friend = await vouch.signUp();
+  await follow(viewer, friend);
+  await review(friend, listing, { rating: 1 });
+  await vouch.query(`
+    with made as (
+      insert into users (id, created_at)
+      select overlay(gen_random_uuid()::text placing 'f' from 1)::uuid, '${listing.createdAt}' from generate_series(1, ${COUNTED_REVIEWS})
+      returning id, created_at)
+    insert into reviews (id, author_id, target_type, target_id, target_owner_id, rating, text, created_at)
+    select id, id, 'listing', '${listing.id}', '${seller.id}', 4, '', created_at from made`);
+  expect(await readListing(viewer, listing)).toMatchObject({
+    reviewCount: COUNTED_REVIEWS,
+    averageRating: 4,
+    networkReviewCount: 1,
+  });
 });

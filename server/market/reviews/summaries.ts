@@ -1,4 +1,5 @@
 import type { ReviewSummary } from '@vouch/contract/api/reviews';
+import { COUNTED_REVIEWS } from '@vouch/contract/rules/market';
 import { sql } from 'drizzle-orm';
 import { networkOf } from '../../accounts/network';
 import { isVisibleTo } from '../../accounts/people';
@@ -6,14 +7,23 @@ import type { UserContext } from '../../platform/context';
 import { preparedSql } from '../../platform/database/queries';
 
 const viewer = sql.placeholder('viewerId');
+const most = sql.raw(String(COUNTED_REVIEWS));
 
+// Past that many, the network's reviews are looked up from its side, so their count stays exact.
 const selectSummaries = preparedSql<ReviewSummary & { targetId: string }>(sql`
   with network as materialized ${networkOf(viewer)}
-  select target_id as "targetId", count(*) as "reviewCount", round(avg(rating), 1)::float8 as "averageRating",
-    count(*) filter (where author_id in (select id from network)) as "networkReviewCount"
-  from reviews
-  where target_id = any(${sql.placeholder('targetIds')}) and ${isVisibleTo(viewer, sql`reviews.author_id`)}
-  group by target_id`);
+  select target.id as "targetId", total as "reviewCount", average as "averageRating",
+    case when total < ${most} then of_network else (
+      select count(*) from network
+      where exists (select from reviews where author_id = network.id and target_id = target.id offset 0)
+    ) end as "networkReviewCount"
+  from unnest(${sql.placeholder('targetIds')}::uuid[]) as target (id), lateral (
+    select count(*) as total, round(avg(rating), 1)::float8 as average,
+      count(*) filter (where author_id in (select id from network)) as of_network
+    from (
+      select author_id, rating from reviews where target_id = target.id and ${isVisibleTo(viewer, sql`reviews.author_id`)}
+      order by id desc limit ${most}) as latest
+  ) as summary`);
 
 const NO_REVIEWS: ReviewSummary = { reviewCount: 0, averageRating: null, networkReviewCount: 0 };
 

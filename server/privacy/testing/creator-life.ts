@@ -7,7 +7,10 @@ import { type Cast, mark, on, pin, stays } from './cast';
 export async function earn({ demo, leaver, admin, cat }: Cast) {
   await admin.call('POST /demo/coins', { body: { coins: 1000 } });
   await admin.call('POST /admin/pool/fund', { body: { coins: 1000 } });
-  await see(cat, (await publish(leaver, { text: mark('post') })).id);
+  const post = await publish(leaver, { text: mark('post') });
+  await see(cat, post.id);
+  await cat.call('PUT /posts/:id/like', on(post));
+  await leaver.call('PUT /posts/:id/like', on(await publish(cat, { text: stays('post') })));
   await demo.advance(8 * DAY);
 }
 
@@ -25,6 +28,7 @@ export async function collaborate({ leaver, ben, cat }: Cast) {
   await answer(leaver, await deliver(cat, await hire(finished), stays('paidpost')), 'approve');
   await answer(leaver, await applyTo(ben, finished), 'reject', { reason: mark('rejection') });
   await leaver.call('POST /collabs/:id/close', on(finished));
+  await leaver.call('DELETE /collabs/:id', on(await own()));
   await deliver(cat, await hire(await own()), stays('paidpost'));
   await hire(await own());
 
