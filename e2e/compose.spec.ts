@@ -53,7 +53,8 @@ test('a clip of up to a minute is published', async ({ demo, open }) => {
   const ana = await demo.signUp();
   const page = await open(ana);
   await startPost(page, 'Test pattern', 'Clip');
-  await pickFiles(page, 'Choose a video', [readFixture('geotagged.webm')], 'video/webm');
+  await checkScreen(page, 'compose-clip-empty');
+  await pickFiles(page, 'Add your video', [readFixture('geotagged.webm')], 'video/webm');
   await expect(page.getByRole('button', { name: 'Remove the video' })).toBeVisible();
   await checkScreen(page, 'compose-clip');
   await pressPublish(page);
@@ -85,7 +86,7 @@ test('a saved draft keeps its photo through a restart, and waits to be published
   await expect(page.getByRole('button', { name: 'Remove photo 1' })).toBeVisible();
   await page.getByRole('button', { name: 'Save draft' }).click();
   await expect(page.getByText('Saved on this device')).toBeVisible();
-  await page.reload();
+  await page.goto('/app/');
 
   await page.getByRole('button', { name: '1 draft' }).click();
   await page.getByRole('button', { name: 'Edit' }).click();
@@ -94,4 +95,10 @@ test('a saved draft keeps its photo through a restart, and waits to be published
   await pressPublish(page);
   await expect(page.getByText('No drafts')).toBeVisible();
   expect(await newestOf(ana)).toMatchObject({ text: 'A whole thought', media: [{ width: 640 }] });
+});
+
+test('a browser says that recording is for the phone app', async ({ demo, open }) => {
+  const page = await open(await demo.signUp(), '/app/record');
+  await expect(page.getByText('Record in the phone app')).toBeVisible();
+  await checkScreen(page, 'record-in-browser');
 });

@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 import { postAsk } from '../server/asks/testing';
-import { about, publish } from '../server/posts/testing';
+import { about, publish, uploadImage } from '../server/posts/testing';
 import { Client } from '../server/testing/client';
 import { checkScreen, expect, test } from './support';
 import { cardOf } from './support/compose';
@@ -78,6 +78,19 @@ test('a reader views, likes, reacts to, comments on, shares and reports a post',
   await expect(page.getByText('Report sent')).toBeVisible();
 });
 
+test('six photos do not bury the comments, and open on a tap', async ({ demo, open }) => {
+  const author = await demo.signUp({ displayName: 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff' });
+  const post = await publish(author, { text: 'Tiles', mediaUrls: Array(6).fill(await uploadImage(author)) });
+  await author.call('POST /posts/:id/comments', about(post, { text: 'The third is my favourite' }));
+  const page = await open(author);
+  await page.getByRole('button', { name: 'Comment, 1 comment' }).click();
+  await expect(page.getByText('The third is my favourite')).toBeInViewport();
+  await page.getByLabel('Add a comment').fill('A long comment wraps, so that all of it can be read before it is sent.');
+  await checkScreen(page, 'post-comments');
+  await page.getByRole('button', { name: 'Open the 6 photos' }).click();
+  await expect(page.getByAltText('Photo 1 of 6')).toBeVisible();
+});
+
 test('a like that the server refuses is taken back, with the reason', async ({ demo, open }) => {
   const author = await demo.signUp();
   const post = await publish(author, { text: 'Here for a moment', topics: ['Food'] });
@@ -145,5 +158,11 @@ test.describe('with the sample people', () => {
     await page.getByRole('button', { name: 'Play the clip' }).click();
     await expect.poll(() => video.evaluate((element: any) => element.currentTime)).toBeGreaterThan(0.2);
     await expect(video).toHaveJSProperty('controls', true);
+  });
+
+  test('the creator pool is funded, whatever the day of the week', async ({ demo }) => {
+    await demo.advance(1);
+    const maya = await new Client(demo.url).signIn('maya@demo.test');
+    expect((await maya.call('GET /earnings')).poolCoins).toBeGreaterThanOrEqual(2000);
   });
 });

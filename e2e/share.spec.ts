@@ -43,6 +43,18 @@ test('a shared Ask shows its need and reward to a stranger, and opens after they
   });
 });
 
+test('a shared post shows on its page, counts the click, and opens in the app', async ({ demo, open }) => {
+  const [author, reader] = [await demo.signUp({ displayName: 'Ana Ruiz' }), await demo.signUp()];
+  const post = await publish(author, { text: 'First tomatoes of the year' });
+  const link = await author.call('POST /share-links', { body: { itemType: 'post', itemId: post.id } });
+  const page = await open(reader, link.url);
+  await expect(page.getByText('First tomatoes of the year')).toBeVisible();
+  await checkScreen(page, 'landing-post');
+  await page.getByRole('link', { name: 'Continue in the browser' }).click();
+  await expect(page.getByTestId('post').filter({ visible: true })).toContainText('First tomatoes of the year');
+  expect(await author.call('GET /share-links/:id', { params: { id: link.id } })).toMatchObject({ clicks: 1 });
+});
+
 test('a coupon’s link opens its listing with the code and the link that brought the buyer', async ({ demo, open }) => {
   const { seller, buyer, listing } = await openShop(demo, { description: 'Oiled end grain, 40 by 30 cm.' });
   const coupon = await seller.call('POST /coupons', {

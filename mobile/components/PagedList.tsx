@@ -62,12 +62,17 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
           style={flushHeader ? { marginHorizontal: -sideInset, paddingTop: 0 } : { marginHorizontal: cellInset }}
         >
           {header}
+          {isLoaded && list.error && !list.isErrorAtEnd && (
+            <View className={flushHeader ? 'px-3' : ''}>
+              <RefreshProblem query={list} />
+            </View>
+          )}
         </View>
       }
       ListEmptyComponent={<View>{isLoaded ? empty : <NotLoaded query={list} skeleton={skeleton} />}</View>}
       ListFooterComponent={
         <View className="gap-3 py-3">
-          {isLoaded && <RefreshProblem query={list} />}
+          {isLoaded && list.isErrorAtEnd && <RefreshProblem query={list} />}
           {isLoaded && !list.hasMore && list.items.length > 0 && ending}
           {list.hasMore && isOnline && !list.error && (
             <ActivityIndicator aria-label="Loading more" color={colors.muted} />

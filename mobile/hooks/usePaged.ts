@@ -23,6 +23,8 @@ export interface Paged<Item, Page = unknown> {
   data: Page | undefined;
   dataUpdatedAt: number;
   error: ApiError | null;
+  /** The error came from loading a further page, and not from refreshing. */
+  isErrorAtEnd: boolean;
   isFetching: boolean;
   hasMore: boolean;
   loadMore: () => void;
@@ -91,6 +93,7 @@ export function usePaged<Name extends ReadName>(
     data: pages?.[0] as ReplyOf<Name> | undefined,
     dataUpdatedAt: query.dataUpdatedAt,
     error: query.error,
+    isErrorAtEnd: query.isFetchNextPageError,
     isFetching: query.isFetching,
     hasMore: query.hasNextPage,
     loadMore: () => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })),

@@ -13,12 +13,13 @@ import { useForm } from '@/hooks/useForm';
 import { useRead } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
 import { requiredText } from '@/lib/field-rules';
+import { findListedPost } from '@/lib/posts/cached-posts';
 import { noteView } from '@/lib/posts/views';
 
 export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactElement {
   const params = { id: route.params.id };
   const query = useRead('GET /posts/:id', { params });
-  const post = isGone(query.error) ? undefined : query.data;
+  const post = isGone(query.error) ? undefined : (query.data ?? findListedPost(params.id));
   const input = useRef<TextInput>(null);
   const comment = useWrite('POST /posts/:id/comments', { inline: true, onSuccess: (): void => form.reset() });
   const form = useForm({ text: requiredText('Write a comment.', MAX_COMMENT_CHARACTERS) }, { write: comment });
@@ -39,7 +40,17 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactEle
       footer={post && footer}
     >
       {post ? (
-        <Comments postId={post.id} header={<PostCard isWhole post={post} onComment={() => input.current?.focus()} />} />
+        <Comments
+          postId={post.id}
+          header={
+            <PostCard
+              isWhole
+              startsAsCollage={route.params.show === 'comments'}
+              post={post}
+              onComment={() => input.current?.focus()}
+            />
+          }
+        />
       ) : (
         <View className="p-3">
           <NotLoaded query={query} skeleton={<CardSkeleton count={1} />} />

@@ -2,7 +2,7 @@ import type { Paths } from '@/app/navigation/area';
 
 export type HomeParams = {
   Home: undefined;
-  PostDetail: { id: string };
+  PostDetail: { id: string; show?: 'comments' };
   Compose: { kind?: 'post' | 'clip' | 'ask' | 'group'; groupId?: string; draftId?: string } | undefined;
   Drafts: undefined;
   RecordClip: undefined;

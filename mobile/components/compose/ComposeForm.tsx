@@ -1,4 +1,3 @@
-import { MAX_CLIP_SECONDS } from '@vouch/contract/rules/uploads';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { AskFields } from '@/components/asks/AskFields';
@@ -20,6 +19,7 @@ import { GroupChoice } from './GroupChoice';
 import { DRAFT_KINDS } from './kinds';
 import { TopicChoice } from './TopicChoice';
 import { type ComposerStart, useComposer } from './useComposer';
+import { VideoSlot } from './VideoSlot';
 
 const KIND_OPTIONS = Object.entries(DRAFT_KINDS).map(([value, { label }]) => ({ value, label })) as Choice<DraftKind>[];
 
@@ -83,12 +83,7 @@ export function ComposeForm({ start }: { start: ComposerStart }): ReactElement {
           isClip={isClip}
           onChange={(files) => change(isClip ? { videos: files } : { photos: files })}
         />
-        {isClip && attachments.length === 0 && (
-          <FieldMessage
-            error={errorOf('mediaUrls')}
-            hint={`Add one video of up to ${MAX_CLIP_SECONDS} seconds, with the button below.`}
-          />
-        )}
+        {isClip && attachments.length === 0 && <VideoSlot error={errorOf('mediaUrls')} onPicked={composer.attach} />}
         {typed.kind === 'group' && (
           <GroupChoice value={typed.groupId} onChange={(groupId) => change({ groupId })} error={errorOf('groupId')} />
         )}

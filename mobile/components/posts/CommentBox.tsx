@@ -15,16 +15,15 @@ export function CommentBox({ error, isBusy, onSend, ...input }: CommentBoxProps)
   return (
     <>
       <FieldMessage error={error} />
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-end gap-2">
         <TextInput
           {...input}
           aria-label="Add a comment"
           placeholder="Add a comment"
           placeholderTextColor={colors.muted}
           readOnly={isBusy}
-          enterKeyHint="send"
-          onSubmitEditing={onSend}
-          className="min-h-11 min-w-0 flex-1 rounded-full bg-page px-4 font-regular text-[16px]"
+          multiline
+          className="max-h-32 min-h-11 min-w-0 flex-1 rounded-[22px] bg-page px-4 py-[11px] font-regular text-[16px] leading-[22px] web:[field-sizing:content]"
           style={{ color: colors.heading }}
         />
         <IconButton

@@ -39,7 +39,9 @@ function CommentRow({ comment: { id, author, text, createdAt } }: { comment: Com
           <Text variant="small" weight="bold" color="heading" numberOfLines={1} className="shrink">
             {author.displayName}
           </Text>
-          <Text variant="meta">{formatAge(createdAt)}</Text>
+          <Text variant="meta" className="shrink-0">
+            {formatAge(createdAt)}
+          </Text>
         </View>
         <Text selectable>{text}</Text>
       </View>

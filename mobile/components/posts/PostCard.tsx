@@ -1,6 +1,6 @@
 import type { FeedPost } from '@vouch/contract/api/feed';
 import { shorten } from '@vouch/contract/rules/text';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { openScreen } from '@/app/navigation/navigate';
 import { Badge } from '@/components/Badge';
@@ -24,12 +24,15 @@ interface PostCardProps {
   post: FeedPost;
   /** All the text and every photo, as on the post's own screen. */
   isWhole?: boolean;
+  /** With `isWhole`, the photos wait for a tap, so that they do not bury the comments. */
+  startsAsCollage?: boolean;
   isInView?: boolean;
   /** Opens the post's own screen unless given. */
   onComment?: () => void;
 }
 
-function PostMedia({ post, isWhole, isInView }: PostCardProps): ReactElement | null {
+function PostMedia({ post, isWhole, startsAsCollage, isInView }: PostCardProps): ReactElement | null {
+  const [isCollage, setIsCollage] = useState(startsAsCollage);
   const [first] = post.media;
   if (!first) return null;
   if (post.kind === 'clip') {
@@ -37,10 +40,10 @@ function PostMedia({ post, isWhole, isInView }: PostCardProps): ReactElement | n
       <ClipPlayer key={first.url} uri={mediaUrl(first.url)} aspectRatio={ratioInFeed(first)} isInView={isInView} />
     );
   }
-  if (isWhole) return <PhotoStack photos={post.media} />;
+  if (isWhole && !isCollage) return <PhotoStack photos={post.media} />;
   const label = post.media.length === 1 ? 'Open the photo' : `Open the ${post.media.length} photos`;
   return (
-    <Touchable aria-label={label} onPress={() => openPost(post)}>
+    <Touchable aria-label={label} onPress={() => (isWhole ? setIsCollage(false) : openPost(post))}>
       <Collage photos={post.media} />
     </Touchable>
   );
@@ -54,13 +57,14 @@ function PostText({ post, isWhole }: PostCardProps): ReactElement {
         {post.text}
       </Text>
     );
-  const lines = post.text.split('\n');
-  const preview = shorten(lines.slice(0, PREVIEW_LINES).join('\n'), PREVIEW_CHARACTERS);
+  const text = post.text.replace(/\n\s*\n/g, '\n\n');
+  const lines = text.split('\n');
+  const preview = shorten(lines.slice(0, PREVIEW_LINES).join('\n').trimEnd(), PREVIEW_CHARACTERS);
   return (
     <Touchable role="link" hitSlop={11} onPress={() => openPost(post)}>
       <Text weight={weight}>
         {preview}
-        {preview !== post.text && (
+        {preview !== text && (
           <Text weight="semibold" color="muted">
             {' '}
             more
@@ -72,7 +76,7 @@ function PostText({ post, isWhole }: PostCardProps): ReactElement {
 }
 
 export const PostCard = memo(function PostCard(props: PostCardProps): ReactElement {
-  const { post, onComment = () => openScreen('PostDetail', { id: post.id }) } = props;
+  const { post, onComment = () => openScreen('PostDetail', { id: post.id, show: 'comments' }) } = props;
   const { openMenu, share } = usePostMenu(post);
   const hasBody = post.text !== '' || post.isPaid;
   return (

@@ -1,26 +1,10 @@
-import type { InfiniteData } from '@tanstack/react-query';
 import type { Engagement, Post } from '@vouch/contract/api/posts';
 import type { Reaction } from '@vouch/contract/rules/posts';
 import { call } from '@/lib/api/client';
 import { haptics } from '@/lib/haptics';
-import { queryClient, refreshReads } from '@/lib/query/cache';
+import { refreshReads } from '@/lib/query/cache';
 import { toast } from '@/stores/toast';
-
-/** Changes a post in every cached read that holds it, which spares fetching a long feed again. */
-function patchPost(id: string, changes: Partial<Engagement>): void {
-  const isIt = (item: unknown): boolean => (item as Post | undefined)?.id === id && 'isLiked' in (item as Post);
-  const patch = (item: unknown): unknown => (isIt(item) ? { ...(item as Post), ...changes } : item);
-  for (const query of queryClient.getQueryCache().getAll()) {
-    const { data } = query.state;
-    const list = data as InfiniteData<{ items?: unknown[] }> | undefined;
-    if (isIt(data)) query.setState({ data: patch(data) });
-    else if (list?.pages?.some(({ items }) => items?.some(isIt))) {
-      query.setState({
-        data: { ...list, pages: list.pages.map((page) => ({ ...page, items: page.items?.map(patch) })) },
-      });
-    }
-  }
-}
+import { patchPost } from './cached-posts';
 
 /** Quick taps are sent in the order in which they were made. */
 let lastSent: Promise<void> = Promise.resolve();
