@@ -190,7 +190,7 @@ test('a long shortlist pages, keeps duplicates together and preselects the earli
   await press(page, 'See all 27 referrals');
   const cards = page.getByTestId('referral').filter({ visible: true });
   await expect(cards.nth(0)).toContainText('Earliest referral of this person');
-  await expect(cards.nth(1)).toContainText('Same person, referred later');
+  await expect(cards.nth(1)).toContainText('Someone referred them earlier');
   await checkScreen(page, 'shortlist-duplicates');
   await press(page, 'Reject Plumber 1');
   await page.getByText('Too far away').click();

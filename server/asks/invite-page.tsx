@@ -65,7 +65,7 @@ function Answer({ ctx, invite: { ask, referral, askerName } }: Props): VNode {
   );
 }
 
-function StoredDetails({ invite: { ask, referral, askerName, referrerName } }: Props): VNode {
+function StoredDetails({ invite: { ask, referral, askerName } }: Props): VNode {
   const contact = channelOf(referral.refereeContact ?? '') === 'email' ? 'email address' : 'phone number';
   const days = ASK_LIMITS.keepDetailsDays;
   const eraseDate = describeDay(ask.eraseAt ?? daysAfter(ask.expiresAt, days));

@@ -72,7 +72,9 @@ function ItemCard({ item, linkId }: { item: SharedItem; linkId: string }): VNode
             </p>
           )}
           {item.facts.map((fact) => (
-            <div class="meta">{fact}</div>
+            <p class="meta" style="font-size:13px;margin-bottom:6px">
+              {fact}
+            </p>
           ))}
         </div>
       )}

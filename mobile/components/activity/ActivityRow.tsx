@@ -23,7 +23,7 @@ export function ActivityRow({ item, isNew }: { item: InboxItem; isNew: boolean }
         <IconDisc icon={icon} tone={tone} />
       )}
       <View className="flex-1 gap-0.5">
-        <Text weight={isNew ? 'semibold' : 'regular'}>{item.text}</Text>
+        <Text>{item.text}</Text>
         {!!item.quote && (
           <Text variant="small" numberOfLines={1}>
             “{item.quote}”

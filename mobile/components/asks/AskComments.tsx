@@ -17,7 +17,7 @@ export function AskComments({ post, isDeciding }: { post: Post; isDeciding: bool
   const hasComments = commentCount > 0;
   const { items } = usePaged('GET /posts/:id/comments', { params: { id } }, { enabled: hasComments });
   const newest = hasComments ? items[0] : undefined;
-  const invitation = isDeciding ? 'Consult friends before you decide' : 'Ask a question or give advice';
+  const invitation = isDeciding ? 'Consult friends before you decide' : 'Add a comment';
   return (
     <Touchable className={`${ROW_LAYOUT} border-t border-line`} onPress={() => openScreen('PostDetail', { id })}>
       {newest ? <Avatar person={newest.author} size={32} /> : <IconDisc icon="chatbubbles-outline" size={32} />}

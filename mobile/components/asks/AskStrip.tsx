@@ -2,7 +2,7 @@ import type { AskSummary } from '@vouch/contract/api/ask-summary';
 import { statusAt } from '@vouch/contract/rules/asks-states';
 import { countOf } from '@vouch/contract/rules/text';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { openScreen } from '@/app/navigation/navigate';
 import { IconDisc } from '@/components/Badge';
 import { Strip } from '@/components/Card';
@@ -12,6 +12,9 @@ import { useConfig } from '@/hooks/useConfig';
 import { serverNow } from '@/lib/clock';
 import { useMe } from '@/stores/session';
 import { describeAskState, describeEscrow } from './ask-words';
+
+/** On a narrower screen, or with large text, the reward needs the icon's room. */
+const ROOMY_WIDTH = 360;
 
 interface AskStripProps {
   ask: AskSummary;
@@ -26,12 +29,15 @@ export function AskStrip({ ask, offersRefer = true }: AskStripProps): ReactEleme
   const isFunded = isOpen && ask.rewardCoins > 0;
   const { reward, fate } = describeEscrow(ask, useConfig().currency);
   const facts = `${describeAskState(ask)} · ${countOf(ask.referralCount, 'referral')}`;
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Strip
       aria-label={`${canRefer ? 'Refer' : 'Open Ask'}: ${[reward, fate, facts].filter(Boolean).join(', ')}`}
       onPress={() => openScreen('AskDetail', { id: ask.id })}
     >
-      <IconDisc icon={ask.isJob ? 'briefcase-outline' : 'megaphone-outline'} tone={isFunded ? 'coin' : 'neutral'} />
+      {width / fontScale >= ROOMY_WIDTH && (
+        <IconDisc icon={ask.isJob ? 'briefcase-outline' : 'megaphone-outline'} tone={isFunded ? 'coin' : 'neutral'} />
+      )}
       <View className="flex-1">
         <Text weight="bold" color={isFunded ? 'coin' : 'heading'}>
           {reward}

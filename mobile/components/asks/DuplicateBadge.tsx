@@ -7,6 +7,6 @@ export function DuplicateBadge({ referral: { duplicate } }: { referral: Referral
   return duplicate.isEarliest ? (
     <Badge tone="info" icon="ribbon-outline" label="Earliest referral of this person" />
   ) : (
-    <Badge icon="copy-outline" label="Same person, referred later" />
+    <Badge icon="copy-outline" label="Someone referred them earlier" />
   );
 }

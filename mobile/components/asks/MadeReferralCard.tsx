@@ -64,7 +64,7 @@ export function MadeReferralCard({ referral, ask }: { referral: Referral; ask: A
         (isLive && !referral.answer ? (
           <Notice
             icon="paper-plane-outline"
-            title={`Let ${name} know`}
+            title="Let them know"
             text="We send them nothing. With your link they can answer, or remove their details, without an account."
           >
             <Button capsule icon="share-outline" label="Share invite link" onPress={shareInvite} />

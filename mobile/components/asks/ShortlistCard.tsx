@@ -11,7 +11,6 @@ import { useConfig } from '@/hooks/useConfig';
 import { useWrite } from '@/hooks/useWrite';
 import { askReason } from '@/stores/dialog';
 import { ContactStrip } from './ContactStrip';
-import { DuplicateBadge } from './DuplicateBadge';
 import { RefereeRow } from './RefereeRow';
 import { describeOutcome, refereeNameOf } from './referral-words';
 import { Voucher } from './Voucher';
@@ -85,10 +84,7 @@ export function ShortlistCard({ referral, ask }: ShortlistCardProps): ReactEleme
           {referral.note && `: “${referral.note}”`}
         </Text>
       ) : (
-        <>
-          <DuplicateBadge referral={referral} />
-          <Voucher referral={referral} />
-        </>
+        <Voucher referral={referral} />
       )}
       <ContactStrip referral={referral} />
       <ReferralOffer askId={ask.id} referralId={referral.id} role="owner" />

@@ -30,10 +30,11 @@ function describeAsk(
   const reward = isOpen && ask.rewardCoins > 0 && formatCoinsWithWorth(ask.rewardCoins, settings.CURRENCY);
   const facts = [
     reward &&
-      `The reward is held in escrow. It goes to the person whose referral is ${ask.isJob ? 'hired' : 'chosen'}.`,
+      `Know someone? Refer them, and the reward is yours if ${ask.isJob ? 'they are hired through you' : 'your referral is chosen'}. It is held in escrow.`,
     [ask.category, ask.area].filter(Boolean).join(' · '),
     ask.budgetCents !== null && `Budget for the work: ${formatMoney(ask.budgetCents, settings.CURRENCY)}`,
-    isOpen && `Open until ${describeDay(ask.expiresAt)} · ${countOf(ask.referralCount, 'referral')} so far`,
+    isOpen && `Open until ${describeDay(ask.expiresAt)}`,
+    isOpen && ask.referralCount > 0 && `${countOf(ask.referralCount, 'referral')} so far`,
     reward && ask.payRecord?.contactAsks && describePayRecord(ask.payRecord),
   ];
   const heading = isOpen
