@@ -1,5 +1,5 @@
-import { answer, applyTo, offerCollab, signUpBusiness, startCollab } from '../server/collabs/testing';
-import { balanceOf, list } from '../server/market/testing';
+import { answer, applyTo, hire, offerCollab, signUpBusiness, startCollab } from '../server/collabs/testing';
+import { balanceOf, buy, list } from '../server/market/testing';
 import { publish } from '../server/posts/testing';
 import { checkScreen, expect, test } from './support';
 import { button } from './support/button';
@@ -86,7 +86,8 @@ test('a business publishes a conversion collaboration, rejects an applicant and 
   await button(page, 'Not the right fit this time').or(page.getByText('Not the right fit this time')).first().click();
   await button(page, 'Reject creator').click();
   await expect(page.getByText('Rejected by the business: Not the right fit this time')).toBeVisible();
-  await button(page, 'Close early').click();
+  await button(page, 'More').click();
+  await page.getByText('Close early').click();
   await button(page, 'Close collaboration').click();
   await expect(page.getByText('Returned to you')).toBeVisible();
   expect(await business.call('GET /wallet')).toMatchObject({ balance: 600, escrow: 400 });
@@ -117,4 +118,38 @@ test('a creator follows a shared link to their collaboration, and writes a new p
   await page.getByText('0 unique views').click();
   await button(page, 'Submit post').click();
   await expect(page.getByLabel('Step 3 of 5: Submitted')).toBeVisible();
+});
+
+test('an affiliate finds the listing and their link’s counts, and can still read them offline', async ({
+  demo,
+  open,
+}) => {
+  const business = await signUpBusiness(demo);
+  const listing = await list(business);
+  const collab = await offerCollab(business, { model: 'conversion', listingId: listing.id, rate: 100, capCoins: 400 });
+  const { creator } = await hire(demo, business, collab);
+  const link = await creator.call('POST /share-links', { body: { itemType: 'listing', itemId: listing.id } });
+  await buy(await demo.signUp({ coins: 1000 }), listing, { shareLinkId: link.id });
+
+  const page = await open(creator, `/app/collabs/${collab.id}`);
+  await expect(page.getByText('per order, up to 400 coins')).toBeVisible();
+  await button(page, /Walnut board/).click();
+  await expect(button(page, 'Buy for $10.00')).toBeVisible();
+  await button(page, 'Back').click();
+  await page.context().setOffline(true);
+  await expect(button(page, 'Withdraw')).toBeDisabled();
+  await expect(page.getByLabel('Orders: 1')).toBeVisible();
+  await checkScreen(page, 'collab-affiliate-offline');
+});
+
+test('a business deletes a collaboration, and its budget comes back', async ({ demo, open }) => {
+  const business = await signUpBusiness(demo);
+  const collab = await offerCollab(business);
+  const page = await open(business, '/app/collabs');
+  await page.getByText(collab.brief).click();
+  await button(page, 'More').click();
+  await page.getByText('Delete', { exact: true }).click();
+  await button(page, 'Delete collaboration').click();
+  await expect(page.getByText('No collaborations yet')).toBeVisible();
+  expect(await business.call('GET /wallet')).toMatchObject({ balance: 1000, escrow: 0 });
 });

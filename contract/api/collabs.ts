@@ -63,6 +63,8 @@ export const Collaboration = CollabSummary.extend({
   paidCoins: z.number(),
   returnedCoins: z.number(),
   createdAt: z.date(),
+  /** Applicants and posts that wait for the caller's answer. */
+  waitingCount: z.number(),
   /** The caller's own. */
   application: CollabApplication.nullable(),
 });

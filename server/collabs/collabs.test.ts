@@ -148,3 +148,12 @@ describe.runIf(POSTGRES_URL)('at the same moment', () => {
     expect([await balanceOf(creator), await balanceOf(business)]).toEqual([300, 700]);
   });
 });
+
+test('only its business is told how many applicants and posts wait for an answer', async () => {
+  const { business, collab, creator, application } = await startCollab(vouch);
+  await hire(vouch, business, collab);
+  await deliver(creator, application);
+  await applyTo(await vouch.signUp(), collab);
+  expect((await readCollab(business, collab)).waitingCount).toBe(2);
+  expect((await readCollab(creator, collab)).waitingCount).toBe(0);
+});

@@ -31,6 +31,11 @@ export async function loadCollabSummaries(
   return new Map(rows.map((collab) => [collab.id, summarise(ctx, collab)]));
 }
 
+function countWaitingFor(userId: string): SQL<number> {
+  return sql`(select count(*) from collab_applications as waiting where collabs.business_id = ${userId}
+    and waiting.collab_id = collabs.id and waiting.status in ('applied', 'submitted'))`;
+}
+
 async function viewCollabs(ctx: UserContext, condition: SQL | undefined): Promise<ServedCollab[]> {
   const rows = await ctx.db
     .select({
@@ -39,6 +44,7 @@ async function viewCollabs(ctx: UserContext, condition: SQL | undefined): Promis
       feed: posts.feed,
       topics: posts.topics,
       listingTitle: listings.title,
+      waitingCount: countWaitingFor(ctx.user.id),
       link: { clicks: shareLinks.clicks, conversions: shareLinks.conversions },
     })
     .from(collabs)

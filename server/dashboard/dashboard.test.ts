@@ -87,3 +87,12 @@ test('with more leads than are counted, the dashboard says so and the list still
   );
   expect([...first.items, ...second.items]).toMatchObject(newest);
 });
+
+test('a block hides a referrer from the leads, as from the ranking', async () => {
+  const business = await signUpBusiness(vouch);
+  const { referrer, ask } = await openAsk(vouch);
+  await refer(referrer, ask, business);
+  await referrer.call('PUT /users/:id/block', about(business));
+  expect((await business.call('GET /dashboard')).referrers).toEqual([]);
+  expect((await business.call('GET /dashboard/leads')).items).toEqual([]);
+});

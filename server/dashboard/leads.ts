@@ -2,7 +2,7 @@ import type { Served } from '@vouch/contract/api/call';
 import type { Lead } from '@vouch/contract/api/dashboard';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import { requireBusiness } from '../accounts/business-profile';
-import { loadPeople } from '../accounts/people';
+import { isVisibleTo, loadPeople } from '../accounts/people';
 import { referrals } from '../asks/tables';
 import { listings, referralListings } from '../market/tables';
 import type { UserContext } from '../platform/context';
@@ -40,6 +40,7 @@ export async function listLeads(ctx: UserContext, cursor?: string): Promise<Page
       createdAt: referrals.createdAt,
       namesYou: sql<boolean>`${referrals.refereeUserId} is not distinct from ${businessId}`,
       isConverted: isConvertedFor(businessId),
+      isReferrerVisible: sql<boolean>`${isVisibleTo(businessId, referrals.referrerId)}`,
       ask: { id: posts.id, text: posts.text },
       listingTitle: listings.title,
     })
@@ -53,5 +54,7 @@ export async function listLeads(ctx: UserContext, cursor?: string): Promise<Page
     ctx,
     rows.map(({ referrerId }) => referrerId),
   );
-  return toPage(rows.map((row) => ({ ...row, referrer: person(row.referrerId) })));
+  const page = toPage(rows.map((row) => ({ ...row, referrer: person(row.referrerId) })));
+  // A deleted referrer's lead stays, without their name. One behind a block goes.
+  return { ...page, items: page.items.filter((lead) => lead.isReferrerVisible || lead.referrer.status === 'deleted') };
 }

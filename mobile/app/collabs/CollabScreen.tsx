@@ -2,22 +2,20 @@ import type { ReactElement } from 'react';
 import { openScreen, type ScreenProps } from '@/app/navigation/navigate';
 import { Button, MoneyButton } from '@/components/Button';
 import { Applicants } from '@/components/collabs/Applicants';
+import { CollabMenuButton } from '@/components/collabs/CollabMenuButton';
 import { CollabBudget, CollabOffer } from '@/components/collabs/CollabOverview';
 import { OwnApplication } from '@/components/collabs/OwnApplication';
-import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { useRead } from '@/hooks/useRead';
-import { useShare } from '@/hooks/useShare';
 import { useWrite } from '@/hooks/useWrite';
 import { useMe } from '@/stores/session';
 
 export function CollabScreen({ route }: ScreenProps<'Collab'>): ReactElement {
   const params = { id: route.params.id };
-  const share = useShare();
   const query = useRead('GET /collabs/:id', { params }, { staleTime: 0 });
   const apply = useWrite('POST /collabs/:id/apply');
-  const { businessId, brief, status, application } = query.data ?? {};
+  const { businessId, status, application } = query.data ?? {};
   const isOwn = businessId === useMe().id;
 
   const footer = application
@@ -32,7 +30,7 @@ export function CollabScreen({ route }: ScreenProps<'Collab'>): ReactElement {
       pullToRefresh
       title="Collaboration"
       scroll={!isOwn}
-      action={!!brief && <IconButton icon="share-outline" label="Share" onPress={() => share('collab', params.id)} />}
+      action={!!query.data?.brief && <CollabMenuButton collab={query.data} isOwn={isOwn} />}
       footer={footer}
     >
       <Loaded query={query}>

@@ -66,12 +66,14 @@ export function NewCollabScreen(): ReactElement {
           text={`This holds ${money.withWorth(budgetCoins)} in escrow now. What creators do not earn comes back after ${formatDate(secondsAfter(serverNow(), openDays * DAY_SECONDS))}.`}
         />
       )}
-      <Capsules
-        label="Feed"
-        options={FEED_CHOICES}
-        value={feed}
-        onChange={(value) => pick({ feed: value, topics: [] })}
-      />
+      <Section title="Feed">
+        <Capsules
+          label="Feed"
+          options={FEED_CHOICES}
+          value={feed}
+          onChange={(value) => pick({ feed: value, topics: [] })}
+        />
+      </Section>
       <TopicChoice feed={feed} value={topics} onChange={(value) => pick({ topics: value })} />
     </Screen>
   );

@@ -20,11 +20,7 @@ export function OrdersScreen({ route }: ScreenProps<'Orders'>): ReactElement {
   const orders = usePaged('GET /orders', { query: { side } });
   const empty =
     side === 'purchases' ? (
-      <EmptyState
-        icon="bag-outline"
-        title="No purchases yet"
-        text="What you order shows here, until it arrives and after."
-      >
+      <EmptyState icon="bag-outline" title="No purchases yet" text="Follow each order here, from payment to delivery.">
         <Button capsule label="Browse the marketplace" onPress={() => openTab('Marketplace')} />
       </EmptyState>
     ) : (

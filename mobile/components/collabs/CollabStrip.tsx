@@ -6,7 +6,7 @@ import { IconDisc } from '@/components/Badge';
 import { Strip } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { describeCollabState, describeRate } from './collab-words';
+import { describeCap, describeRate, describeTimeLeft } from './collab-words';
 
 /** The offer inside a collaboration's card. `isPlain` is for a card that is one button itself. */
 export function CollabStrip({ collab, isPlain }: { collab: CollabSummary; isPlain?: boolean }): ReactElement {
@@ -18,7 +18,9 @@ export function CollabStrip({ collab, isPlain }: { collab: CollabSummary; isPlai
         <Text weight="bold" color={isOpen ? 'coin' : 'heading'}>
           {describeRate(collab)}
         </Text>
-        <Text variant="meta">{describeCollabState(collab)}</Text>
+        <Text variant="meta">
+          {describeCap(collab)} · {describeTimeLeft(collab)}
+        </Text>
       </View>
       <Icon name="chevron-forward" size={18} color="faint" />
     </Strip>

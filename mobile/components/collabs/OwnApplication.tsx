@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button, MoneyButton } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Tallies } from '@/components/Tallies';
 import { Text } from '@/components/Text';
 import { useShare } from '@/hooks/useShare';
 import { useWrite } from '@/hooks/useWrite';
@@ -10,8 +11,8 @@ import { type ApplicationProps, ApplicationState } from './ApplicationState';
 export function OwnApplication({ collab, application }: ApplicationProps): ReactElement {
   const share = useShare();
   const withdraw = useWrite('POST /applications/:id/withdraw');
-  const { listingId } = collab;
-  const isEarning = ['accepted', 'submitted', 'approved'].includes(application.status);
+  const { listingId, link } = collab;
+  const hasLink = collab.model === 'conversion' && ['accepted', 'submitted', 'approved'].includes(application.status);
 
   async function askToWithdraw(): Promise<void> {
     const isSure = await confirm({
@@ -29,11 +30,12 @@ export function OwnApplication({ collab, application }: ApplicationProps): React
         Your application
       </Text>
       <ApplicationState collab={collab} application={application} />
-      {isEarning && collab.model === 'conversion' && listingId && (
+      {hasLink && link && <Tallies counts={{ Clicks: link.clicks, Orders: link.conversions }} />}
+      {hasLink && listingId && (
         <Button capsule icon="link" label="Share your link" onPress={() => share('listing', listingId)} />
       )}
       {application.actions.includes('withdraw') && (
-        <MoneyButton capsule variant="grey" label="Withdraw" isBusy={withdraw.isBusy} onPress={askToWithdraw} />
+        <MoneyButton capsule variant="plain" label="Withdraw" isBusy={withdraw.isBusy} onPress={askToWithdraw} />
       )}
     </Card>
   );

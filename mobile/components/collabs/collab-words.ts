@@ -1,7 +1,7 @@
 import type { CollabApplication, CollabSummary } from '@vouch/contract/api/collabs';
 import { ENDING_WORDS } from '@vouch/contract/rules/application-steps';
 import { formatCoins } from '@vouch/contract/rules/coins';
-import { PAYOUT_MODEL_NAMES, RATE_UNITS } from '@vouch/contract/rules/collabs';
+import { RATE_UNITS } from '@vouch/contract/rules/collabs';
 import { countOf } from '@vouch/contract/rules/text';
 import { formatDate, formatTimeLeft } from '@/lib/dates';
 
@@ -9,8 +9,13 @@ export function describeRate({ rate, model }: CollabSummary): string {
   return `${formatCoins(rate)} ${RATE_UNITS[model]}`;
 }
 
-export function describeCollabState({ model, status, endsAt }: CollabSummary): string {
-  return `${PAYOUT_MODEL_NAMES[model]} · ${status === 'open' ? formatTimeLeft(endsAt) : 'Closed'}`;
+/** A rate for views or orders promises too much without it. */
+export function describeCap({ model, capCoins }: CollabSummary): string {
+  return model === 'fixed' ? 'Paid on approval' : `Up to ${formatCoins(capCoins)}`;
+}
+
+export function describeTimeLeft({ status, endsAt }: CollabSummary): string {
+  return status === 'open' ? formatTimeLeft(endsAt) : 'Closed';
 }
 
 function describePay({ model }: CollabSummary, { paidCoins, paidCount }: CollabApplication): string {
@@ -29,8 +34,8 @@ export function describeApplication(collab: CollabSummary, application: CollabAp
   const reserve = formatCoins(collab.capCoins - paidCoins);
   const state = {
     applied: 'Waiting for the business to decide.',
-    accepted: `Reserved in escrow: ${reserve}. The post is due by ${endDate}.`,
-    submitted: `Unless the business answers, the post is approved on ${formatDate(dueAt ?? collab.endsAt)}.`,
+    accepted: `The post is due by ${endDate}. Held in escrow for it: ${reserve}.`,
+    submitted: `If unanswered, it is approved on ${formatDate(dueAt ?? collab.endsAt)}.`,
     approved:
       collab.model === 'conversion'
         ? `Orders placed until ${endDate} pay when they are complete.`

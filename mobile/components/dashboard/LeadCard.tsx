@@ -12,7 +12,7 @@ import { type ReferrerProps, ReferrerRow } from './Referrers';
 const BADGES = {
   pending: { label: 'Waiting for the asker', tone: 'neutral' },
   accepted: { label: 'Accepted by the asker', tone: 'info' },
-  converted: { label: 'Chosen for another referee', tone: 'neutral' },
+  converted: { label: 'Chosen, not ordered yet', tone: 'neutral' },
   rejected: { label: 'Not chosen', tone: 'neutral' },
 } as const;
 

@@ -47,7 +47,9 @@ function Gallery({ listing: { imageUrls, type } }: { listing: Listing }): ReactE
 export function ListingDetails({ listing }: { listing: Listing }): ReactElement {
   const { seller, coupon, stock, cashbackPercent, commissionPercent } = listing;
   const takesCards = useConfig().offers.card;
-  const ways = [listing.acceptsCoins && 'Coins', takesCards && 'Card'].filter(Boolean).join(', ');
+  const ways = [listing.acceptsCoins && 'Coins', takesCards && (listing.acceptsCoins ? 'card' : 'Card')]
+    .filter(Boolean)
+    .join(' or ');
   return (
     <View className="gap-2">
       <Card flush>
@@ -58,7 +60,7 @@ export function ListingDetails({ listing }: { listing: Listing }): ReactElement 
           </Text>
           <ListingPrice listing={listing} variant="title" />
           <AverageRating summary={listing} />
-          <ListingBadges listing={listing} />
+          <ListingBadges withoutCoupon listing={listing} />
           {!!listing.description && <Text selectable>{listing.description}</Text>}
           {coupon && (
             <CouponTicket coupon={coupon} detail="applied at checkout">
@@ -82,7 +84,7 @@ export function ListingDetails({ listing }: { listing: Listing }): ReactElement 
           }
         />
         <Fact label="Pay with" value={ways} />
-        {!!stock && <Fact label="Left" value={formatCount(stock)} />}
+        {!!stock && <Fact label="In stock" value={formatCount(stock)} />}
         {cashbackPercent > 0 && <Fact label="Asker’s cashback" value={`${cashbackPercent}%`} />}
         {commissionPercent > 0 && <Fact label="Referrer’s commission" value={`${commissionPercent}%`} />}
         {cashbackPercent + commissionPercent > 0 && (

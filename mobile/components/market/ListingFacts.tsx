@@ -1,4 +1,4 @@
-import type { Listing } from '@vouch/contract/api/listings';
+import type { Coupon, Listing } from '@vouch/contract/api/listings';
 import { priceOrder } from '@vouch/contract/rules/order-price';
 import { describeNetworkReviews } from '@vouch/contract/rules/search';
 import type { ReactElement } from 'react';
@@ -35,15 +35,22 @@ export function ListingPrice({
   );
 }
 
+export function CouponBadge({ coupon }: { coupon: Coupon }): ReactElement {
+  return <Badge tone="coupon" icon="pricetag-outline" label={`${coupon.percentOff}% off`} />;
+}
+
+/** `withoutCoupon` is for where the coupon has a place of its own. */
 export function ListingBadges({
   listing: { status, stock, coupon, networkReviewCount },
+  withoutCoupon,
 }: {
   listing: Listing;
+  withoutCoupon?: boolean;
 }): ReactElement | null {
   const badges = [
     status === 'paused' && <Badge key="paused" label="Paused" />,
     stock === 0 && <Badge key="stock" tone="black" label="Sold out" />,
-    coupon && <Badge key="coupon" tone="coupon" icon="pricetag-outline" label={`${coupon.percentOff}% off`} />,
+    coupon && !withoutCoupon && <CouponBadge key="coupon" coupon={coupon} />,
     networkReviewCount > 0 && <Badge key="network" tone="mint" label={describeNetworkReviews(networkReviewCount)} />,
   ].filter(Boolean);
   return badges.length > 0 ? <View className="flex-row flex-wrap gap-1">{badges}</View> : null;

@@ -8,7 +8,7 @@ import { PagedList } from '@/components/PagedList';
 import { Bone, Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import type { Paged } from '@/hooks/usePaged';
-import { ListingBadges, ListingPrice } from './ListingFacts';
+import { CouponBadge, ListingBadges, ListingPrice } from './ListingFacts';
 import { ListingPicture } from './ListingPicture';
 import { AverageRating } from './Stars';
 
@@ -25,8 +25,13 @@ function ListingTile({ listing, attribution }: { listing: Listing; attribution?:
         </Text>
         <ListingPrice listing={listing} />
         <AverageRating summary={listing} />
-        <ListingBadges listing={listing} />
+        <ListingBadges withoutCoupon listing={listing} />
       </View>
+      {listing.coupon && (
+        <View className="absolute left-2 top-2">
+          <CouponBadge coupon={listing.coupon} />
+        </View>
+      )}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReviewSummary } from '@vouch/contract/api/reviews';
-import { MAX_RATING } from '@vouch/contract/rules/market';
+import { COUNTED_REVIEWS, MAX_RATING } from '@vouch/contract/rules/market';
 import { countOf } from '@vouch/contract/rules/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -58,7 +58,8 @@ export function AverageRating({
     <View className="flex-row items-center gap-1">
       <Star isLit size={14} />
       <Text variant="meta" className="shrink">
-        {averageRating.toFixed(1)} · {countOf(reviewCount, 'review')}
+        {averageRating.toFixed(1)} ·{' '}
+        {reviewCount < COUNTED_REVIEWS ? countOf(reviewCount, 'review') : `${COUNTED_REVIEWS}+ reviews`}
       </Text>
     </View>
   );
