@@ -62,6 +62,23 @@ test('a collaboration’s budget is listed in escrow, and opens it', async ({ de
   await expect(page).toHaveURL(/collab/);
 });
 
+test('a slow wallet shows its outline, and a failed one offers Retry', async ({ demo, open }) => {
+  const page = await open(await demo.signUp({ coins: 700 }), '/health');
+  const isWallet = ({ pathname }: URL) => pathname === '/wallet';
+  await page.route(isWallet, () => undefined);
+  await page.goto('/app/wallet');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(3);
+  await checkScreen(page, 'wallet-loading');
+
+  await page.route(isWallet, (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await expect(page.getByText('This did not load')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await page.unroute(isWallet);
+  await press(page, 'Retry');
+  await expect(balance(page)).toHaveAccessibleName('Balance: 700 coins ($7.00)');
+});
+
 test('a Send whose reply is dropped is retried after a reload, and debits once', async ({ demo, open }) => {
   const user = await demo.signUp({ coins: 1500 });
   await setPin(user);

@@ -14,6 +14,7 @@ import { TransactionRow } from '@/components/wallet/TransactionRow';
 import { UnresolvedPayments } from '@/components/wallet/UnresolvedPayments';
 import { WaitingTopUps } from '@/components/wallet/WaitingTopUps';
 import { WalletPanel } from '@/components/wallet/WalletPanel';
+import { BalanceSkeleton, PanelSkeleton } from '@/components/wallet/WalletSkeleton';
 import { usePaged } from '@/hooks/usePaged';
 import { useIsOnline } from '@/stores/connection';
 
@@ -22,6 +23,7 @@ export function WalletScreen(): ReactElement {
   const { data: wallet, items } = list;
   const mayBeStale = !useIsOnline() || list.error !== null;
 
+  const isLoading = !wallet && !mayBeStale;
   const shortcuts = (
     <View className="flex-row">
       <IconButton icon="receipt-outline" label="Cashouts" onPress={() => openScreen('Cashouts')} />
@@ -31,6 +33,7 @@ export function WalletScreen(): ReactElement {
   const header = (
     <GradientHeader tint="wallet" title="Wallet" action={shortcuts}>
       {wallet && <Balance coins={wallet.balance} asOfMs={mayBeStale ? list.dataUpdatedAt : undefined} />}
+      {isLoading && <BalanceSkeleton />}
     </GradientHeader>
   );
   return (
@@ -43,6 +46,7 @@ export function WalletScreen(): ReactElement {
         header={
           <View className="gap-3 px-3">
             {wallet && <WalletPanel wallet={wallet} />}
+            {isLoading && <PanelSkeleton />}
             <UnresolvedPayments />
             <PauseNotice />
             <WaitingTopUps />

@@ -5,6 +5,7 @@ import { PriceField } from '@/components/AmountFields';
 import { MoneyButton } from '@/components/Button';
 import { Fact } from '@/components/Group';
 import { Notice, Problem } from '@/components/Notice';
+import { Text } from '@/components/Text';
 import { useMoney } from '@/hooks/useConfig';
 import { useForm } from '@/hooks/useForm';
 import { useWrite } from '@/hooks/useWrite';
@@ -44,6 +45,11 @@ export function ConfirmTransfer({ payment, onDone }: { payment: DeskPayment; onD
       <Fact label="Reference" value={reference} />
       <Fact label="Announced" value={money.worth(coins)} />
       {!!reportedCharge && <Fact label="The gateway reports" value={reportedCharge} />}
+      {!!reportedCharge && (
+        <Text selectable variant="meta">
+          The gateway knows it as {id}
+        </Text>
+      )}
       <PriceField label="Amount received" hint="As your statement shows it" {...form.field('receivedCoins')} />
       {!!cents && cents !== coins && (
         <Notice
