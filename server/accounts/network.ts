@@ -3,7 +3,15 @@ import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { UserContext } from '../platform/context';
 import { preparedSql } from '../platform/database/queries';
 
-const AWAITING_ERASURE = sql`select id from users where purge_at is not null and erased_at is null`;
+export const AWAITING_ERASURE = sql`select id from users where purge_at is not null and erased_at is null`;
+
+/** A subquery of ids. It stands in for `isVisibleTo` over many rows that erasure removes, as it needs no lookup for each. */
+export function hiddenFrom(viewerId: string | SQLWrapper): SQL {
+  return sql`(
+    ${AWAITING_ERASURE}
+    union all select blocked_id from blocks where blocker_id = ${viewerId}
+    union all select blocker_id from blocks where blocked_id = ${viewerId})`;
+}
 
 /**
  * A subquery of `(id, hops)`: whom the viewer follows (1), and whom those follow (2). It leaves out the viewer and
@@ -11,11 +19,7 @@ const AWAITING_ERASURE = sql`select id from users where purge_at is not null and
  */
 export function networkOf(viewerId: string | SQLWrapper): SQL {
   return sql`(
-    with hidden as materialized (
-      ${AWAITING_ERASURE}
-      union all select blocked_id from blocks where blocker_id = ${viewerId}
-      union all select blocker_id from blocks where blocked_id = ${viewerId}
-    ), first_hop as materialized (
+    with hidden as materialized ${hiddenFrom(viewerId)}, first_hop as materialized (
       select followee_id as id from follows where follower_id = ${viewerId} and followee_id not in (select id from hidden)
     )
     select id, min(hops) as hops from (
@@ -32,7 +36,11 @@ export function networkOf(viewerId: string | SQLWrapper): SQL {
 
 const viewer = sql.placeholder('viewerId');
 
-// `offset 0` keeps each a lookup by key, so that the followers of a popular account are never read.
+/** Reading this many followers in a row costs about what one lookup by key does. */
+const FOLLOWERS_PER_LOOKUP = sql.raw('8');
+
+// Mutual follows are counted from the cheaper side. `offset 0` keeps a lookup by key one, so that the followers of a
+// popular account are never read.
 const selectConnections = preparedSql<Connection & { id: string }>(sql`
   with followed as materialized (
     select followee_id as id from follows where follower_id = ${viewer} and followee_id not in (${AWAITING_ERASURE}))
@@ -40,8 +48,11 @@ const selectConnections = preparedSql<Connection & { id: string }>(sql`
     other.id,
     other.id in (select id from followed) as "isFollowed",
     exists (select from follows where follower_id = other.id and followee_id = ${viewer} offset 0) as "followsYou",
-    (select count(*) from followed
-      where exists (select from follows where follower_id = followed.id and followee_id = other.id offset 0)) as "mutualCount"
+    case when (select follower_count from users where users.id = other.id) < ${FOLLOWERS_PER_LOOKUP} * (select count(*) from followed)
+      then (select count(*) filter (where follower_id in (select id from followed)) from follows where followee_id = other.id)
+      else (select count(*) from followed
+        where exists (select from follows where follower_id = followed.id and followee_id = other.id offset 0))
+    end as "mutualCount"
   from unnest(${sql.placeholder('ids')}::uuid[]) as other (id)`);
 
 const STRANGER: Connection = { isFollowed: false, followsYou: false, mutualCount: 0 };

@@ -16,10 +16,8 @@ export function latestLeadIds(businessId: string, count: number, before = LAST_I
   return sql`
     (select id from referrals where referee_user_id = ${businessId} and id < ${before} order by id desc limit ${count})
     union
-    select carried.referral_id from listings, lateral (
-      select referral_id from referral_listings where listing_id = listings.id and referral_id < ${before}
-      order by referral_id desc limit ${count}) as carried
-    where listings.seller_id = ${businessId}
+    (select referral_id from referral_listings where seller_id = ${businessId} and referral_id < ${before}
+      order by referral_id desc limit ${count})
     order by id desc limit ${count}`;
 }
 

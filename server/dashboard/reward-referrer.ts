@@ -14,8 +14,7 @@ import { worthOf } from '../wallet/worth';
 async function hasBroughtALead(ctx: UserContext, referrerId: string): Promise<boolean> {
   const leads = sql`
     select 1 from referrals where referrer_id = ${referrerId} and referee_user_id = ${ctx.user.id}
-    union all select 1 from referral_listings join listings on listings.id = listing_id
-    where referrer_id = ${referrerId} and seller_id = ${ctx.user.id} limit 1`;
+    union all select 1 from referral_listings where referrer_id = ${referrerId} and seller_id = ${ctx.user.id} limit 1`;
   return (await queryRows(ctx, leads)).length > 0;
 }
 

@@ -7,7 +7,7 @@ import { and, desc, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { toUser, type UserRow } from '../accounts/people';
 import { businessProfiles, users } from '../accounts/tables';
 import type { Context } from '../platform/context';
-import { matchesWords } from '../platform/database/text-search';
+import { isOnPageOfMatches } from '../platform/database/newest-matches';
 import { olderThan, type Page, PAGE_FETCH, toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
 import { viewBank } from '../wallet/bank/bank-account';
@@ -18,22 +18,23 @@ function toDeskUser(ctx: Context, row: UserRow): Served<typeof DeskUser> {
   return { ...toUser(ctx, row), contact: row.contact, frozenReason: row.frozenReason };
 }
 
-function isFoundBy(ctx: Context, typed: string): SQL {
+function isFoundBy(ctx: Context, typed: string, within: SQL | undefined): SQL {
   const id = anId.safeParse(typed).data;
   // A bank names a returned payout by the cashout's id, so that finds its user too.
   if (id) return sql`${users.id} = coalesce((select user_id from cashouts where id = ${id}), ${id})`;
   const contact = parseContact(typed, ctx.settings.DEFAULT_COUNTRY).value;
-  return contact ? eq(users.contact, contact) : matchesWords(users.search, typed);
+  return contact ? eq(users.contact, contact) : isOnPageOfMatches(users, typed, within);
 }
 
 export async function findUsers(
   ctx: Context,
   { q, only, cursor }: InputOf<'GET /admin/users'>['query'],
 ): Promise<Page<Served<typeof DeskUser>>> {
+  const within = and(only && FILTERS[only], olderThan(users.id, cursor));
   const rows = await ctx.db
     .select()
     .from(users)
-    .where(and(q ? isFoundBy(ctx, q) : undefined, only && FILTERS[only], olderThan(users.id, cursor)))
+    .where(and(within, q ? isFoundBy(ctx, q, within) : undefined))
     .orderBy(desc(users.id))
     .limit(PAGE_FETCH);
   return toPage(rows.map((row) => toDeskUser(ctx, row)));

@@ -57,8 +57,9 @@ export async function countThisWeek(ctx: UserContext): Promise<Points> {
   const since = secondsAfter(endOfPoolWeek(ctx.now), -WEEK_SECONDS);
   const counts = Object.entries(SOURCES).map(
     ([name, table]): SQL => sql`(select count(*) from (
-      select from posts join ${table} as event on event.post_id = posts.id
-      where posts.author_id = ${ctx.user.id} and event.created_at >= ${since} and ${earnsAPoint(name)}
+      select from ${table} as event
+      where event.author_id = ${ctx.user.id} and event.created_at >= ${since}
+        and (select ${earnsAPoint(name)} from posts where posts.id = event.post_id)
       limit ${MAX_RUNNING_COUNT}) as counted) as ${sql.identifier(name)}`,
   );
   return onlyRow(await queryRows<Points>(ctx, sql`select ${sql.join(counts, sql`, `)}`));

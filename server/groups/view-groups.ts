@@ -1,9 +1,10 @@
 import type { InputOf, OutputOf } from '@vouch/contract/api';
 import { MAX_REQUESTS_COUNTED } from '@vouch/contract/rules/groups';
 import { and, desc, eq, isNotNull, or, type SQL, sql } from 'drizzle-orm';
-import { countLeavers, isVisibleTo } from '../accounts/people';
+import { AWAITING_ERASURE } from '../accounts/network';
+import { isVisibleTo } from '../accounts/people';
 import type { UserContext } from '../platform/context';
-import { matchesWords } from '../platform/database/text-search';
+import { isOnPageOfMatches } from '../platform/database/newest-matches';
 import { olderThan, PAGE_FETCH, toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
 import { isMemberOf } from './membership';
@@ -12,13 +13,21 @@ import { groupMembers, groupRequests, groups } from './tables';
 type ServedGroup = OutputOf<'GET /groups/:id'>;
 
 /** A block between the caller and the owner hides a group, unless the caller is in it already. */
+function isShownTo(me: string): SQL | undefined {
+  return and(isNotNull(groups.ownerId), or(isMemberOf(me, groups.id), isVisibleTo(me, groups.ownerId)));
+}
+
+// A stored count holds members who wait for erasure. They are looked up once for the page, not once for each group.
+const leaversByGroup = sql`(
+  select jsonb_object_agg(group_id, leavers) from (
+    select group_id, count(*) as leavers from (${AWAITING_ERASURE}) as leaver,
+      lateral (select group_id from group_members where user_id = leaver.id offset 0) as entry
+    group by group_id) as counted)`;
+
 function selectGroups(ctx: UserContext, which: SQL | undefined): Promise<ServedGroup[]> {
   const me = ctx.user.id;
   const { id, name, description, isPrivate, createdAt } = groups;
-  const leavers = countLeavers(
-    sql`select from group_members as entry where entry.user_id = leaver.id and entry.group_id = ${id}`,
-  );
-  const memberCount = sql<number>`${groups.memberCount} - ${leavers}`;
+  const memberCount = sql<number>`${groups.memberCount} - coalesce((${leaversByGroup} ->> ${id}::text)::int, 0)`;
   const requestCount = sql<number>`case when ${groups.ownerId} = ${me} then (
     select count(*) from (
       select from group_requests as waiting
@@ -32,7 +41,7 @@ function selectGroups(ctx: UserContext, which: SQL | undefined): Promise<ServedG
     .from(groups)
     .leftJoin(groupMembers, and(eq(groupMembers.groupId, id), eq(groupMembers.userId, me)))
     .leftJoin(groupRequests, and(eq(groupRequests.groupId, id), eq(groupRequests.userId, me)))
-    .where(and(which, isNotNull(groups.ownerId), or(isMemberOf(me, id), isVisibleTo(me, groups.ownerId))))
+    .where(and(which, isShownTo(me)))
     .orderBy(desc(id))
     .limit(PAGE_FETCH);
 }
@@ -47,10 +56,6 @@ export async function listGroups(
   ctx: UserContext,
   { q, mine, cursor }: InputOf<'GET /groups'>['query'],
 ): Promise<OutputOf<'GET /groups'>> {
-  const which = and(
-    olderThan(groups.id, cursor),
-    q ? matchesWords(groups.search, q) : undefined,
-    mine === 'true' ? isMemberOf(ctx.user.id, groups.id) : undefined,
-  );
-  return toPage(await selectGroups(ctx, which));
+  const within = and(olderThan(groups.id, cursor), mine === 'true' ? isMemberOf(ctx.user.id, groups.id) : undefined);
+  return toPage(await selectGroups(ctx, q ? isOnPageOfMatches(groups, q, within, isShownTo(ctx.user.id)) : within));
 }

@@ -53,5 +53,8 @@ export const ledgerTransfers = pgTable(
     check('transfer_moves_coins', sql`${table.coins} > 0 and ${table.fromId} <> ${table.toId}`),
     index().on(table.fromId, table.id),
     index().on(table.toId, table.id),
+    index('ledger_rewards_given')
+      .on(table.fromId, table.coins)
+      .where(sql`${table.reason} = 'referrerReward'`),
   ],
 );

@@ -77,7 +77,8 @@ export const reviews = pgTable(
   },
   (table) => [
     unique('one_review_for_a_target').on(table.authorId, table.targetId),
-    index().on(table.targetId, table.id),
+    // The author and the rating are in it so that a summary is counted from the index alone.
+    index('reviews_of_a_target').on(table.targetId, table.id, table.authorId, table.rating),
     index().on(table.targetOwnerId),
   ],
 );
@@ -95,9 +96,16 @@ export const referralListings = pgTable(
     listingId: uuid()
       .notNull()
       .references(() => listings.id),
+    /** The listing's, so that a business's leads are read without going through its listings. */
+    sellerId: uuid().notNull(),
     createdAt: moment().notNull(),
   },
-  (table) => [index().on(table.askId), index().on(table.listingId, table.referralId), index().on(table.referrerId)],
+  (table) => [
+    index().on(table.askId),
+    index().on(table.listingId),
+    index().on(table.sellerId, table.referralId),
+    index().on(table.referrerId),
+  ],
 );
 
 /** The escrow of a paid order has the order's id. */

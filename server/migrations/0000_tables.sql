@@ -368,6 +368,7 @@ CREATE TABLE "referral_listings" (
 	"ask_id" uuid NOT NULL,
 	"referrer_id" uuid NOT NULL,
 	"listing_id" uuid NOT NULL,
+	"seller_id" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -444,6 +445,7 @@ CREATE TABLE "comments" (
 CREATE TABLE "post_likes" (
 	"post_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
+	"author_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "post_likes_post_id_user_id_pk" PRIMARY KEY("post_id","user_id")
 );
@@ -451,6 +453,7 @@ CREATE TABLE "post_likes" (
 CREATE TABLE "post_reactions" (
 	"post_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
+	"author_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"reaction" text NOT NULL,
 	CONSTRAINT "post_reactions_post_id_user_id_pk" PRIMARY KEY("post_id","user_id")
@@ -466,6 +469,7 @@ CREATE TABLE "post_topics" (
 CREATE TABLE "post_views" (
 	"post_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
+	"author_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "post_views_post_id_user_id_pk" PRIMARY KEY("post_id","user_id")
 );
@@ -702,6 +706,7 @@ CREATE INDEX "ledger_accounts_owner_id_id_index" ON "ledger_accounts" USING btre
 CREATE INDEX "ledger_accounts_id_index" ON "ledger_accounts" USING btree ("id") WHERE "ledger_accounts"."kind" = 'owed';--> statement-breakpoint
 CREATE INDEX "ledger_transfers_from_id_id_index" ON "ledger_transfers" USING btree ("from_id","id");--> statement-breakpoint
 CREATE INDEX "ledger_transfers_to_id_id_index" ON "ledger_transfers" USING btree ("to_id","id");--> statement-breakpoint
+CREATE INDEX "ledger_rewards_given" ON "ledger_transfers" USING btree ("from_id","coins") WHERE "ledger_transfers"."reason" = 'referrerReward';--> statement-breakpoint
 CREATE INDEX "coupons_listing_id_index" ON "coupons" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "listings_search_index" ON "listings" USING gin ("search") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "listings_seller_id_id_index" ON "listings" USING btree ("seller_id","id");--> statement-breakpoint
@@ -716,9 +721,10 @@ CREATE INDEX "orders_stage_id_index" ON "orders" USING btree ("stage","id") WHER
 CREATE INDEX "orders_share_link_id_fulfilled_at_index" ON "orders" USING btree ("share_link_id","fulfilled_at") WHERE "orders"."share_link_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_referrer_id_index" ON "orders" USING btree ("referrer_id") WHERE "orders"."referrer_id" is not null;--> statement-breakpoint
 CREATE INDEX "referral_listings_ask_id_index" ON "referral_listings" USING btree ("ask_id");--> statement-breakpoint
-CREATE INDEX "referral_listings_listing_id_referral_id_index" ON "referral_listings" USING btree ("listing_id","referral_id");--> statement-breakpoint
+CREATE INDEX "referral_listings_listing_id_index" ON "referral_listings" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "referral_listings_seller_id_referral_id_index" ON "referral_listings" USING btree ("seller_id","referral_id");--> statement-breakpoint
 CREATE INDEX "referral_listings_referrer_id_index" ON "referral_listings" USING btree ("referrer_id");--> statement-breakpoint
-CREATE INDEX "reviews_target_id_id_index" ON "reviews" USING btree ("target_id","id");--> statement-breakpoint
+CREATE INDEX "reviews_of_a_target" ON "reviews" USING btree ("target_id","id","author_id","rating");--> statement-breakpoint
 CREATE INDEX "reviews_target_owner_id_index" ON "reviews" USING btree ("target_owner_id");--> statement-breakpoint
 CREATE INDEX "reports_state_id_index" ON "reports" USING btree ("state","id") WHERE "reports"."owner_id" is not null;--> statement-breakpoint
 CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
@@ -733,14 +739,14 @@ CREATE INDEX "comments_post_id_id_index" ON "comments" USING btree ("post_id","i
 CREATE INDEX "comments_author_id_id_index" ON "comments" USING btree ("author_id","id");--> statement-breakpoint
 CREATE INDEX "post_likes_user_id_post_id_index" ON "post_likes" USING btree ("user_id","post_id");--> statement-breakpoint
 CREATE INDEX "post_likes_created_at_index" ON "post_likes" USING btree ("created_at");--> statement-breakpoint
-CREATE INDEX "post_likes_post_id_created_at_index" ON "post_likes" USING btree ("post_id","created_at");--> statement-breakpoint
+CREATE INDEX "post_likes_author_id_created_at_index" ON "post_likes" USING btree ("author_id","created_at");--> statement-breakpoint
 CREATE INDEX "post_reactions_user_id_post_id_index" ON "post_reactions" USING btree ("user_id","post_id");--> statement-breakpoint
 CREATE INDEX "post_reactions_created_at_index" ON "post_reactions" USING btree ("created_at");--> statement-breakpoint
-CREATE INDEX "post_reactions_post_id_created_at_index" ON "post_reactions" USING btree ("post_id","created_at");--> statement-breakpoint
+CREATE INDEX "post_reactions_author_id_created_at_index" ON "post_reactions" USING btree ("author_id","created_at");--> statement-breakpoint
 CREATE INDEX "post_topics_post_id_index" ON "post_topics" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "post_views_user_id_post_id_index" ON "post_views" USING btree ("user_id","post_id");--> statement-breakpoint
 CREATE INDEX "post_views_created_at_index" ON "post_views" USING btree ("created_at");--> statement-breakpoint
-CREATE INDEX "post_views_post_id_created_at_index" ON "post_views" USING btree ("post_id","created_at");--> statement-breakpoint
+CREATE INDEX "post_views_author_id_created_at_index" ON "post_views" USING btree ("author_id","created_at");--> statement-breakpoint
 CREATE INDEX "posts_by_author_and_feed" ON "posts" USING btree ("author_id","feed","id","group_id") WHERE "posts"."status" = 'published';--> statement-breakpoint
 CREATE INDEX "posts_author_id_kind_id_index" ON "posts" USING btree ("author_id","kind","id");--> statement-breakpoint
 CREATE INDEX "posts_group_id_id_index" ON "posts" USING btree ("group_id","id") WHERE "posts"."group_id" is not null;--> statement-breakpoint

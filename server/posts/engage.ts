@@ -6,10 +6,14 @@ import { postLikes, postReactions, posts, postViews } from './tables';
 import { isPostVisibleTo, requirePost } from './visibility';
 
 export async function setLike(ctx: UserContext, postId: string, isLiked: boolean): Promise<void> {
-  const { likeCount } = await requirePost(ctx, postId, { lock: true });
+  const { authorId, likeCount } = await requirePost(ctx, postId, { lock: true });
   const userId = ctx.user.id;
   const changed = await (isLiked
-    ? ctx.db.insert(postLikes).values({ postId, userId, createdAt: ctx.now }).onConflictDoNothing().returning()
+    ? ctx.db
+        .insert(postLikes)
+        .values({ postId, userId, authorId, createdAt: ctx.now })
+        .onConflictDoNothing()
+        .returning()
     : ctx.db
         .delete(postLikes)
         .where(and(eq(postLikes.postId, postId), eq(postLikes.userId, userId)))
@@ -28,7 +32,7 @@ export function shiftReactionCount(reaction: SQLWrapper | Reaction, change: 1 | 
 }
 
 export async function setReaction(ctx: UserContext, postId: string, reaction: Reaction | null): Promise<void> {
-  await requirePost(ctx, postId, { lock: true });
+  const { authorId } = await requirePost(ctx, postId, { lock: true });
   const userId = ctx.user.id;
   const shift = async (which: Reaction, change: 1 | -1): Promise<unknown> =>
     ctx.db
@@ -42,7 +46,9 @@ export async function setReaction(ctx: UserContext, postId: string, reaction: Re
     .returning();
   if (earlier) await shift(earlier.reaction, -1);
   if (!reaction) return;
-  await ctx.db.insert(postReactions).values({ postId, userId, reaction, createdAt: earlier?.createdAt ?? ctx.now });
+  await ctx.db
+    .insert(postReactions)
+    .values({ postId, userId, authorId, reaction, createdAt: earlier?.createdAt ?? ctx.now });
   await shift(reaction, 1);
 }
 
@@ -54,7 +60,7 @@ export async function countViews(ctx: UserContext, postIds: string[]): Promise<v
     .from(postViews)
     .where(and(eq(postViews.postId, posts.id), eq(postViews.userId, userId)));
   const unseen = await ctx.db
-    .select({ postId: posts.id })
+    .select({ postId: posts.id, authorId: posts.authorId })
     .from(posts)
     // A starter post has no author to earn from it, so it fails this comparison too.
     .where(
@@ -70,7 +76,7 @@ export async function countViews(ctx: UserContext, postIds: string[]): Promise<v
   if (unseen.length === 0) return;
   const counted = await ctx.db
     .insert(postViews)
-    .values(unseen.map(({ postId }) => ({ postId, userId, createdAt: ctx.now })))
+    .values(unseen.map((post) => ({ ...post, userId, createdAt: ctx.now })))
     .onConflictDoNothing()
     .returning();
   await ctx.db

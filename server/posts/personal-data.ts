@@ -35,8 +35,10 @@ async function erasePosts(ctx: Context, userId: string): Promise<void> {
     notExists(ctx.db.select().from(comments).where(eq(comments.postId, posts.id))),
   );
   const ids = ctx.db.select({ id: posts.id }).from(posts).where(standAlone);
-  for (const table of [postLikes, postReactions, postViews])
+  for (const table of [postLikes, postReactions, postViews]) {
     await ctx.db.delete(table).where(inArray(table.postId, ids));
+    await ctx.db.update(table).set({ authorId: null }).where(eq(table.authorId, userId));
+  }
   await ctx.db.delete(posts).where(standAlone);
 }
 

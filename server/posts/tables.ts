@@ -66,6 +66,8 @@ const byUserOnPost = {
   userId: uuid()
     .notNull()
     .references(() => users.id),
+  /** The post's, so that a creator's week is read without going through their posts. Null once they are erased. */
+  authorId: uuid(),
   createdAt: moment().notNull(),
 };
 
@@ -73,7 +75,7 @@ export const postLikes = pgTable('post_likes', byUserOnPost, (table) => [
   primaryKey({ columns: [table.postId, table.userId] }),
   index().on(table.userId, table.postId),
   index().on(table.createdAt),
-  index().on(table.postId, table.createdAt),
+  index().on(table.authorId, table.createdAt),
 ]);
 
 /** One for each person and post. Changing it keeps its time, so that it earns once. */
@@ -84,7 +86,7 @@ export const postReactions = pgTable(
     primaryKey({ columns: [table.postId, table.userId] }),
     index().on(table.userId, table.postId),
     index().on(table.createdAt),
-    index().on(table.postId, table.createdAt),
+    index().on(table.authorId, table.createdAt),
   ],
 );
 
@@ -93,7 +95,7 @@ export const postViews = pgTable('post_views', byUserOnPost, (table) => [
   primaryKey({ columns: [table.postId, table.userId] }),
   index().on(table.userId, table.postId),
   index().on(table.createdAt),
-  index().on(table.postId, table.createdAt),
+  index().on(table.authorId, table.createdAt),
 ]);
 
 export const comments = pgTable(

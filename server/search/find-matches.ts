@@ -37,7 +37,10 @@ export function matchesIn({ type, rows, subject, favoured }: Source): SQL {
       select * from indexed
       union all select * from newest where exists (select from cut)
       union all select found.*
-      from (select id from signals where subject = ${sql.raw(`'${subject}'`)} union (${favoured}) order by id) as raised,
+      from (
+        (select id from signals where subject = ${sql.raw(`'${subject}'`)} order by weight desc, id desc limit ${LIMITS.raisedRows})
+        union (${favoured}) order by id
+      ) as raised,
         lateral (select * from ${rows} as source where source.id = raised.id offset 0) as found
       where exists (select from cut) and ${hasEveryWord}
     ) as matches)`;

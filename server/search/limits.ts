@@ -14,6 +14,8 @@ export const LIMITS = {
   likesByPerson: sql.raw('100'),
   postsByPersonAndFeed: sql.raw('case hops when 1 then 50 else 2 end'),
   listingsByPerson: sql.raw('50'),
-  /** Of each kind, over the whole network. The first hop is read first. */
+  /** Of reviews and of likes, over the whole network. The first hop is read first. */
   fromNetwork: sql.raw('10000'),
+  /** Rows looked up for a word with too many matches: of those most reviewed or liked, and of those the network made. */
+  raisedRows: sql.raw('2500'),
 };

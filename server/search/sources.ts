@@ -20,7 +20,7 @@ export interface Source {
 }
 
 function madeByNetwork(newestOfOne: SQL): SQL {
-  return sql`select made.id from network, lateral (${newestOfOne}) as made limit ${LIMITS.fromNetwork}`;
+  return sql`select made.id from network, lateral (${newestOfOne}) as made limit ${LIMITS.raisedRows}`;
 }
 
 function accounts(type: SearchType, accountType: 'member' | 'business'): Source {

@@ -5,7 +5,7 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import { loadPeople } from '../../accounts/people';
 import type { Context, UserContext } from '../../platform/context';
 import { onlyRow } from '../../platform/database/queries';
-import { matchesWords } from '../../platform/database/text-search';
+import { isOnPageOfMatches } from '../../platform/database/newest-matches';
 import { olderThan, type Page, toPage } from '../../platform/paging';
 import { loadBestCoupons } from '../coupons/find-coupons';
 import { loadReviewSummaries } from '../reviews/summaries';
@@ -45,8 +45,8 @@ export async function viewListing(ctx: UserContext, id: string): Promise<ServedL
   return onlyRow(await viewListings(ctx, [await requireListing(ctx, id)]));
 }
 
-async function viewPage(ctx: UserContext, condition: SQL | undefined, cursor?: string): Promise<Page<ServedListing>> {
-  const page = toPage(await selectListings(ctx, and(condition, olderThan(listings.id, cursor))));
+async function viewPage(ctx: UserContext, condition: SQL | undefined): Promise<Page<ServedListing>> {
+  const page = toPage(await selectListings(ctx, condition));
   return { ...page, items: await viewListings(ctx, page.items) };
 }
 
@@ -54,15 +54,16 @@ export function listOnSale(
   ctx: UserContext,
   { type, sellerId, q, cursor }: InputOf<'GET /listings'>['query'],
 ): Promise<Page<ServedListing>> {
-  const isWanted = and(
-    isOnSaleTo(ctx.user.id),
-    type && eq(listings.type, type),
+  const within = and(
+    // The status lets the index of each type's listings serve.
+    type && and(eq(listings.type, type), eq(listings.status, 'active')),
     sellerId ? eq(listings.sellerId, sellerId) : undefined,
-    q ? matchesWords(listings.search, q) : undefined,
+    olderThan(listings.id, cursor),
   );
-  return viewPage(ctx, isWanted, cursor);
+  const isShown = isOnSaleTo(ctx.user.id);
+  return viewPage(ctx, q ? isOnPageOfMatches(listings, q, within, isShown) : and(within, isShown));
 }
 
 export function listOwnListings(ctx: UserContext, cursor?: string): Promise<Page<ServedListing>> {
-  return viewPage(ctx, isOwnedBy(ctx.user.id), cursor);
+  return viewPage(ctx, and(isOwnedBy(ctx.user.id), olderThan(listings.id, cursor)));
 }

@@ -2,6 +2,7 @@ import { MATCHING_LISTINGS } from '@vouch/contract/rules/market';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { asks } from '../../asks/tables';
 import type { UserContext } from '../../platform/context';
+import { newestMatches } from '../../platform/database/newest-matches';
 import { isAnyOf, queryRows } from '../../platform/database/queries';
 import type { Page } from '../../platform/paging';
 import { notFound } from '../../platform/refusal';
@@ -30,15 +31,17 @@ function wantedWords(askId: string): SQL {
 
 export async function matchListings(ctx: UserContext, askId: string): Promise<Page<ServedListing>> {
   if ((await ctx.db.$count(asks, and(eq(asks.id, askId), eq(asks.ownerId, ctx.user.id)))) === 0) throw notFound('Ask');
+  const isBuyable = sql`status = 'active' and seller_id <> ${ctx.user.id} and stock is distinct from 0`;
   const best = await queryRows<{ id: string }>(
     ctx,
     sql`
-      with wanted as materialized (select ${wantedWords(askId)} as words)
+      with asked as materialized (select ${wantedWords(askId)} as words)
       select id from (
-        select id, search from listings
-        where search @@ (select words from wanted) and seller_id <> ${ctx.user.id} and stock is distinct from 0 and ${isOnSaleTo(ctx.user.id)}
-        order by id desc limit ${MAX_CANDIDATES}) as candidates
-      order by ts_rank(search, (select words from wanted)) desc, id desc limit ${MATCHING_LISTINGS}`,
+        select id from (
+          select * from ${newestMatches(listings, sql`(select words from asked)`, isBuyable, MAX_CANDIDATES)} as matched
+          limit ${MAX_CANDIDATES}) as candidates
+        order by ts_rank(search, (select words from asked)) desc, id desc offset 0) as ranked
+      where (select ${isOnSaleTo(ctx.user.id)} from listings where listings.id = ranked.id) limit ${MATCHING_LISTINGS}`,
   );
   const ids = best.map(({ id }) => id);
   const rows = await selectListings(ctx, isAnyOf(listings.id, ids));

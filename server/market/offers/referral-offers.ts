@@ -35,7 +35,7 @@ export async function attachListing(ctx: UserContext, referralId: string, listin
   }
   await ctx.db
     .insert(referralListings)
-    .values({ referralId, askId: ask.id, referrerId: ctx.user.id, listingId, createdAt: ctx.now });
+    .values({ referralId, askId: ask.id, referrerId: ctx.user.id, listingId, sellerId, createdAt: ctx.now });
   if (before) return;
   const text = '{actor} added a listing to their referral.';
   await notify(ctx, [{ userId: ask.ownerId, actorId: ctx.user.id, text, subjectType: 'ask', subjectId: ask.id }]);

@@ -1,8 +1,7 @@
 import type { ReviewSummary } from '@vouch/contract/api/reviews';
 import { COUNTED_REVIEWS } from '@vouch/contract/rules/market';
 import { sql } from 'drizzle-orm';
-import { networkOf } from '../../accounts/network';
-import { isVisibleTo } from '../../accounts/people';
+import { hiddenFrom, networkOf } from '../../accounts/network';
 import type { UserContext } from '../../platform/context';
 import { preparedSql } from '../../platform/database/queries';
 
@@ -21,7 +20,7 @@ const selectSummaries = preparedSql<ReviewSummary & { targetId: string }>(sql`
     select count(*) as total, round(avg(rating), 1)::float8 as average,
       count(*) filter (where author_id in (select id from network)) as of_network
     from (
-      select author_id, rating from reviews where target_id = target.id and ${isVisibleTo(viewer, sql`reviews.author_id`)}
+      select author_id, rating from reviews where target_id = target.id and author_id not in ${hiddenFrom(viewer)}
       order by id desc limit ${most}) as latest
   ) as summary`);
 

@@ -3,13 +3,13 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { serverForFile } from '../../testing/server';
 import { queryRows } from './queries';
-import { matchesWords } from './text-search';
+import { prefixQuery } from './text-search';
 
 const vouch = await serverForFile();
 const writer = await vouch.signUp();
 
 async function isFound(typed: string) {
-  const query = sql`select 1 from users where id = ${writer.id} and ${matchesWords(sql`search`, typed)}`;
+  const query = sql`select 1 from users where id = ${writer.id} and search @@ ${prefixQuery(typed)}`;
   return (await queryRows(vouch.server.services.database, query)).length > 0;
 }
 

@@ -62,12 +62,7 @@ export function typedWords(typed: string | SQLWrapper): SQL {
     order by positions[1] limit ${sql.raw(String(MAX_QUERY_WORDS))})`;
 }
 
-/** A tsquery that wants every typed word, or any of them, as the start of a word. Null, and so no match, without words. */
-export function prefixQuery(typed: string | SQLWrapper, wanted: 'all' | 'any' = 'all'): SQL {
-  const operator = sql.raw(wanted === 'all' ? `' & '` : `' | '`);
-  return sql`(select string_agg(quote_literal(word) || ':*', ${operator})::tsquery from ${typedWords(typed)} as words)`;
-}
-
-export function matchesWords(column: SQLWrapper, typed: string | SQLWrapper): SQL {
-  return sql`${column} @@ ${prefixQuery(typed)}`;
+/** A tsquery that wants every typed word as the start of a word. Null, and so no match, without words. */
+export function prefixQuery(typed: string | SQLWrapper): SQL {
+  return sql`(select string_agg(quote_literal(word) || ':*', ' & ')::tsquery from ${typedWords(typed)} as words)`;
 }
