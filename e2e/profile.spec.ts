@@ -123,7 +123,7 @@ test('Settings changes the sign-in contact with two codes, and signs out everywh
   await checkScreen(page, 'settings');
 
   await button(/Sign-in contact/).click();
-  await page.getByLabel('New email address or phone number').fill('415.555.2671');
+  await page.getByLabel('New email or phone').fill('415.555.2671');
   await checkScreen(page, 'change-contact');
   await button('Send codes').click();
   await expect(page.getByText('Sent to +14155552671')).toBeVisible();

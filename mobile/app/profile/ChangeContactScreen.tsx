@@ -14,7 +14,7 @@ import { useMe } from '@/stores/session';
 export function ChangeContactScreen(): ReactElement {
   const me = useMe();
   const { offers } = useConfig();
-  const offered = [offers.email && 'email address', offers.phone && 'phone number'].filter(Boolean).join(' or ');
+  const offered = [offers.email && 'email', offers.phone && 'phone'].filter(Boolean).join(' or ');
   const [sentTo, setSentTo] = useState<string>();
   const start = useWrite('POST /me/contact/codes', { inline: true, onSuccess: ({ contact }) => setSentTo(contact) });
   const form = useForm({ contact: requiredText(`Enter the new ${offered}.`) }, { write: start });

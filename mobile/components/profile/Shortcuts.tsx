@@ -13,7 +13,7 @@ const SHORTCUTS: { label: string; icon: IconName; open: () => void }[] = [
   { label: 'Groups', icon: 'people-outline', open: () => openScreen('Groups') },
   { label: 'Purchases', icon: 'bag-handle-outline', open: () => openScreen('Orders', { side: 'purchases' }) },
   { label: 'Sales', icon: 'receipt-outline', open: () => openScreen('Orders', { side: 'sales' }) },
-  { label: 'Manage Listings', icon: 'pricetags-outline', open: () => openScreen('ManageListings') },
+  { label: 'Manage listings', icon: 'pricetags-outline', open: () => openScreen('ManageListings') },
   { label: 'Collaborations', icon: 'sparkles-outline', open: () => openScreen('Collabs') },
   { label: 'Creator earnings', icon: 'trending-up-outline', open: () => openScreen('CreatorEarnings') },
   { label: 'Drafts', icon: 'document-text-outline', open: () => openScreen('Drafts') },
