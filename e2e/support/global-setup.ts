@@ -1,5 +1,5 @@
 import { bundleServer } from '../../scripts/bundle-server';
-import { installChromiumIfMissing } from '../../scripts/chromium';
+import { installChromiumIfMissing } from '../../scripts/test-programs';
 import { exportWeb } from '../../scripts/export-web';
 
 export default async function setUp() {

@@ -3,8 +3,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import { bundleServer } from '../../scripts/bundle-server';
+import { installUnzipIfMissing } from '../../scripts/test-programs';
 
 export default async function setUp(project) {
+  installUnzipIfMissing();
   await bundleServer();
   if (process.env.TEST_DATABASE_URL) return undefined;
   const folder = mkdtempSync(join(tmpdir(), 'vouch-blank-'));
