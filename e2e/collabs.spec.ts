@@ -89,7 +89,7 @@ test('a business publishes a conversion collaboration, rejects an applicant and 
   await button(page, 'More').click();
   await page.getByText('Close early').click();
   await button(page, 'Close collaboration').click();
-  await expect(page.getByText('Returned to you')).toBeVisible();
+  await expect(page.getByLabel('Returned: 600')).toBeVisible();
   expect(await business.call('GET /wallet')).toMatchObject({ balance: 600, escrow: 400 });
 });
 
@@ -140,6 +140,12 @@ test('an affiliate finds the listing and their link’s counts, and can still re
   await expect(button(page, 'Withdraw')).toBeDisabled();
   await expect(page.getByLabel('Orders: 1')).toBeVisible();
   await checkScreen(page, 'collab-affiliate-offline');
+
+  await business.call('PATCH /listings/:id', { params: { id: listing.id }, body: { status: 'paused' } });
+  await page.context().setOffline(false);
+  await page.reload();
+  await expect(page.getByText('Its listing is off sale')).toBeVisible();
+  await expect(button(page, 'Share your link')).toHaveCount(0);
 });
 
 test('a business deletes a collaboration, and its budget comes back', async ({ demo, open }) => {

@@ -54,6 +54,7 @@ export const Collaboration = CollabSummary.extend({
   feed,
   topics: z.array(z.string()),
   listingId: z.string().nullable(),
+  /** Null while the listing is paused or deleted. */
   listingTitle: z.string().nullable(),
   /** The caller's own share link to that listing. */
   link: z.object({ clicks: z.number(), conversions: z.number() }).nullable(),

@@ -49,7 +49,7 @@ async function viewCollabs(ctx: UserContext, condition: SQL | undefined): Promis
     })
     .from(collabs)
     .innerJoin(posts, eq(posts.id, collabs.id))
-    .leftJoin(listings, and(eq(listings.id, collabs.listingId), ne(listings.status, 'deleted')))
+    .leftJoin(listings, and(eq(listings.id, collabs.listingId), eq(listings.status, 'active')))
     .leftJoin(shareLinks, and(eq(shareLinks.sharerId, ctx.user.id), eq(shareLinks.itemId, collabs.listingId)))
     .where(condition)
     .orderBy(desc(collabs.id))

@@ -41,7 +41,7 @@ export function CollabScreen({ route }: ScreenProps<'Collab'>): ReactElement {
             <>
               {application && <OwnApplication collab={collab} application={application} />}
               <CollabOffer collab={collab} />
-              <CollabBudget collab={collab} isOwn={false} />
+              <CollabBudget collab={collab} />
             </>
           )
         }

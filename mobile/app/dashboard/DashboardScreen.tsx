@@ -40,7 +40,7 @@ export function DashboardScreen(): ReactElement {
               <EmptyState
                 icon="git-network-outline"
                 title="No leads yet"
-                text="A lead is a referral that names you or one of your listings. A commission gives people a reason."
+                text="A referral that names you or a listing of yours shows here. Offer a commission to get more."
               >
                 <Button capsule label="Manage listings" onPress={() => openScreen('ManageListings')} />
               </EmptyState>

@@ -21,7 +21,7 @@ export function Applicants({ collab }: { collab: Collaboration }): ReactElement 
       list={applications}
       header={
         <>
-          <CollabOffer collab={collab} />
+          <CollabOffer isOwn collab={collab} />
           <CollabBudget isOwn collab={collab} />
           <Text role="heading" variant="heading" className="px-1">
             Applicants

@@ -8,22 +8,31 @@ import { Badge } from '@/components/Badge';
 import { Card, Strip } from '@/components/Card';
 import { Fact } from '@/components/Group';
 import { Icon } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
 import { PersonRow } from '@/components/PersonRow';
+import { Tallies } from '@/components/Tallies';
 import { Text } from '@/components/Text';
 import { useMoney } from '@/hooks/useConfig';
 import { formatDate } from '@/lib/dates';
 import { describeTimeLeft } from './collab-words';
 
-export function CollabOffer({ collab }: { collab: Collaboration }): ReactElement {
+interface OverviewProps {
+  collab: Collaboration;
+  isOwn?: boolean;
+}
+
+export function CollabOffer({ collab, isOwn }: OverviewProps): ReactElement {
   const money = useMoney();
   const { business, model, rate, listingId, listingTitle } = collab;
   return (
     <Card>
-      <PersonRow
-        person={business}
-        detail={collab.topics.join(' · ') || undefined}
-        onPress={() => openScreen('UserProfile', { id: business.id })}
-      />
+      {!isOwn && (
+        <PersonRow
+          person={business}
+          detail={collab.topics.join(' · ') || undefined}
+          onPress={() => openScreen('UserProfile', { id: business.id })}
+        />
+      )}
       <Text selectable color={collab.brief ? 'heading' : 'muted'}>
         {collab.brief || 'This collaboration was removed.'}
       </Text>
@@ -41,6 +50,9 @@ export function CollabOffer({ collab }: { collab: Collaboration }): ReactElement
         </Text>
         <Text variant="small">{PAYOUT_RULES[model]}</Text>
       </View>
+      {model === 'conversion' && !listingTitle && collab.status === 'open' && (
+        <Notice tone="danger" icon="alert-circle-outline" text="Its listing is off sale, so no new order can earn." />
+      )}
       {!!listingId && !!listingTitle && (
         <Strip onPress={() => openScreen('Listing', { id: listingId })}>
           <Icon name="storefront-outline" color="muted" />
@@ -57,20 +69,23 @@ export function CollabOffer({ collab }: { collab: Collaboration }): ReactElement
   );
 }
 
-export function CollabBudget({ collab, isOwn }: { collab: Collaboration; isOwn: boolean }): ReactElement {
+function describeRoom({ freeCoins, capCoins }: Collaboration): string {
+  const places = Math.floor(freeCoins / capCoins);
+  return places > 0 ? `Room for ${countOf(places, 'more creator')}` : 'No room for more creators';
+}
+
+export function CollabBudget({ collab, isOwn }: OverviewProps): ReactElement {
   const money = useMoney();
   const isOpen = collab.status === 'open';
-  const places = Math.floor(collab.freeCoins / collab.capCoins);
+  const unused: Record<string, number> = isOpen ? { Free: collab.freeCoins } : { Returned: collab.returnedCoins };
   return (
     <Card>
       <Fact isTotal label="Budget" value={money.withWorth(collab.budgetCoins)} />
-      {isOwn && isOpen && <Fact label="Free" value={money.coins(collab.freeCoins)} />}
-      {isOwn && <Fact label="Reserved" value={money.coins(collab.reservedCoins)} />}
-      {isOwn && <Fact label="Paid to creators" value={money.coins(collab.paidCoins)} />}
-      {isOwn && collab.returnedCoins > 0 && <Fact label="Returned to you" value={money.coins(collab.returnedCoins)} />}
-      {isOpen && <Fact label="Room for" value={places > 0 ? countOf(places, 'more creator') : 'No more creators'} />}
-      <Fact label="End date" value={formatDate(collab.endsAt)} />
-      {!isOwn && isOpen && <Text variant="meta">The budget is held in escrow. Being accepted reserves your pay.</Text>}
+      {isOwn && <Tallies counts={{ Paid: collab.paidCoins, Reserved: collab.reservedCoins, ...unused }} />}
+      <Text variant="small">
+        {isOpen && `${describeRoom(collab)}. `}The end date is {formatDate(collab.endsAt)}.
+        {isOpen && !isOwn && ' The budget is held in escrow, and being accepted reserves your pay.'}
+      </Text>
     </Card>
   );
 }

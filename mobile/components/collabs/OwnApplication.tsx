@@ -31,11 +31,17 @@ export function OwnApplication({ collab, application }: ApplicationProps): React
       </Text>
       <ApplicationState collab={collab} application={application} />
       {hasLink && link && <Tallies counts={{ Clicks: link.clicks, Orders: link.conversions }} />}
-      {hasLink && listingId && (
-        <Button capsule icon="link" label="Share your link" onPress={() => share('listing', listingId)} />
+      {hasLink && listingId && collab.listingTitle !== null && (
+        <Button
+          capsule
+          variant="outline"
+          icon="link"
+          label="Share your link"
+          onPress={() => share('listing', listingId)}
+        />
       )}
       {application.actions.includes('withdraw') && (
-        <MoneyButton capsule variant="plain" label="Withdraw" isBusy={withdraw.isBusy} onPress={askToWithdraw} />
+        <MoneyButton capsule variant="grey" label="Withdraw" isBusy={withdraw.isBusy} onPress={askToWithdraw} />
       )}
     </Card>
   );

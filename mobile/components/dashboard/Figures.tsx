@@ -20,7 +20,7 @@ export function Figures({ dashboard }: { dashboard: Dashboard }): ReactElement {
         <Row
           left={<IconDisc icon="storefront-outline" tone="mint" />}
           label={business?.name ?? 'Set up your business profile'}
-          detail={business?.category ?? 'A name and a category help people find you'}
+          detail={business?.category ?? 'It helps people find you'}
           right={business?.verified && <Badge tone="success" icon="checkmark-circle" label="Verified" />}
           onPress={() => openScreen('EditBusiness')}
         />

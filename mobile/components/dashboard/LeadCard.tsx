@@ -5,9 +5,10 @@ import { openScreen } from '@/app/navigation/navigate';
 import { Badge } from '@/components/Badge';
 import { Card, Strip } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { PersonRow } from '@/components/PersonRow';
 import { Text } from '@/components/Text';
 import { formatAge } from '@/lib/dates';
-import { type ReferrerProps, ReferrerRow } from './Referrers';
+import { RewardButton, type RewardProps } from './Referrers';
 
 const BADGES = {
   pending: { label: 'Waiting for the asker', tone: 'neutral' },
@@ -21,21 +22,25 @@ function openerOf({ id, ask, namesYou }: Lead): (() => void) | undefined {
   return ask ? () => openScreen('AskDetail', { id: ask.id }) : undefined;
 }
 
-export function LeadCard({ lead, onReward }: { lead: Lead } & Pick<ReferrerProps, 'onReward'>): ReactElement {
+export function LeadCard({ lead, onReward }: { lead: Lead } & RewardProps): ReactElement {
+  const { referrer } = lead;
   const open = openerOf(lead);
   const detail = `${formatAge(lead.createdAt)} · Referred ${lead.listingTitle || 'you'}`;
   return (
     <Card>
-      <ReferrerRow person={lead.referrer} detail={detail} onReward={onReward} />
+      <PersonRow person={referrer} detail={detail} onPress={() => openScreen('UserProfile', { id: referrer.id })} />
       <Strip onPress={open}>
-        <View className="flex-1 gap-1.5">
-          <Text numberOfLines={2} color={lead.ask ? 'heading' : 'muted'}>
-            {lead.ask?.text ?? 'This Ask is no longer available.'}
-          </Text>
-          {lead.isConverted ? <Badge tone="success" label="Converted" /> : <Badge {...BADGES[lead.status]} />}
-        </View>
+        <Text numberOfLines={2} color={lead.ask ? 'heading' : 'muted'} className="flex-1">
+          {lead.ask?.text ?? 'This Ask is no longer available.'}
+        </Text>
         {open && <Icon name="chevron-forward" size={18} color="faint" />}
       </Strip>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          {lead.isConverted ? <Badge tone="success" label="Converted" /> : <Badge {...BADGES[lead.status]} />}
+        </View>
+        <RewardButton person={referrer} onReward={onReward} />
+      </View>
     </Card>
   );
 }

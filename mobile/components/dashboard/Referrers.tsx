@@ -13,50 +13,40 @@ import { Text } from '@/components/Text';
 
 const SHOWN_AT_FIRST = 3;
 
-export interface ReferrerProps {
-  person: Person;
-  detail: string;
+export interface RewardProps {
   onReward: (person: Person) => void;
 }
 
-export function ReferrerRow({ person, detail, onReward }: ReferrerProps): ReactElement {
+export function RewardButton({ person, onReward }: { person: Person } & RewardProps): ReactElement | null {
+  if (person.status === 'deleted') return null;
   return (
-    <PersonRow
-      person={person}
-      detail={detail}
-      onPress={() => openScreen('UserProfile', { id: person.id })}
-      right={
-        person.status !== 'deleted' && (
-          <MoneyButton
-            capsule
-            variant="grey"
-            label="Reward"
-            aria-label={`Reward ${person.displayName}`}
-            onPress={() => onReward(person)}
-          />
-        )
-      }
+    <MoneyButton
+      capsule
+      variant="grey"
+      label="Reward"
+      aria-label={`Reward ${person.displayName}`}
+      onPress={() => onReward(person)}
     />
   );
 }
 
-export function Referrers(props: { ranking: RankedReferrer[] } & Pick<ReferrerProps, 'onReward'>): ReactElement {
-  const { ranking, onReward } = props;
+export function Referrers({ ranking, onReward }: { ranking: RankedReferrer[] } & RewardProps): ReactElement {
   const [shownCount, setShownCount] = useState(SHOWN_AT_FIRST);
   return (
     <Group title="Referrers, by conversion score">
       {ranking.slice(0, shownCount).map((referrer) => (
-        <View key={referrer.id} className="gap-2 p-3">
-          <ReferrerRow
+        <View key={referrer.id} className="gap-1 p-3">
+          <PersonRow
             person={referrer}
-            detail={`${countOf(referrer.leadCount, 'lead')} for you · ${referrer.conversionCount} converted`}
-            onReward={onReward}
+            detail={describeScore(referrer)}
+            onPress={() => openScreen('UserProfile', { id: referrer.id })}
           />
           <View className="flex-row items-center gap-2">
             <Badge tone="mint" label={`Score ${referrer.conversionScore}`} />
             <Text variant="meta" className="flex-1">
-              {describeScore(referrer)}
+              For you: {referrer.conversionCount} of {countOf(referrer.leadCount, 'lead')} converted
             </Text>
+            <RewardButton person={referrer} onReward={onReward} />
           </View>
         </View>
       ))}

@@ -31,10 +31,7 @@ const TYPES: Choice<ListingType>[] = [
 const NEW_PICKS: Picks = { type: 'product', acceptsCoins: true, imageUrls: [] };
 
 function saveListing(body: Body, listing?: Listing): Promise<Listing> {
-  if (!listing) return call('POST /listings', { body });
-  // Orders change the stock while the form is open, so it is sent only if the seller changed it.
-  const stock = body.stock === listing.stock ? undefined : body.stock;
-  return call('PATCH /listings/:id', { params: { id: listing.id }, body: { ...body, stock } });
+  return listing ? call('PATCH /listings/:id', { params: { id: listing.id }, body }) : call('POST /listings', { body });
 }
 
 export function ListingForm({ listing }: { listing?: Listing }): ReactElement {
@@ -52,7 +49,10 @@ export function ListingForm({ listing }: { listing?: Listing }): ReactElement {
     },
   });
   const form = useForm(LISTING_RULES, { initial: listing && asTyped(listing), write: save });
-  const send = form.submit((values) => save.run({ ...values, type, acceptsCoins, imageUrls }));
+  // Orders change the stock meanwhile, so it is sent only if the seller changed it. Deciding here makes Retry agree.
+  const send = form.submit(({ stock, ...values }) =>
+    save.run({ ...values, ...(stock !== listing?.stock && { stock }), type, acceptsCoins, imageUrls }),
+  );
 
   async function addPicture(): Promise<void> {
     const url = await upload.pick();
