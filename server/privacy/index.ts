@@ -4,6 +4,7 @@ import { erasureSweep } from './erase-accounts';
 import { addClaimPages } from './pages/claim';
 import { addDeletionPages } from './pages/delete-account';
 import { addLegalPages } from './pages/legal';
+import { postponeErasuresAfterRestore } from './postpone-erasures';
 import { privacyRoutes } from './routes';
 import { deletions } from './tables';
 
@@ -12,6 +13,7 @@ export function privacy(features: Feature[]): Feature {
   const parts = features.flatMap((feature) => feature.personalData ?? []);
   return {
     name: 'privacy',
+    setUp: postponeErasuresAfterRestore,
     routes(routes) {
       privacyRoutes(routes, parts);
       addDeletionPages(routes, parts);
