@@ -20,7 +20,7 @@ test('a private group is made, posted in, and opened to someone by approval', as
   await owner.getByLabel('Text', { exact: true }).fill('The spare key is with Bo.');
   await button(owner, 'Publish').click();
   await expect(button(owner, 'Members')).toBeVisible();
-  await expect(owner.getByText('The spare key is with Bo.')).toBeVisible();
+  await expect(owner.getByRole('link', { name: 'The spare key is with Bo.' })).toBeVisible();
 
   const guest = await open(await demo.signUp({ displayName: 'Cy Young' }), '/app/groups');
   await button(guest, /Maple Street/).click();
@@ -30,7 +30,7 @@ test('a private group is made, posted in, and opened to someone by approval', as
   await checkScreen(guest, 'group-closed');
 
   await owner.reload();
-  await expect(owner.getByText('The spare key is with Bo.')).toBeVisible();
+  await expect(owner.getByRole('link', { name: 'The spare key is with Bo.' })).toBeVisible();
   await checkScreen(owner, 'group');
   await button(owner, '1 request to join').click();
   await expect(button(owner, 'Approve Cy Young')).toBeVisible();
