@@ -3,7 +3,7 @@ import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { UserContext } from '../platform/context';
 import { preparedSql } from '../platform/database/queries';
 
-export const AWAITING_ERASURE = sql`select id from users where purge_at is not null and erased_at is null`;
+const AWAITING_ERASURE = sql`select id from users where purge_at is not null and erased_at is null`;
 
 /** A subquery of ids. It stands in for `isVisibleTo` over many rows that erasure removes, as it needs no lookup for each. */
 export function hiddenFrom(viewerId: string | SQLWrapper): SQL {
@@ -36,11 +36,31 @@ export function networkOf(viewerId: string | SQLWrapper): SQL {
 
 const viewer = sql.placeholder('viewerId');
 
-/** Reading this many followers in a row costs about what one lookup by key does. */
-const FOLLOWERS_PER_LOOKUP = sql.raw('8');
+/** Reading this many entries of an index in a row costs about what one lookup by key does. */
+const ENTRIES_PER_LOOKUP = sql.raw('8');
 
-// Mutual follows are counted from the cheaper side. `offset 0` keeps a lookup by key one, so that the followers of a
-// popular account are never read.
+/**
+ * How many ids two queries share. A short `list` is read whole, and a long one is only asked for each of the `few`,
+ * so that the followers of a popular account are never read. `offset 0` keeps that a lookup by key.
+ */
+function countShared(few: SQL, list: SQL, listLength: SQLWrapper): SQL {
+  return sql`case when ${listLength} < ${ENTRIES_PER_LOOKUP} * (select count(*) from (${few}) as few)
+    then (select count(*) filter (where listed.id in (${few})) from (${list}) as listed (id))
+    else (select count(*) from (${few}) as few (id) where exists (select from (${list}) as listed (id) where listed.id = few.id offset 0))
+  end`;
+}
+
+/** A stored count holds accounts that wait for erasure, and its list does not show them. `list` is a query of user ids. */
+export function withoutLeavers(storedCount: SQLWrapper, list: SQL): SQL<number> {
+  return sql`(${storedCount} - ${countShared(AWAITING_ERASURE, list, storedCount)})::int`;
+}
+
+const mutualCount = countShared(
+  sql`select id from followed`,
+  sql`select follower_id from follows where followee_id = other.id`,
+  sql`(select follower_count from users where users.id = other.id)`,
+);
+
 const selectConnections = preparedSql<Connection & { id: string }>(sql`
   with followed as materialized (
     select followee_id as id from follows where follower_id = ${viewer} and followee_id not in (${AWAITING_ERASURE}))
@@ -48,11 +68,7 @@ const selectConnections = preparedSql<Connection & { id: string }>(sql`
     other.id,
     other.id in (select id from followed) as "isFollowed",
     exists (select from follows where follower_id = other.id and followee_id = ${viewer} offset 0) as "followsYou",
-    case when (select follower_count from users where users.id = other.id) < ${FOLLOWERS_PER_LOOKUP} * (select count(*) from followed)
-      then (select count(*) filter (where follower_id in (select id from followed)) from follows where followee_id = other.id)
-      else (select count(*) from followed
-        where exists (select from follows where follower_id = followed.id and followee_id = other.id offset 0))
-    end as "mutualCount"
+    ${mutualCount} as "mutualCount"
   from unnest(${sql.placeholder('ids')}::uuid[]) as other (id)`);
 
 const STRANGER: Connection = { isFollowed: false, followsYou: false, mutualCount: 0 };

@@ -103,16 +103,6 @@ export function isVisibleTo(viewerId: string | SQLWrapper, userId: SQLWrapper): 
       union all select blocker_id from blocks where blocked_id = ${viewerId}))`;
 }
 
-/**
- * How many accounts that wait for erasure have a row in `rows`, a query on `leaver.id`. Stored counts hold them until
- * then, and lists do not. It reads only those accounts, however long the list is.
- */
-export function countLeavers(rows: SQL): SQL<number> {
-  return sql`(
-    select count(*)::int from users as leaver
-    where leaver.purge_at is not null and leaver.erased_at is null and exists (${rows} offset 0))`;
-}
-
 function isCounterpart(viewerId: SQLWrapper, id: SQLWrapper): SQL {
   return sql`${users.id} = ${id} and ${users.onboardedAt} is not null and ${isVisibleTo(viewerId, users.id)}`;
 }

@@ -46,7 +46,7 @@ export const users = pgTable(
       .on(table.id)
       .where(sql`${table.frozenReason} is not null`),
     index('users_awaiting_erasure_index')
-      .on(table.purgeAt)
+      .on(table.id)
       .where(sql`${table.purgeAt} is not null and ${table.erasedAt} is null`),
     index().on(table.type, table.id),
     index().on(table.followerCount, table.id),

@@ -35,7 +35,10 @@ const personInGroup = {
 export const groupMembers = pgTable(
   'group_members',
   { ...personInGroup, role: text({ enum: ['owner', 'member'] }).notNull() },
-  (table) => [unique('group_members_once').on(table.userId, table.groupId), index().on(table.groupId, table.id)],
+  (table) => [
+    unique('group_members_once').on(table.userId, table.groupId),
+    index().on(table.groupId, table.id, table.userId),
+  ],
 );
 
 /** People who wait for the owner of a private group. */

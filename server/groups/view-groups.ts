@@ -1,7 +1,7 @@
 import type { InputOf, OutputOf } from '@vouch/contract/api';
 import { MAX_REQUESTS_COUNTED } from '@vouch/contract/rules/groups';
 import { and, desc, eq, isNotNull, or, type SQL, sql } from 'drizzle-orm';
-import { AWAITING_ERASURE } from '../accounts/network';
+import { withoutLeavers } from '../accounts/network';
 import { isVisibleTo } from '../accounts/people';
 import type { UserContext } from '../platform/context';
 import { isOnPageOfMatches } from '../platform/database/newest-matches';
@@ -17,17 +17,13 @@ function isShownTo(me: string): SQL | undefined {
   return and(isNotNull(groups.ownerId), or(isMemberOf(me, groups.id), isVisibleTo(me, groups.ownerId)));
 }
 
-// A stored count holds members who wait for erasure. They are looked up once for the page, not once for each group.
-const leaversByGroup = sql`(
-  select jsonb_object_agg(group_id, leavers) from (
-    select group_id, count(*) as leavers from (${AWAITING_ERASURE}) as leaver,
-      lateral (select group_id from group_members where user_id = leaver.id offset 0) as entry
-    group by group_id) as counted)`;
-
 function selectGroups(ctx: UserContext, which: SQL | undefined): Promise<ServedGroup[]> {
   const me = ctx.user.id;
   const { id, name, description, isPrivate, createdAt } = groups;
-  const memberCount = sql<number>`${groups.memberCount} - coalesce((${leaversByGroup} ->> ${id}::text)::int, 0)`;
+  const memberCount = withoutLeavers(
+    groups.memberCount,
+    sql`select user_id from group_members as entry where entry.group_id = ${id}`,
+  );
   const requestCount = sql<number>`case when ${groups.ownerId} = ${me} then (
     select count(*) from (
       select from group_requests as waiting

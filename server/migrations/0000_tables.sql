@@ -666,7 +666,7 @@ CREATE INDEX "follows_followee_id_follower_id_index" ON "follows" USING btree ("
 CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tokens_expires_at_index" ON "tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_id_index" ON "users" USING btree ("id") WHERE "users"."frozen_reason" is not null;--> statement-breakpoint
-CREATE INDEX "users_awaiting_erasure_index" ON "users" USING btree ("purge_at") WHERE "users"."purge_at" is not null and "users"."erased_at" is null;--> statement-breakpoint
+CREATE INDEX "users_awaiting_erasure_index" ON "users" USING btree ("id") WHERE "users"."purge_at" is not null and "users"."erased_at" is null;--> statement-breakpoint
 CREATE INDEX "users_type_id_index" ON "users" USING btree ("type","id");--> statement-breakpoint
 CREATE INDEX "users_follower_count_id_index" ON "users" USING btree ("follower_count","id");--> statement-breakpoint
 CREATE INDEX "users_search_index" ON "users" USING gin ("search") WITH (fastupdate=off);--> statement-breakpoint
@@ -698,7 +698,7 @@ CREATE INDEX "collab_paid_orders_application_id_index" ON "collab_paid_orders" U
 CREATE INDEX "pool_points_user_id_index" ON "pool_points" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "pool_shares_week_id_user_id_index" ON "pool_shares" USING btree ("week_id","user_id") WHERE "pool_shares"."coins" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_unsplit_week" ON "pool_weeks" USING btree ((true)) WHERE "pool_weeks"."stage" <> 'split';--> statement-breakpoint
-CREATE INDEX "group_members_group_id_id_index" ON "group_members" USING btree ("group_id","id");--> statement-breakpoint
+CREATE INDEX "group_members_group_id_id_user_id_index" ON "group_members" USING btree ("group_id","id","user_id");--> statement-breakpoint
 CREATE INDEX "group_requests_group_id_id_index" ON "group_requests" USING btree ("group_id","id");--> statement-breakpoint
 CREATE INDEX "groups_owner_id_index" ON "groups" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "groups_search_index" ON "groups" USING gin ("search") WITH (fastupdate=off);--> statement-breakpoint

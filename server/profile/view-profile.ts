@@ -1,24 +1,24 @@
 import type { OutputOf } from '@vouch/contract/api';
 import { eq, sql } from 'drizzle-orm';
-import { loadConnections } from '../accounts/network';
-import { countLeavers, requireUser, toUser } from '../accounts/people';
+import { loadConnections, withoutLeavers } from '../accounts/network';
+import { requireUser, toUser } from '../accounts/people';
 import { businessProfiles, users } from '../accounts/tables';
 import type { UserContext } from '../platform/context';
 import { onlyRow, prepared } from '../platform/database/queries';
 
 const userId = sql.placeholder('id');
-const leavingFollowers = countLeavers(
-  sql`select from follows where follower_id = leaver.id and followee_id = ${userId}`,
-);
-const leavingFollowees = countLeavers(
-  sql`select from follows where follower_id = ${userId} and followee_id = leaver.id`,
-);
 
 const selectCounts = prepared((db) =>
   db
     .select({
-      followerCount: sql<number>`${users.followerCount} - ${leavingFollowers}`,
-      followingCount: sql<number>`${users.followingCount} - ${leavingFollowees}`,
+      followerCount: withoutLeavers(
+        users.followerCount,
+        sql`select follower_id from follows where followee_id = ${userId}`,
+      ),
+      followingCount: withoutLeavers(
+        users.followingCount,
+        sql`select followee_id from follows where follower_id = ${userId}`,
+      ),
     })
     .from(users)
     .where(eq(users.id, userId)),
