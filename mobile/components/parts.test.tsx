@@ -1,3 +1,4 @@
+import { defaultScheduler, notifyManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { parseHandle } from '@vouch/contract/rules/accounts';
 import { useState } from 'react';
@@ -55,6 +56,8 @@ beforeEach(async () => {
   await openApp({ as: await signUp() });
 });
 
+afterEach(() => notifyManager.setScheduler(defaultScheduler));
+
 it('shows the form’s own problem, and then the server’s, beside the field', async () => {
   const { user: other } = await signUp();
   await press('Rename');
@@ -80,6 +83,8 @@ it('offers Retry after a lost reply, then goes back unasked to a screen that sho
   };
   await press('Save');
   await screen.findByText(/could not confirm the result/);
+  // As on a busy phone, the reply now comes before the form has been drawn as busy.
+  notifyManager.setScheduler((notify) => setTimeout(notify, 1000));
   await press('Retry');
   expect(await screen.findByText(`Known as ${handle}`)).toBeOnTheScreen();
   expect(currentScreen()).toBe('Home');

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { notifyManager, useMutation } from '@tanstack/react-query';
 import type { ReplyOf, RequestOf } from '@vouch/contract/api';
 import { useRef } from 'react';
 import { call, type RequestArgs, type WriteName } from '@/lib/api/client';
@@ -40,6 +40,8 @@ export function useAction<Input = void, Result = void>(
   const mutation = useMutation({
     mutationFn: (input: Input) => action(input),
     onSuccess: async (result, input) => {
+      // A quick reply can overtake the news that the write began, and going back would then ask about unsaved text.
+      await new Promise<void>(notifyManager.schedule);
       await onSuccess?.(result, input);
       // Staying busy until the screen is fresh keeps a button that no longer applies from being pressed again.
       if (refresh) await refreshReads();
