@@ -3,6 +3,7 @@ import { ASK_LIMITS } from '../rules/asks';
 import { ASK_TRANSITIONS, type AskAction } from '../rules/asks-states';
 import { MAX_AMOUNT } from '../rules/coins';
 import { MAX_POST_CHARACTERS, MAX_POST_IMAGES } from '../rules/posts';
+import { formatCount } from '../rules/text';
 import { FEEDS } from '../rules/topics';
 import { AskCard } from './ask-summary';
 import type { Calls, Received } from './call';
@@ -43,7 +44,7 @@ const terms = {
   budget: z
     .number({ error: 'The budget must be a number.' })
     .min(0, 'The budget cannot be negative.')
-    .max(MAX_AMOUNT / 100, `The budget can be at most ${(MAX_AMOUNT / 100).toLocaleString('en-US')}.`)
+    .max(MAX_AMOUNT / 100, `The budget can be at most ${formatCount(MAX_AMOUNT / 100)}.`)
     .refine((units) => Math.round(units * 100) / 100 === units, 'The budget can have at most two decimals.'),
 };
 

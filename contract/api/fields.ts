@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_REASON_CHARACTERS, parseSixDigits } from '../rules/accounts';
 import { MAX_AMOUNT } from '../rules/coins';
 import type { Parsed } from '../rules/parsed';
-import { countCharacters, countOf } from '../rules/text';
+import { countCharacters, countOf, formatCount } from '../rules/text';
 import type { Call } from './call';
 
 export const id = z.guid({ error: 'That is not an id.' }).toLowerCase();
@@ -40,9 +40,9 @@ export function line(label: string, maxCharacters: number): z.ZodString {
 export function amount(label: string, least = 1): z.ZodNumber {
   return z
     .number({ error: `${label} must be a number.` })
-    .max(MAX_AMOUNT, { error: `${label} can be at most ${MAX_AMOUNT.toLocaleString('en-US')}.`, abort: true })
+    .max(MAX_AMOUNT, { error: `${label} can be at most ${formatCount(MAX_AMOUNT)}.`, abort: true })
     .int({ error: `${label} must be a whole number.` })
-    .min(least, `${label} must be at least ${least.toLocaleString('en-US')}.`);
+    .min(least, `${label} must be at least ${formatCount(least)}.`);
 }
 
 /** A field read by one of the parsers in `rules/`, which the app's forms call too. */

@@ -11,6 +11,7 @@ import {
   parseCouponCode,
 } from '../rules/market';
 import { MAX_QUERY_CHARACTERS } from '../rules/search';
+import { formatCount } from '../rules/text';
 import { Person } from './accounts';
 import type { Calls, Received } from './call';
 import { amount, Done, id, line, moment, optionalText, pageOf, PageQuery, text, typed } from './fields';
@@ -55,7 +56,7 @@ export const Listing = z.object({
 export type Listing = Received<typeof Listing>;
 
 function wholeNumber(label: string, least: number, most: number): z.ZodNumber {
-  const error = `${label} must be a whole number from ${least} to ${most.toLocaleString('en-US')}.`;
+  const error = `${label} must be a whole number from ${least} to ${formatCount(most)}.`;
   return z.number({ error }).int({ error }).min(least, { error }).max(most, { error });
 }
 

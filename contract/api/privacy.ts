@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { DELETION_VIEWS, FATES, MAX_REAPPLIED_AT_ONCE, MAX_REFERENCE_CHARACTERS, parseReceipt } from '../rules/privacy';
+import { DESK_LIMITS } from '../rules/desk';
+import { DELETION_VIEWS, FATES, MAX_REAPPLIED_AT_ONCE, parseReceipt } from '../rules/privacy';
 import { Me } from './accounts';
 import type { Calls, Received } from './call';
 import { code, id, line, moment, pageOf, PageQuery, reason, typed } from './fields';
@@ -81,7 +82,7 @@ export const privacyCalls = {
       coins: z
         .int({ error: 'Give the number of coins that you paid.' })
         .positive('Give the number of coins that you paid.'),
-      reference: line('The bank’s reference', MAX_REFERENCE_CHARACTERS),
+      reference: line('The bank’s reference', DESK_LIMITS.referenceCharacters),
     }),
     reply: Deletion,
   },

@@ -1,7 +1,7 @@
 import type { Rejection } from './asks-states';
 import { formatCoinsWithWorth } from './coins';
 import { countOf, formatCount } from './text';
-import { DAY_SECONDS, secondsAfter } from './time';
+import { daysAfter } from './time';
 
 export const ASK_LIMITS = {
   defaultOpenDays: 14,
@@ -21,10 +21,6 @@ export const ASK_LIMITS = {
 
 export function defaultOpenDays(isJob: boolean): number {
   return isJob ? ASK_LIMITS.defaultJobOpenDays : ASK_LIMITS.defaultOpenDays;
-}
-
-export function daysAfter(moment: Date, days: number): Date {
-  return secondsAfter(moment, days * DAY_SECONDS);
 }
 
 /** When the owner is next reminded. Null once the last reminder's time has passed. */

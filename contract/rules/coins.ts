@@ -27,6 +27,10 @@ export function formatCurrencyUnits(cents: number): string {
   return `${Math.trunc(cents / 100)}.${String(cents % 100).padStart(2, '0')}`;
 }
 
+export function totalCoins(lines: { coins: number }[]): number {
+  return lines.reduce((total, { coins }) => total + coins, 0);
+}
+
 const PLAIN_OR_GROUPED = /^(\d+|[1-9]\d{0,2}([, '’])\d{3}(\2\d{3})*)$/;
 const GROUPED_WITH_DOTS = /^[1-9]\d{0,2}(\.\d{3})+$/;
 

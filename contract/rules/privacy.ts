@@ -3,7 +3,6 @@ import type { Parsed } from './parsed';
 export const ERASURE_WAIT_DAYS = 14;
 export const BACKUP_KEEP_DAYS = 14;
 export const MAX_REAPPLIED_AT_ONCE = 100;
-export const MAX_REFERENCE_CHARACTERS = 100;
 
 export const FATES = ['ends', 'erased', 'kept'] as const;
 export type Fate = (typeof FATES)[number];
@@ -20,6 +19,10 @@ export function headingOf(fate: Fate, day: string): string {
 export const RECEIPT_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const RECEIPT_CHARACTERS = 12;
 
+export function formatReceipt(characters: string): string {
+  return `DEL${characters.replace(/.{4}/g, '-$&')}`;
+}
+
 /** Reads a receipt as it is typed or read out over the phone, and gives it as "DEL-7K3M-9QXA-2BTF". */
 export function parseReceipt(typed: string): Parsed<string> {
   const characters = typed
@@ -30,7 +33,7 @@ export function parseReceipt(typed: string): Parsed<string> {
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1');
   return new RegExp(`^[${RECEIPT_ALPHABET}]{${RECEIPT_CHARACTERS}}$`).test(characters)
-    ? { value: `DEL${characters.replace(/.{4}/g, '-$&')}` }
+    ? { value: formatReceipt(characters) }
     : { problem: 'A receipt looks like DEL-7K3M-9QXA-2BTF.' };
 }
 

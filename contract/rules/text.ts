@@ -24,3 +24,8 @@ export function shorten(text: string, maxCharacters: number): string {
     .join('')
     .trimEnd()}…`;
 }
+
+/** The start of a text, on one line. */
+export function excerptOf(text: string, maxCharacters: number): string {
+  return shorten(text.replace(/\s+/g, ' '), maxCharacters);
+}

@@ -8,6 +8,10 @@ export function secondsAfter(moment: Date, seconds: number): Date {
   return new Date(moment.getTime() + seconds * 1000);
 }
 
+export function daysAfter(moment: Date, days: number): Date {
+  return secondsAfter(moment, days * DAY_SECONDS);
+}
+
 export function secondsBetween(earlier: Date, later: Date): number {
   return Math.ceil((later.getTime() - earlier.getTime()) / 1000);
 }

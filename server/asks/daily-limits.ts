@@ -1,5 +1,6 @@
-import { ASK_LIMITS, daysAfter } from '@vouch/contract/rules/asks';
+import { ASK_LIMITS } from '@vouch/contract/rules/asks';
 import { sql } from 'drizzle-orm';
+import { daysAfter } from '@vouch/contract/rules/time';
 import type { Context, UserContext } from '../platform/context';
 import { onlyRow, preparedSql } from '../platform/database/queries';
 import { tooSoon } from '../platform/refusal';

@@ -1,7 +1,7 @@
-import { ASK_LIMITS, daysAfter } from '@vouch/contract/rules/asks';
+import { ASK_LIMITS } from '@vouch/contract/rules/asks';
 import { formatMoney } from '@vouch/contract/rules/coins';
 import { channelOf } from '@vouch/contract/rules/channels';
-import { describeDay } from '@vouch/contract/rules/time';
+import { daysAfter, describeDay } from '@vouch/contract/rules/time';
 import type { VNode } from 'preact';
 import type { Context } from '../platform/context';
 import type { InviteAnswer } from './answer-referral';

@@ -1,7 +1,8 @@
 import type { BodyOf } from '@vouch/contract/api';
-import { daysAfter, defaultOpenDays } from '@vouch/contract/rules/asks';
+import { defaultOpenDays } from '@vouch/contract/rules/asks';
 import { ASK_TRANSITIONS } from '@vouch/contract/rules/asks-states';
 import { sql } from 'drizzle-orm';
+import { daysAfter } from '@vouch/contract/rules/time';
 import { post } from '../ledger/post';
 import type { UserContext } from '../platform/context';
 import { preparedSql } from '../platform/database/queries';

@@ -1,4 +1,4 @@
-import { shorten } from '@vouch/contract/rules/text';
+import { excerptOf } from '@vouch/contract/rules/text';
 import { sql } from 'drizzle-orm';
 import type { QuoteSubjects } from '../activity/inbox';
 import { preparedSql } from '../platform/database/queries';
@@ -14,5 +14,5 @@ const selectTexts = preparedSql<{ id: string; text: string }>(sql`
 /** For the ids of Asks and of referrals, the start of the Ask's text. */
 export const quoteAsks: QuoteSubjects = async (ctx, ids) => {
   const rows = await selectTexts(ctx, { ids, viewerId: ctx.user.id });
-  return new Map(rows.map(({ id, text }) => [id, shorten(text.replace(/\s+/g, ' '), QUOTE_CHARACTERS)]));
+  return new Map(rows.map(({ id, text }) => [id, excerptOf(text, QUOTE_CHARACTERS)]));
 };

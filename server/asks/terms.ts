@@ -1,4 +1,5 @@
-import { ASK_LIMITS, daysAfter, nextReminderAt } from '@vouch/contract/rules/asks';
+import { ASK_LIMITS, nextReminderAt } from '@vouch/contract/rules/asks';
+import { daysAfter } from '@vouch/contract/rules/time';
 import { type Feed, FEED_NAMES, findTopic, TOPICS } from '@vouch/contract/rules/topics';
 import type { Context } from '../platform/context';
 import { invalid } from '../platform/refusal';

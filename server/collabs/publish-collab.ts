@@ -1,6 +1,6 @@
 import type { BodyOf } from '@vouch/contract/api';
 import { DEFAULT_COLLAB_DAYS, MAX_COLLAB_DAYS } from '@vouch/contract/rules/collabs';
-import { DAY_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
+import { daysAfter } from '@vouch/contract/rules/time';
 import { requireBusiness } from '../accounts/business-profile';
 import { post } from '../ledger/post';
 import { requireListing } from '../market/listings/find-listings';
@@ -12,8 +12,8 @@ import { collabs } from './tables';
 type Request = BodyOf<'POST /collabs'>;
 
 function endDateOf({ now }: UserContext, { endsAt, openDays = DEFAULT_COLLAB_DAYS }: Request): Date {
-  if (!endsAt) return secondsAfter(now, openDays * DAY_SECONDS);
-  if (endsAt > now && endsAt <= secondsAfter(now, MAX_COLLAB_DAYS * DAY_SECONDS)) return endsAt;
+  if (!endsAt) return daysAfter(now, openDays);
+  if (endsAt > now && endsAt <= daysAfter(now, MAX_COLLAB_DAYS)) return endsAt;
   throw invalid('wrong_end_date', `The end date must be within the next ${MAX_COLLAB_DAYS} days.`, 'endsAt');
 }
 

@@ -1,3 +1,4 @@
+import { formatCount } from '@vouch/contract/rules/text';
 import { doChore } from './chores';
 
 export async function books(dataFolder: string): Promise<void> {
@@ -12,8 +13,7 @@ export async function books(dataFolder: string): Promise<void> {
     ['+ approved, unpaid', totals.approvedCoins],
     ['+ owed', totals.owedCoins],
   ] as const;
-  for (const [label, coins] of lines)
-    console.log(`${label.padEnd(20)}${coins.toLocaleString('en-US').padStart(16)} coins`);
+  for (const [label, coins] of lines) console.log(`${label.padEnd(20)}${formatCount(coins).padStart(16)} coins`);
   console.log(balanced ? '\nThe books are balanced.' : '\nThe books DO NOT balance.');
   for (const { message } of problems) console.log(`  ${message}`);
   if (!balanced) process.exitCode = 1;

@@ -1,3 +1,4 @@
+import { totalCoins } from '@vouch/contract/rules/coins';
 import { shareOfPool, WEEK_SECONDS } from '@vouch/contract/rules/earnings';
 import { secondsAfter } from '@vouch/contract/rules/time';
 import { and, eq, gte, isNull, lte, ne, sql } from 'drizzle-orm';
@@ -65,7 +66,7 @@ async function payBatch(ctx: Context, week: WeekRow): Promise<Partial<WeekRow>> 
   }));
   await post(ctx, { transfers });
   return {
-    paidCoins: paid.reduce((sum, { coins }) => sum + coins, week.paidCoins),
+    paidCoins: week.paidCoins + totalCoins(paid),
     paidCreators: week.paidCreators + paid.length,
   };
 }

@@ -1,7 +1,7 @@
 import type { BodyOf } from '@vouch/contract/api';
 import { REPORT_LIMITS, REPORT_NOUNS } from '@vouch/contract/rules/moderation';
 import { shorten } from '@vouch/contract/rules/text';
-import { DAY_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
+import { DAY_SECONDS, daysAfter } from '@vouch/contract/rules/time';
 import type { UserContext } from '../platform/context';
 import { onlyRow } from '../platform/database/queries';
 import { newId } from '../platform/ids';
@@ -30,7 +30,7 @@ export async function fileReport(ctx: UserContext, targets: Targets, body: BodyO
     state: 'open',
     outcome: null,
     createdAt: ctx.now,
-    expiresAt: secondsAfter(ctx.now, REPORT_LIMITS.keptDays * DAY_SECONDS),
+    expiresAt: daysAfter(ctx.now, REPORT_LIMITS.keptDays),
     ...(target && { ...target, summary: shorten(target.summary, MAX_SUMMARY_CHARACTERS) }),
   } as const;
   const rows = await ctx.db

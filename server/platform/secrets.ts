@@ -1,4 +1,4 @@
-import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes, randomInt } from 'node:crypto';
 
 /** Everything that is keyed by the `SECRET` setting. */
 export interface Secrets {
@@ -33,4 +33,9 @@ export function createSecrets(secret: string): Secrets {
 
 export function randomToken(): string {
   return randomBytes(32).toString('base64url');
+}
+
+/** For references that people read and type. */
+export function randomCharacters(alphabet: string, length: number): string {
+  return Array.from({ length }, () => alphabet.charAt(randomInt(alphabet.length))).join('');
 }

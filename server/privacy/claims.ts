@@ -33,10 +33,6 @@ export function findOwed(ctx: Context, contact: string): Promise<Owed[]> {
     .limit(MAX_ACCOUNTS_CLAIMED);
 }
 
-export function totalOf(owed: Owed[]): number {
-  return owed.reduce((sum, { coins }) => sum + coins, 0);
-}
-
 /** For a contact that a code has proven. Each debt becomes a closing payout in the operator's queue. Gives their coins. */
 export async function claimOwed(ctx: Context, contact: string, payee: BankDetails): Promise<number> {
   let claimedCoins = 0;

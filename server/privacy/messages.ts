@@ -1,14 +1,10 @@
-import { formatCoinsWithWorth } from '@vouch/contract/rules/coins';
 import { BACKUP_KEEP_DAYS } from '@vouch/contract/rules/privacy';
 import { describeDay } from '@vouch/contract/rules/time';
 import type { Holdings } from '../ledger/wallets';
 import type { Context } from '../platform/context';
 import { sendMessages } from '../platform/messages/outbox';
+import { worthOf } from '../wallet/worth';
 import type { DeletionRow } from './tables';
-
-export function worthOf(ctx: Context, coins: number): string {
-  return formatCoinsWithWorth(coins, ctx.settings.CURRENCY);
-}
 
 async function send(ctx: Context, to: string, subject: string, sentences: (string | false)[]): Promise<void> {
   const text = `${ctx.settings.OPERATOR_NAME}: ${sentences.filter(Boolean).join(' ')}`;

@@ -1,14 +1,14 @@
 import type { OutputOf } from '@vouch/contract/api';
 import { CASHOUT_LIMITS } from '@vouch/contract/rules/cashouts';
 import { ERASURE_WAIT_DAYS } from '@vouch/contract/rules/privacy';
-import { DAY_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
+import { daysAfter } from '@vouch/contract/rules/time';
 import { viewMe } from '../accounts/people';
 import { readHoldings } from '../ledger/wallets';
 import type { Context } from '../platform/context';
 import type { PersonalData, PreviewLine } from '../platform/personal-data';
 import { findBank } from '../wallet/bank/bank-account';
+import { worthOf } from '../wallet/worth';
 import { findDeletion } from './find-deletion';
-import { worthOf } from './messages';
 
 export type Preview = OutputOf<'GET /me/deletion'>;
 
@@ -19,7 +19,7 @@ const RECORDS: PreviewLine = {
 };
 
 export function purgeDateFrom(requestedAt: Date): Date {
-  return secondsAfter(requestedAt, ERASURE_WAIT_DAYS * DAY_SECONDS);
+  return daysAfter(requestedAt, ERASURE_WAIT_DAYS);
 }
 
 async function describeDestination(ctx: Context, userId: string, isFrozen: boolean): Promise<string> {

@@ -1,22 +1,18 @@
-import { randomInt } from 'node:crypto';
-import { RECEIPT_ALPHABET, RECEIPT_CHARACTERS } from '@vouch/contract/rules/privacy';
+import { formatReceipt, RECEIPT_ALPHABET, RECEIPT_CHARACTERS } from '@vouch/contract/rules/privacy';
 import { hideAccount } from '../accounts/deletion-state';
 import { revokeAllTokens } from '../accounts/tokens';
 import type { Context } from '../platform/context';
 import { onlyRow } from '../platform/database/queries';
 import { newId } from '../platform/ids';
 import type { PersonalData } from '../platform/personal-data';
+import { randomCharacters } from '../platform/secrets';
 import { lockDeletion } from './find-deletion';
 import { sendReceipt } from './messages';
 import { purgeDateFrom } from './preview';
 import { type DeletionRow, deletions } from './tables';
 
 function makeReceipt(): string {
-  const characters = Array.from(
-    { length: RECEIPT_CHARACTERS },
-    () => RECEIPT_ALPHABET[randomInt(RECEIPT_ALPHABET.length)],
-  );
-  return `DEL${characters.join('').replace(/.{4}/g, '-$&')}`;
+  return formatReceipt(randomCharacters(RECEIPT_ALPHABET, RECEIPT_CHARACTERS));
 }
 
 export async function windDown(ctx: Context, parts: PersonalData[], userId: string): Promise<void> {

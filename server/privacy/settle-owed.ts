@@ -8,9 +8,9 @@ import type { UserContext } from '../platform/context';
 import type { PersonalData } from '../platform/personal-data';
 import { conflict, forbidden, notFound } from '../platform/refusal';
 import { requirePayoutsRunning } from '../wallet/cashouts/move-cashouts';
+import { worthOf } from '../wallet/worth';
 import { contactHashOf, reviewContactHash } from './contact-hashes';
 import { lockDeletion } from './find-deletion';
-import { worthOf } from './messages';
 import { deletions } from './tables';
 
 /** `coins` is what the operator saw and paid, so a stale screen cannot write off a later credit or pay twice. */

@@ -1,7 +1,7 @@
 import type { Served } from '@vouch/contract/api/call';
 import type { SearchResult } from '@vouch/contract/api/search';
 import type { SearchType } from '@vouch/contract/rules/search';
-import { shorten } from '@vouch/contract/rules/text';
+import { excerptOf } from '@vouch/contract/rules/text';
 import { loadPeople } from '../accounts/people';
 import { businessProfiles } from '../accounts/tables';
 import { listings, reviews } from '../market/tables';
@@ -15,10 +15,6 @@ type Details = Pick<Result, 'title' | 'about' | 'imageUrl' | 'priceCents' | 'pos
 
 const EXCERPT_CHARACTERS = 160;
 
-function excerptOf(text: string): string {
-  return shorten(text.replace(/\s+/g, ' '), EXCERPT_CHARACTERS);
-}
-
 /** What posts, listings and business profiles show of themselves, by id. */
 async function loadDetails({ db }: UserContext, ranked: Ranked[]): Promise<Map<string, Details>> {
   async function load<Row>(types: SearchType[], select: (ids: string[]) => Promise<Row[]>): Promise<Row[]> {
@@ -28,7 +24,7 @@ async function loadDetails({ db }: UserContext, ranked: Ranked[]): Promise<Map<s
   const details = new Map<string, Details>();
   for (const post of await load(['posts'], (ids) => db.select().from(posts).where(isAnyOf(posts.id, ids)))) {
     const imageUrl = post.kind === 'clip' ? undefined : post.media[0]?.url;
-    details.set(post.id, { title: excerptOf(post.text), postKind: post.kind, imageUrl });
+    details.set(post.id, { title: excerptOf(post.text, EXCERPT_CHARACTERS), postKind: post.kind, imageUrl });
   }
   for (const { id, title, priceCents, imageUrls } of await load(['products', 'services'], (ids) =>
     db.select().from(listings).where(isAnyOf(listings.id, ids)),
@@ -59,7 +55,7 @@ export async function viewResults(ctx: UserContext, ranked: Ranked[]): Promise<R
       ...(details.get(row.id) ?? { title: owner?.displayName ?? '', about: owner?.bio }),
       owner,
       networkReview: review
-        ? { author: person(review.authorId), rating: review.rating, text: excerptOf(review.text) }
+        ? { author: person(review.authorId), rating: review.rating, text: excerptOf(review.text, EXCERPT_CHARACTERS) }
         : null,
     };
   });

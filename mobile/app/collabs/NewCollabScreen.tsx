@@ -5,7 +5,7 @@ import {
   PAYOUT_RULES,
   RATE_UNITS,
 } from '@vouch/contract/rules/collabs';
-import { DAY_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
+import { daysAfter } from '@vouch/contract/rules/time';
 import { FEED_NAMES, FEEDS } from '@vouch/contract/rules/topics';
 import type { ReactElement } from 'react';
 import { CoinsField } from '@/components/AmountFields';
@@ -63,7 +63,7 @@ export function NewCollabScreen(): ReactElement {
         <Notice
           tone="coin"
           icon="lock-closed-outline"
-          text={`This holds ${money.withWorth(budgetCoins)} in escrow now. What creators do not earn comes back after ${formatDate(secondsAfter(serverNow(), openDays * DAY_SECONDS))}.`}
+          text={`This holds ${money.withWorth(budgetCoins)} in escrow now. What creators do not earn comes back after ${formatDate(daysAfter(serverNow(), openDays))}.`}
         />
       )}
       <Section title="Feed">

@@ -1,5 +1,5 @@
 import type { QueuedCashout } from '@vouch/contract/api/desk-payouts';
-import { formatMoney } from '@vouch/contract/rules/coins';
+import { formatMoney, totalCoins } from '@vouch/contract/rules/coins';
 import { batchName, COIN_ORIGIN_LABELS } from '@vouch/contract/rules/desk';
 import { countOf } from '@vouch/contract/rules/text';
 import { differenceInDays } from 'date-fns/differenceInDays';
@@ -13,9 +13,9 @@ export function describeAccountAge(createdAt: string): string {
 
 /** "60% referral rewards, 40% bank transfers". */
 export function describeOrigins({ origins }: QueuedCashout): string {
-  const totalCoins = origins.reduce((total, { coins }) => total + coins, 0);
+  const allCoins = totalCoins(origins);
   return origins
-    .map(({ origin, coins }) => `${Math.round((100 * coins) / totalCoins) || '<1'}% ${COIN_ORIGIN_LABELS[origin]}`)
+    .map(({ origin, coins }) => `${Math.round((100 * coins) / allCoins) || '<1'}% ${COIN_ORIGIN_LABELS[origin]}`)
     .join(', ');
 }
 

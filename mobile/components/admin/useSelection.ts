@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { totalCoins } from '@vouch/contract/rules/coins';
 
 export interface Selected {
   id: string;
@@ -21,7 +22,7 @@ export function useSelection(): Selection {
   return {
     items,
     replace,
-    totalCoins: items.reduce((total, { coins }) => total + coins, 0),
+    totalCoins: totalCoins(items),
     has: (id) => items.some((item) => item.id === id),
     toggle: (item) =>
       replace((before) => {

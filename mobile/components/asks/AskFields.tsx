@@ -1,7 +1,8 @@
-import { ASK_LIMITS, daysAfter } from '@vouch/contract/rules/asks';
+import { ASK_LIMITS } from '@vouch/contract/rules/asks';
 import { formatCoins } from '@vouch/contract/rules/coins';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { daysAfter } from '@vouch/contract/rules/time';
 import { CoinsField } from '@/components/AmountFields';
 import { Notice } from '@/components/Notice';
 import { useConfig } from '@/hooks/useConfig';

@@ -1,6 +1,6 @@
 import type { Ask } from '@vouch/contract/api/asks';
-import { ASK_LIMITS, daysAfter } from '@vouch/contract/rules/asks';
-import { DAY_SECONDS, secondsBetween } from '@vouch/contract/rules/time';
+import { ASK_LIMITS } from '@vouch/contract/rules/asks';
+import { DAY_SECONDS, daysAfter, secondsBetween } from '@vouch/contract/rules/time';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Notice, Problem } from '@/components/Notice';

@@ -1,5 +1,5 @@
-import { daysAfter } from '@vouch/contract/rules/asks';
 import { countOf } from '@vouch/contract/rules/text';
+import { daysAfter } from '@vouch/contract/rules/time';
 import { FEED_NAMES } from '@vouch/contract/rules/topics';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';

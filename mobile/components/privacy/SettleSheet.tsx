@@ -1,6 +1,6 @@
 import type { Deletion } from '@vouch/contract/api/privacy';
-import { MAX_REFERENCE_CHARACTERS } from '@vouch/contract/rules/privacy';
 import type { ReactElement } from 'react';
+import { DESK_LIMITS } from '@vouch/contract/rules/desk';
 import { MoneyButton } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Notice, Problem } from '@/components/Notice';
@@ -23,7 +23,7 @@ export function SettleSheet({ deletion, onClose }: { deletion: Deletion; onClose
     },
   });
   const form = useForm(
-    { reference: requiredText('Enter the bank’s reference.', MAX_REFERENCE_CHARACTERS) },
+    { reference: requiredText('Enter the bank’s reference.', DESK_LIMITS.referenceCharacters) },
     { write: settle },
   );
   return (

@@ -1,3 +1,4 @@
+import { totalCoins } from '@vouch/contract/rules/coins';
 import { batchName } from '@vouch/contract/rules/desk';
 import { countOf } from '@vouch/contract/rules/text';
 import { eq } from 'drizzle-orm';
@@ -10,10 +11,6 @@ import { worthOf } from '../../wallet/worth';
 export async function lockBatch(ctx: Context, id: string): Promise<void> {
   const rows = await ctx.db.select().from(payoutBatches).where(eq(payoutBatches.id, id)).for('no key update');
   if (rows.length === 0) throw notFound('batch');
-}
-
-export function totalCoins(lines: { coins: number }[]): number {
-  return lines.reduce((total, { coins }) => total + coins, 0);
 }
 
 /** For the audit log. */

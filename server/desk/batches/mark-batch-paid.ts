@@ -1,4 +1,5 @@
 import type { BodyOf } from '@vouch/contract/api';
+import { totalCoins } from '@vouch/contract/rules/coins';
 import { DESK_LIMITS } from '@vouch/contract/rules/desk';
 import { and, asc, eq, not } from 'drizzle-orm';
 import type { UserContext } from '../../platform/context';
@@ -8,7 +9,7 @@ import { moveCashouts } from '../../wallet/cashouts/move-cashouts';
 import { cashouts } from '../../wallet/tables';
 import { worthOf } from '../../wallet/worth';
 import { payoutFiles } from '../tables';
-import { lockBatch, totalCoins } from './batch-lines';
+import { lockBatch } from './batch-lines';
 
 /** The bank paid the latest file, so a cashout that was left out of it stays approved, even if it could be paid now. */
 export async function markBatchPaid(

@@ -2,7 +2,7 @@ import { describePayRecord, type PayRecord } from '@vouch/contract/rules/asks';
 import { statusAt } from '@vouch/contract/rules/asks-states';
 import { formatCoinsWithWorth, formatMoney } from '@vouch/contract/rules/coins';
 import { PAYOUT_RULES, RATE_UNITS } from '@vouch/contract/rules/collabs';
-import { countOf, shorten } from '@vouch/contract/rules/text';
+import { countOf, excerptOf } from '@vouch/contract/rules/text';
 import { describeDay } from '@vouch/contract/rules/time';
 import { and, eq } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
@@ -12,13 +12,10 @@ import { summarise } from '../../collabs/view-collabs';
 import type { Context } from '../../platform/context';
 import { posts } from '../../posts/tables';
 import { isPostVisibleTo, type PostRow } from '../../posts/visibility';
+import { worthOf } from '../../wallet/worth';
 import type { DescribeItem, SharedItem } from './item';
 
 const TITLE_CHARACTERS = 90;
-
-function excerptOf(text: string): string {
-  return shorten(text.replace(/\s+/g, ' '), TITLE_CHARACTERS);
-}
 
 function describeAsk(
   { settings, now }: Context,
@@ -41,7 +38,9 @@ function describeAsk(
     ? `${author} ${ask.isJob ? 'is hiring' : 'is asking for a referral'}`
     : `${author} asked for a referral`;
   return {
-    title: reward ? `${reward} for a referral: ${excerptOf(need)}` : `${author} asks: ${excerptOf(need)}`,
+    title: reward
+      ? `${reward} for a referral: ${excerptOf(need, TITLE_CHARACTERS)}`
+      : `${author} asks: ${excerptOf(need, TITLE_CHARACTERS)}`,
     heading,
     summary: [heading, ask.area, reward && `${reward} held in escrow`].filter(Boolean).join(' · '),
     offer: isOpen ? (reward ? `Reward: ${reward}` : 'No reward') : 'This Ask has ended',
@@ -55,22 +54,22 @@ function describeCollab(ctx: Context, collab: CollabRow, author: string, brief: 
   if (summarise(ctx, collab).status === 'closed') {
     const heading = `${author} looked for creators`;
     return {
-      title: `${author}: ${excerptOf(brief)}`,
+      title: `${author}: ${excerptOf(brief, TITLE_CHARACTERS)}`,
       heading,
       offer: 'This collaboration is closed',
       facts: [],
       opens,
     };
   }
-  const worth = (coins: number): string => formatCoinsWithWorth(coins, ctx.settings.CURRENCY);
-  const offer = `${worth(collab.rate)} ${RATE_UNITS[collab.model]}`;
+
+  const offer = `${worthOf(ctx, collab.rate)} ${RATE_UNITS[collab.model]}`;
   return {
-    title: `${offer}: ${excerptOf(brief)}`,
+    title: `${offer}: ${excerptOf(brief, TITLE_CHARACTERS)}`,
     heading: `${author} is looking for creators`,
     offer,
     facts: [
       PAYOUT_RULES[collab.model],
-      ...(collab.model === 'fixed' ? [] : [`At most ${worth(collab.capCoins)} for each creator`]),
+      ...(collab.model === 'fixed' ? [] : [`At most ${worthOf(ctx, collab.capCoins)} for each creator`]),
       `The budget is held in escrow. Open until ${describeDay(collab.endsAt)}`,
     ],
     opens,
@@ -98,7 +97,7 @@ export function describePost(kind?: PostRow['kind']): DescribeItem {
     return {
       ...shown,
       heading,
-      title: post.text ? `${author}: ${excerptOf(post.text)}` : heading,
+      title: post.text ? `${author}: ${excerptOf(post.text, TITLE_CHARACTERS)}` : heading,
       facts: post.isPaid ? ['Paid collaboration'] : [],
       opens: { type: 'post', id },
     };

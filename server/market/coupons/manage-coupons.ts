@@ -1,6 +1,6 @@
 import type { BodyOf } from '@vouch/contract/api';
 import { MAX_COUPON_DAYS, MAX_COUPONS } from '@vouch/contract/rules/market';
-import { DAY_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
+import { daysAfter } from '@vouch/contract/rules/time';
 import { and, eq } from 'drizzle-orm';
 import type { UserContext } from '../../platform/context';
 import { onConstraint } from '../../platform/database/errors';
@@ -11,8 +11,8 @@ import { lockOwnListing } from '../listings/find-listings';
 import { coupons } from '../tables';
 
 export async function createCoupon(ctx: UserContext, body: BodyOf<'POST /coupons'>): Promise<string> {
-  const { expiresAt = secondsAfter(ctx.now, body.days * DAY_SECONDS) } = body;
-  if (expiresAt <= ctx.now || expiresAt > secondsAfter(ctx.now, MAX_COUPON_DAYS * DAY_SECONDS)) {
+  const { expiresAt = daysAfter(ctx.now, body.days) } = body;
+  if (expiresAt <= ctx.now || expiresAt > daysAfter(ctx.now, MAX_COUPON_DAYS)) {
     throw invalid('bad_expiry', `A coupon expires in the future, at most ${MAX_COUPON_DAYS} days ahead.`, 'expiresAt');
   }
   if (body.listingId) await lockOwnListing(ctx, body.listingId);

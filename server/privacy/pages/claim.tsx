@@ -1,5 +1,6 @@
 import { BankFields } from '@vouch/contract/api/wallet';
 import type { BankDetails } from '@vouch/contract/rules/bank';
+import { totalCoins } from '@vouch/contract/rules/coins';
 import { countOf } from '@vouch/contract/rules/text';
 import { spendCode } from '../../accounts/codes';
 import type { Context } from '../../platform/context';
@@ -9,8 +10,8 @@ import type { PageRequest } from '../../platform/pages/add-page';
 import type { PageContent } from '../../platform/pages/page';
 import type { Refusal } from '../../platform/refusal';
 import { toBankDetails } from '../../wallet/bank/payee';
-import { claimOwed, findOwed, type Owed, totalOf } from '../claims';
-import { worthOf } from '../messages';
+import { worthOf } from '../../wallet/worth';
+import { claimOwed, findOwed, type Owed } from '../claims';
 import { addCodeGate, type Proof, type ProvenStep } from './code-gate';
 import { cardPage, Field, Form, orBackTo, readField, typedIn } from './forms';
 
@@ -34,13 +35,13 @@ function owedPage(ctx: Context, proof: Proof, owed: Owed[], request: PageRequest
   const frozen = owed.filter(({ isFrozen }) => isFrozen);
   const problemField = problem && (problem.reply.field ?? 'iban');
   return cardPage(
-    `We owe you ${worthOf(ctx, totalOf(owed))}`,
+    `We owe you ${worthOf(ctx, totalCoins(owed))}`,
     <>
       <p>Your receipt: {owed.map(({ receipt }) => receipt).join(', ')}</p>
       {frozen.length > 0 && (
         <p class="notice">
-          {worthOf(ctx, totalOf(frozen))} is from an account that was frozen, so a person has to look at it. Give your
-          receipt to <a href="/support">support</a>.
+          {worthOf(ctx, totalCoins(frozen))} is from an account that was frozen, so a person has to look at it. Give
+          your receipt to <a href="/support">support</a>.
         </p>
       )}
       {frozen.length < owed.length && (

@@ -1,10 +1,11 @@
+import { totalCoins } from '@vouch/contract/rules/coins';
 import { ERASURE_WAIT_DAYS } from '@vouch/contract/rules/privacy';
 import { spendCode } from '../../accounts/codes';
 import { findUserId } from '../../accounts/sign-in';
 import { transact } from '../../platform/database/transact';
 import type { Routes } from '../../platform/http/routes';
 import type { PersonalData } from '../../platform/personal-data';
-import { findOwed, totalOf } from '../claims';
+import { findOwed } from '../claims';
 import { forgetContact } from '../erase-accounts';
 import { findDeletion } from '../find-deletion';
 import { previewDeletion } from '../preview';
@@ -33,7 +34,7 @@ export function addDeletionPages(routes: Routes, parts: PersonalData[]): void {
   const review: ProvenStep = async (ctx, proof) => {
     const { contact } = proof.checked;
     const userId = await findUserId(ctx, contact);
-    if (!userId) return noAccountPage(ctx, proof, totalOf(await findOwed(ctx, contact)));
+    if (!userId) return noAccountPage(ctx, proof, totalCoins(await findOwed(ctx, contact)));
     const deletion = await findDeletion(ctx, userId);
     return deletion ? receiptPage(deletion) : previewPage(proof, await previewDeletion(ctx, parts, userId));
   };

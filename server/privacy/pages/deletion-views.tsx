@@ -4,7 +4,7 @@ import { describeDay } from '@vouch/contract/rules/time';
 import type { VNode } from 'preact';
 import type { Context } from '../../platform/context';
 import type { PageContent } from '../../platform/pages/page';
-import { worthOf } from '../messages';
+import { worthOf } from '../../wallet/worth';
 import type { Preview } from '../preview';
 import type { DeletionRow } from '../tables';
 import type { Proof } from './code-gate';

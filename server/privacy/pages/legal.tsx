@@ -10,7 +10,7 @@ import type { Context } from '../../platform/context';
 import type { Routes } from '../../platform/http/routes';
 import { addPage } from '../../platform/pages/add-page';
 import type { PageContent } from '../../platform/pages/page';
-import { worthOf } from '../messages';
+import { worthOf } from '../../wallet/worth';
 import { cardPage } from './forms';
 
 function Operator({ ctx: { settings } }: { ctx: Context }): VNode {

@@ -1,7 +1,7 @@
 import type { Served } from '@vouch/contract/api/call';
 import type { Cashout } from '@vouch/contract/api/cashouts';
 import { maskAccount } from '@vouch/contract/rules/bank';
-import { DAY_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
+import { daysAfter } from '@vouch/contract/rules/time';
 import { and, desc, eq } from 'drizzle-orm';
 import type { Context, UserContext } from '../../platform/context';
 import { olderThan, type Page, PAGE_FETCH, toPage } from '../../platform/paging';
@@ -10,7 +10,7 @@ import { type CashoutRow, cashouts } from '../tables';
 
 export function toCashout(ctx: Context, row: CashoutRow): Served<typeof Cashout> {
   const { sealedPayee: _payee, accountHash: _hash, lastFour, ...shown } = row;
-  const expectedBy = secondsAfter(row.createdAt, ctx.settings.PAYOUT_WAIT_DAYS * DAY_SECONDS);
+  const expectedBy = daysAfter(row.createdAt, ctx.settings.PAYOUT_WAIT_DAYS);
   return { ...shown, bankAccountRef: maskAccount(lastFour), expectedBy };
 }
 

@@ -1,9 +1,9 @@
-import { randomInt } from 'node:crypto';
 import type { Served } from '@vouch/contract/api/call';
 import type { Payment } from '@vouch/contract/api/payments';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { Context, UserContext } from '../../platform/context';
 import { notFound } from '../../platform/refusal';
+import { randomCharacters } from '../../platform/secrets';
 import { type PaymentRow, payments } from '../tables';
 
 /** No vowels, so that it spells nothing, and nothing that can be misread as another character. */
@@ -12,8 +12,7 @@ const REFERENCE_CHARACTERS = 11;
 
 /** Letters and digits alone, because banks drop or change anything else. */
 export function newReference(): string {
-  const pick = (): string => REFERENCE_ALPHABET.charAt(randomInt(REFERENCE_ALPHABET.length));
-  return `V${Array.from({ length: REFERENCE_CHARACTERS }, pick).join('')}`;
+  return `V${randomCharacters(REFERENCE_ALPHABET, REFERENCE_CHARACTERS)}`;
 }
 
 export function toPayment(ctx: Context, row: PaymentRow): Served<typeof Payment> {
