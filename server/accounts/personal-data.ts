@@ -3,7 +3,7 @@ import { eq, inArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { onlyRow } from '../platform/database/queries';
 import { dropMessagesTo } from '../platform/messages/outbox';
-import { exportRows, type PersonalData, type PreviewLine } from '../platform/personal-data';
+import { exportRows, type PersonalData, type PreviewLines } from '../platform/personal-data';
 import { holderIdOf } from './code-holders';
 import { eraseFollowsAndBlocks } from './follows';
 import { type UserRow, viewMe } from './people';
@@ -40,9 +40,9 @@ async function readUser(ctx: Context, userId: string): Promise<UserRow> {
   return onlyRow(await ctx.db.select().from(users).where(eq(users.id, userId)));
 }
 
-async function preview(ctx: Context, userId: string): Promise<PreviewLine[]> {
+async function preview(ctx: Context, userId: string): Promise<PreviewLines> {
   const { followerCount, followingCount, frozenReason } = await readUser(ctx, userId);
-  const lines: (PreviewLine | false)[] = [
+  return [
     { fate: 'ends', title: 'Your sign-in, on every device' },
     { fate: 'erased', title: 'Your profile and contact', detail: 'Name, handle, photo, bio, interests and score.' },
     followerCount + followingCount > 0 && {
@@ -56,7 +56,6 @@ async function preview(ctx: Context, userId: string): Promise<PreviewLine[]> {
       detail: 'As a fingerprint of your contact, so a new account with it starts frozen.',
     },
   ];
-  return lines.filter((line) => !!line);
 }
 
 async function erase(ctx: Context, userId: string): Promise<void> {

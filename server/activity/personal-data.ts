@@ -13,7 +13,7 @@ export const activityData: PersonalData = {
   erasedTables: [activityItems, activityMarks, pushTokens],
   async preview(ctx, userId) {
     const count = await ctx.db.$count(activityItems, eq(ownerId, userId));
-    return count > 0 ? [{ fate: 'erased', title: countOf(count, 'Activity item') }] : [];
+    return [count > 0 && { fate: 'erased', title: countOf(count, 'Activity item') }];
   },
   exports: {
     activity: exportRows(ownerId, id, {

@@ -4,7 +4,7 @@ import { and, count, eq, getTableColumns, inArray, isNotNull, isNull, type SQL, 
 import { users } from '../accounts/tables';
 import type { Context } from '../platform/context';
 import { onlyRow } from '../platform/database/queries';
-import { exportRows, type PersonalData, type PreviewLine } from '../platform/personal-data';
+import { exportRows, type PersonalData, type PreviewLines } from '../platform/personal-data';
 import { eraseDetails, forgetContact, typedAs } from './erase-details';
 import { lockAsksOfReferrals } from './locks';
 import { rejectReferrals } from './reject-referrals';
@@ -17,7 +17,7 @@ function involving(userId: string): SQL {
   return sql`(${eq(referrals.referrerId, userId)} or ${eq(referrals.refereeUserId, userId)})`;
 }
 
-async function preview(ctx: Context, userId: string): Promise<PreviewLine[]> {
+async function preview(ctx: Context, userId: string): Promise<PreviewLines> {
   const open = onlyRow(
     await ctx.db
       .select({ count: count(), coins: sql<number>`coalesce(sum(${asks.rewardCoins}), 0)` })
@@ -31,27 +31,20 @@ async function preview(ctx: Context, userId: string): Promise<PreviewLine[]> {
       .from(referrals)
       .where(involving(userId)),
   );
-  const lines: [number, PreviewLine][] = [
-    [
-      open.count,
-      {
-        fate: 'ends',
-        title: countOf(open.count, 'open Ask'),
-        detail: 'Closed and refunded. Referrers are told.',
-        returnedCoins: open.coins,
-      },
-    ],
-    [
-      live,
-      {
-        fate: 'ends',
-        title: countOf(live, 'live referral'),
-        detail: 'Those that you made, and those that name you, are withdrawn.',
-      },
-    ],
-    [detailed, { fate: 'erased', title: `Notes and contacts in ${countOf(detailed, 'referral')}` }],
+  return [
+    open.count > 0 && {
+      fate: 'ends',
+      title: countOf(open.count, 'open Ask'),
+      detail: 'Closed and refunded. Referrers are told.',
+      returnedCoins: open.coins,
+    },
+    live > 0 && {
+      fate: 'ends',
+      title: countOf(live, 'live referral'),
+      detail: 'Those that you made, and those that name you, are withdrawn.',
+    },
+    detailed > 0 && { fate: 'erased', title: `Notes and contacts in ${countOf(detailed, 'referral')}` },
   ];
-  return lines.flatMap(([total, line]) => (total > 0 ? line : []));
 }
 
 async function windDown(ctx: Context, userId: string): Promise<void> {

@@ -3,7 +3,7 @@ import { countOf } from '@vouch/contract/rules/text';
 import { and, eq, getTableColumns, inArray, isNull, not, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { onlyRow } from '../platform/database/queries';
-import { exportRows, type PersonalData, type PreviewLine } from '../platform/personal-data';
+import { exportRows, type PersonalData, type PreviewLines } from '../platform/personal-data';
 import { changeCollab, isLive, selectLive, takeDownCollabs } from './change-collab';
 import { moveApplication } from './move-application';
 import { applications, collabs, paidOrders } from './tables';
@@ -12,7 +12,7 @@ function isRunningFor(businessId: string): SQL | undefined {
   return and(eq(collabs.businessId, businessId), isNull(collabs.settledAt));
 }
 
-async function preview({ db }: Context, userId: string): Promise<PreviewLine[]> {
+async function preview({ db }: Context, userId: string): Promise<PreviewLines> {
   // What creators who have delivered can still earn is left out, so that no more is promised than comes back.
   const { running, returnedCoins } = onlyRow(
     await db
@@ -30,34 +30,24 @@ async function preview({ db }: Context, userId: string): Promise<PreviewLine[]> 
   const records =
     (await db.$count(collabs, eq(collabs.businessId, userId))) +
     (await db.$count(applications, and(areTheirs, sql`${applications.paidCoins} > 0`)));
-  const lines: [number, PreviewLine][] = [
-    [
-      running,
-      {
-        fate: 'ends',
-        title: countOf(running, 'collaboration'),
-        detail: 'Closed. Creators are paid for what they delivered, and the rest of the budget comes back.',
-        returnedCoins: returnedCoins || undefined,
-      },
-    ],
-    [
-      live,
-      {
-        fate: 'ends',
-        title: countOf(live, 'application'),
-        detail: `Withdrawn, and what you have earned is paid. A submitted post still gets its ${REVIEW_DAYS} days for approval.`,
-      },
-    ],
-    [
-      records,
-      {
-        fate: 'kept',
-        title: countOf(records, 'collaboration record'),
-        detail: 'Only the amounts, as financial records.',
-      },
-    ],
+  return [
+    running > 0 && {
+      fate: 'ends',
+      title: countOf(running, 'collaboration'),
+      detail: 'Closed. Creators are paid for what they delivered, and the rest of the budget comes back.',
+      returnedCoins: returnedCoins || undefined,
+    },
+    live > 0 && {
+      fate: 'ends',
+      title: countOf(live, 'application'),
+      detail: `Withdrawn, and what you have earned is paid. A submitted post still gets its ${REVIEW_DAYS} days for approval.`,
+    },
+    records > 0 && {
+      fate: 'kept',
+      title: countOf(records, 'collaboration record'),
+      detail: 'Only the amounts, as financial records.',
+    },
   ];
-  return lines.flatMap(([count, line]) => (count > 0 ? line : []));
 }
 
 /** A submitted post is left to its review, or asking for deletion and restoring would be a way to be paid without one. */

@@ -11,7 +11,7 @@ export const personalData: PersonalData = {
   keptTables: [{ table: poolWeeks, reason: 'A week’s totals are financial records, and name nobody.' }],
   async preview({ db }, userId) {
     const weeks = await db.$count(poolShares, eq(owner, userId));
-    return weeks > 0 ? [{ fate: 'erased', title: `${countOf(weeks, 'week')} of creator statistics` }] : [];
+    return [weeks > 0 && { fate: 'erased', title: `${countOf(weeks, 'week')} of creator statistics` }];
   },
   exports: {
     'creator-earnings': exportRows(owner, weekId, {

@@ -1,7 +1,7 @@
 import { countOf } from '@vouch/contract/rules/text';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
-import { exportRows, type PersonalData, type PreviewLine } from '../platform/personal-data';
+import { exportRows, type PersonalData, type PreviewLines } from '../platform/personal-data';
 import { leaveGroup } from './leave-group';
 import { isMemberOf } from './membership';
 import { type LiveGroup, passOnGroup } from './roster';
@@ -12,10 +12,10 @@ function lockGroupsOf(ctx: Context, userId: string): Promise<LiveGroup[]> {
   return joined.orderBy(groups.id).for('no key update') as Promise<LiveGroup[]>;
 }
 
-async function preview(ctx: Context, userId: string): Promise<PreviewLine[]> {
+async function preview(ctx: Context, userId: string): Promise<PreviewLines> {
   const owned = await ctx.db.$count(groups, eq(groups.ownerId, userId));
   const joined = await ctx.db.$count(groupMembers, eq(groupMembers.userId, userId));
-  const lines: (PreviewLine | false)[] = [
+  return [
     owned > 0 && {
       fate: 'ends',
       title: `${countOf(owned, 'group')} that you own`,
@@ -23,7 +23,6 @@ async function preview(ctx: Context, userId: string): Promise<PreviewLine[]> {
     },
     joined > 0 && { fate: 'erased', title: countOf(joined, 'group membership') },
   ];
-  return lines.filter((line) => line !== false);
 }
 
 const groupName = sql`(select name from groups where groups.id = group_id)`;

@@ -13,8 +13,9 @@ export const links: Feature = {
     erasedTables: [shareLinks],
     async preview(ctx, userId) {
       const count = await ctx.db.$count(shareLinks, eq(sharerId, userId));
-      if (count === 0) return [];
-      return [{ fate: 'erased', title: countOf(count, 'shared link'), detail: 'Links stop working at once.' }];
+      return [
+        count > 0 && { fate: 'erased', title: countOf(count, 'shared link'), detail: 'Links stop working at once.' },
+      ];
     },
     exports: { 'shared-links': exportRows(sharerId, id, { id, itemType, itemId, clicks, conversions, createdAt }) },
     async erase(ctx, userId) {

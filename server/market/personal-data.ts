@@ -3,7 +3,7 @@ import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 import { eraseAdminReasons } from '../accounts/personal-data';
 import type { Context } from '../platform/context';
 import { onlyRow } from '../platform/database/queries';
-import { exportRows, type PersonalData, type PreviewLine } from '../platform/personal-data';
+import { exportRows, type PersonalData, type PreviewLine, type PreviewLines } from '../platform/personal-data';
 import { isOwnedBy, listingColumns } from './listings/find-listings';
 import { findStep, lockOrder, moveOrder } from './orders/move-order';
 import { coupons, listings, orders, referralListings, reviews } from './tables';
@@ -15,7 +15,7 @@ function involves(userId: string): SQL | undefined {
 const isUnsent = inArray(orders.stage, ['pending', 'paid']);
 const isSent = inArray(orders.stage, ['sent', 'disputed']);
 
-async function preview(ctx: Context, userId: string): Promise<PreviewLine[]> {
+async function preview(ctx: Context, userId: string): Promise<PreviewLines> {
   const { all, unsent, sent, returnedCoins } = onlyRow(
     await ctx.db
       .select({
@@ -33,24 +33,24 @@ async function preview(ctx: Context, userId: string): Promise<PreviewLine[]> {
     count: number,
     noun: string,
     rest: Partial<PreviewLine> = {},
-  ): PreviewLine[] => (count > 0 ? [{ fate, title: countOf(count, noun), ...rest }] : []);
+  ): PreviewLine | false => count > 0 && { fate, title: countOf(count, noun), ...rest };
   return [
-    ...line('ends', unsent, 'unsent order', {
+    line('ends', unsent, 'unsent order', {
       detail: 'Cancelled, and refunded to the buyer as coins.',
       returnedCoins: returnedCoins || undefined,
     }),
-    ...line('ends', sent, 'sent order', {
+    line('ends', sent, 'sent order', {
       detail: 'These finish on their timer, or when the operator settles a reported problem.',
     }),
-    ...line('ends', await ctx.db.$count(listings, isOwnedBy(userId)), 'listing', {
+    line('ends', await ctx.db.$count(listings, isOwnedBy(userId)), 'listing', {
       detail: 'Removed from the marketplace. Restoring does not bring them back.',
     }),
-    ...line('ends', await ctx.db.$count(coupons, eq(coupons.sellerId, userId)), 'coupon', { detail: 'Removed.' }),
-    ...line('erased', await ctx.db.$count(reviews, eq(reviews.authorId, userId)), 'review'),
-    ...line('kept', await ctx.db.$count(reviews, eq(reviews.targetOwnerId, userId)), 'review', {
+    line('ends', await ctx.db.$count(coupons, eq(coupons.sellerId, userId)), 'coupon', { detail: 'Removed.' }),
+    line('erased', await ctx.db.$count(reviews, eq(reviews.authorId, userId)), 'review'),
+    line('kept', await ctx.db.$count(reviews, eq(reviews.targetOwnerId, userId)), 'review', {
       detail: 'What others wrote of you or your listings. It is hidden from everyone but its author.',
     }),
-    ...line('kept', all, 'order', {
+    line('kept', all, 'order', {
       detail: 'Only the amounts, as financial records. Your delivery details and listing titles are erased.',
     }),
   ];

@@ -10,7 +10,7 @@ export const personalData: PersonalData = {
   erasedTables: [reports],
   async preview(ctx, userId) {
     const count = await ctx.db.$count(reports, eq(reports.reporterId, userId));
-    return count > 0 ? [{ fate: 'erased', title: `${countOf(count, 'report')} that you sent` }] : [];
+    return [count > 0 && { fate: 'erased', title: `${countOf(count, 'report')} that you sent` }];
   },
   // The state and the summary would tell the reporter about things that they may not see.
   exports: { reports: exportRows(reports.reporterId, id, { id, targetType, targetId, reason, createdAt }) },

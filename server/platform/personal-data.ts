@@ -1,11 +1,12 @@
 import { and, asc, eq, gt } from 'drizzle-orm';
 import type { PgColumn, PgTable, SelectedFields } from 'drizzle-orm/pg-core';
+import type { Fate } from '@vouch/contract/rules/privacy';
 import type { Context } from './context';
 
 /** One line of the preview that a person reads before deleting their account. */
 export interface PreviewLine {
   /** `ends` at the request, is `erased` on the day of erasure, or is `kept` after it. */
-  fate: 'ends' | 'erased' | 'kept';
+  fate: Fate;
   /** With its real count: "2 open Asks". */
   title: string;
   /** What happens to it, or why it is kept. */
@@ -13,6 +14,9 @@ export interface PreviewLine {
   /** Coins that come back to the wallet because this ends. */
   returnedCoins?: number;
 }
+
+/** A line that does not apply is `false`, and is left out. */
+export type PreviewLines = (PreviewLine | false)[];
 
 export type ExportedRows = (ctx: Context, userId: string) => AsyncIterable<object>;
 
@@ -25,8 +29,7 @@ export interface PersonalData {
   erasedTables: PgTable[];
   /** Tables in which rows stay under an opaque id, each with the reason. `erase` still blanks their personal columns. */
   keptTables?: { table: PgTable; reason: string }[];
-  /** Lines with a count of zero are left out. */
-  preview?(ctx: Context, userId: string): Promise<PreviewLine[]>;
+  preview?(ctx: Context, userId: string): Promise<PreviewLines>;
   /** Ends what is open. Runs at the request, and again before erasure for whatever slipped in beside the request. */
   windDown?(ctx: Context, userId: string): Promise<void>;
   /** Undoes what `windDown` only hid, when the person takes their request back. */

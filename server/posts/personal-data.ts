@@ -59,9 +59,7 @@ export const postData: PersonalData = {
       like: await db.$count(postLikes, eq(postLikes.userId, userId)),
       reaction: await db.$count(postReactions, eq(postReactions.userId, userId)),
     };
-    return Object.entries(counts).flatMap(([noun, count]) =>
-      count > 0 ? { fate: 'erased' as const, title: countOf(count, noun) } : [],
-    );
+    return Object.entries(counts).map(([noun, count]) => count > 0 && { fate: 'erased', title: countOf(count, noun) });
   },
   windDown: (ctx, userId) => countCommentsOf(ctx, userId, false),
   restore: (ctx, userId) => countCommentsOf(ctx, userId, true),

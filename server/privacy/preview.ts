@@ -32,7 +32,7 @@ async function describeDestination(ctx: Context, userId: string, isFrozen: boole
 
 export async function previewDeletion(ctx: Context, parts: PersonalData[], userId: string): Promise<Preview> {
   const lines: PreviewLine[] = [];
-  for (const part of parts) lines.push(...((await part.preview?.(ctx, userId)) ?? []));
+  for (const part of parts) lines.push(...((await part.preview?.(ctx, userId)) ?? []).filter((line) => line !== false));
   const { status, frozenReason } = await viewMe(ctx, userId);
   const { available: availableCoins } = await readHoldings(ctx, userId);
   const returnedCoins = lines.reduce((sum, line) => sum + (line.returnedCoins ?? 0), 0);

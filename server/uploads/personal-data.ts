@@ -15,7 +15,7 @@ export const uploadData: PersonalData = {
   erasedTables: [uploads],
   async preview(ctx, userId) {
     const count = await ctx.db.$count(uploads, and(eq(uploads.ownerId, userId), uploads.isServed));
-    return count > 0 ? [{ fate: 'erased', title: countOf(count, 'uploaded file') }] : [];
+    return [count > 0 && { fate: 'erased', title: countOf(count, 'uploaded file') }];
   },
   exports: { uploads: exportUploads },
   async *files(ctx, userId) {

@@ -4,7 +4,7 @@ import { and, count, eq, gt, inArray, isNotNull, or, sum } from 'drizzle-orm';
 import { isFrozen } from '../accounts/freeze';
 import type { Context } from '../platform/context';
 import { onlyRow } from '../platform/database/queries';
-import { exportRows, type PersonalData, type PreviewLine } from '../platform/personal-data';
+import { exportRows, type PersonalData, type PreviewLines } from '../platform/personal-data';
 import { viewBank } from './bank/bank-account';
 import { startClosingPayout } from './cashouts/closing-payout';
 import { cancelPending } from './payments/cancel-payments';
@@ -16,7 +16,7 @@ import { worthOf } from './worth';
 /** A bank can send a payout back for this long. */
 const BOUNCE_SECONDS = 30 * DAY_SECONDS;
 
-async function preview(ctx: Context, userId: string): Promise<PreviewLine[]> {
+async function preview(ctx: Context, userId: string): Promise<PreviewLines> {
   const { hasPin, bank } = await viewSecurity(ctx, userId);
   const topUps = (await listPending(ctx, userId)).filter(({ orderId }) => !orderId).length;
   const own = eq(cashouts.userId, userId);
@@ -28,7 +28,7 @@ async function preview(ctx: Context, userId: string): Promise<PreviewLine[]> {
       .where(and(own, inArray(cashouts.state, ['requested', 'approved']))),
   );
   const openWorth = worthOf(ctx, Number(open.coins));
-  const lines: (PreviewLine | false)[] = [
+  return [
     topUps > 0 && {
       fate: 'ends',
       title: countOf(topUps, 'unconfirmed top-up'),
@@ -49,7 +49,6 @@ async function preview(ctx: Context, userId: string): Promise<PreviewLine[]> {
       detail: 'The holder’s name and account number stay, encrypted, as a financial record.',
     },
   ];
-  return lines.filter((line) => line !== false);
 }
 
 async function windDown(ctx: Context, userId: string): Promise<void> {
