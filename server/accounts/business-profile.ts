@@ -1,7 +1,7 @@
 import type { BodyOf } from '@vouch/contract/api';
 import type { BusinessProfile } from '@vouch/contract/api/dashboard';
 import { eq, sql } from 'drizzle-orm';
-import type { UserContext } from '../platform/context';
+import type { Context, UserContext } from '../platform/context';
 import { forbidden } from '../platform/refusal';
 import { businessProfiles } from './tables';
 
@@ -9,8 +9,8 @@ export function requireBusiness(ctx: UserContext): void {
   if (ctx.user.type !== 'business') throw forbidden('not_a_business', 'Only a business account can do that.');
 }
 
-export async function findOwnBusiness(ctx: UserContext): Promise<BusinessProfile | null> {
-  const [profile] = await ctx.db.select().from(businessProfiles).where(eq(businessProfiles.userId, ctx.user.id));
+export async function findBusiness(ctx: Context, userId: string): Promise<BusinessProfile | null> {
+  const [profile] = await ctx.db.select().from(businessProfiles).where(eq(businessProfiles.userId, userId));
   return profile ?? null;
 }
 

@@ -6,8 +6,8 @@ import { sendMessages } from '../platform/messages/outbox';
 import { conflict, invalid } from '../platform/refusal';
 import { checkCode, type CheckedCode, type CodeUse, sendCode, spendCode } from './codes';
 import { readContact } from './contacts';
-import { frozenHashOf } from './sign-in';
-import { frozenContacts, users } from './tables';
+import { isContactFrozen } from './freeze';
+import { users } from './tables';
 import { revokeAllTokens } from './tokens';
 
 interface Proof<Code> {
@@ -63,7 +63,7 @@ export async function changeContact(ctx: UserContext, { old, fresh }: Proof<Chec
       'contact',
     );
   }
-  if (await ctx.db.$count(frozenContacts, eq(frozenContacts.hash, frozenHashOf(ctx, contact)))) {
+  if (await isContactFrozen(ctx, contact)) {
     throw conflict('contact_frozen', 'An earlier account with that contact was frozen. Use another one.', 'contact');
   }
   const taken = conflict('contact_taken', 'Another account signs in with that contact. Use another one.', 'contact');

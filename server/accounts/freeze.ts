@@ -1,8 +1,9 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
+import { inboxOf } from '@vouch/contract/rules/contacts';
 import type { Context, UserContext } from '../platform/context';
 import { conflict, notFound } from '../platform/refusal';
 import { logAdminActions } from './audit';
-import { users } from './tables';
+import { frozenContacts, users } from './tables';
 
 /** Also true for a deleted account, whose status no longer shows its freeze. */
 export async function isFrozen(ctx: Context, userId: string): Promise<boolean> {
@@ -28,4 +29,13 @@ export async function freezeUser(ctx: UserContext, userId: string, reason: strin
 export async function unfreezeUser(ctx: UserContext, userId: string, reason: string): Promise<void> {
   await setFrozenReason(ctx, userId, null);
   await logAdminActions(ctx, [{ action: 'Unfroze an account', userId, reason }]);
+}
+
+export function frozenHashOf(ctx: Context, contact: string): string {
+  return ctx.secrets.digest('frozen contact', inboxOf(contact));
+}
+
+/** Whether an account with this contact was erased while it was frozen. */
+export async function isContactFrozen(ctx: Context, contact: string): Promise<boolean> {
+  return (await ctx.db.$count(frozenContacts, eq(frozenContacts.hash, frozenHashOf(ctx, contact)))) > 0;
 }

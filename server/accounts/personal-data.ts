@@ -6,8 +6,8 @@ import { dropMessagesTo } from '../platform/messages/outbox';
 import { exportRows, type PersonalData, type PreviewLines } from '../platform/personal-data';
 import { holderIdOf } from './code-holders';
 import { eraseFollowsAndBlocks } from './follows';
+import { frozenHashOf } from './freeze';
 import { type UserRow, viewMe } from './people';
-import { frozenHashOf } from './sign-in';
 import { adminActions, blocks, businessProfiles, codeHolders, follows, frozenContacts, tokens, users } from './tables';
 import { revokeAllTokens } from './tokens';
 

@@ -1,20 +1,16 @@
 import type { OutputOf } from '@vouch/contract/api';
-import { inboxOf } from '@vouch/contract/rules/contacts';
 import { eq } from 'drizzle-orm';
 import { openWallet } from '../ledger/wallets';
 import type { Context } from '../platform/context';
 import { transact } from '../platform/database/transact';
 import { newId } from '../platform/ids';
 import { checkCode, spendCode } from './codes';
+import { isContactFrozen } from './freeze';
 import { viewMe } from './people';
-import { frozenContacts, users } from './tables';
+import { users } from './tables';
 import { issueToken } from './tokens';
 
 type SignedIn = OutputOf<'POST /auth/otp/verify'>;
-
-export function frozenHashOf(ctx: Context, contact: string): string {
-  return ctx.secrets.digest('frozen contact', inboxOf(contact));
-}
 
 export async function findUserId(ctx: Context, contact: string): Promise<string | undefined> {
   const [user] = await ctx.db.select({ id: users.id }).from(users).where(eq(users.contact, contact));
@@ -23,7 +19,7 @@ export async function findUserId(ctx: Context, contact: string): Promise<string 
 
 async function createAccount(ctx: Context, contact: string): Promise<string> {
   const id = newId();
-  const wasFrozen = await ctx.db.$count(frozenContacts, eq(frozenContacts.hash, frozenHashOf(ctx, contact)));
+  const wasFrozen = await isContactFrozen(ctx, contact);
   const frozenReason = wasFrozen ? 'An earlier account with this contact was frozen.' : null;
   await ctx.db.insert(users).values({ id, contact, frozenReason, createdAt: ctx.now });
   await openWallet(ctx, id);

@@ -4,6 +4,7 @@ import { applicationStepsOpenTo } from '@vouch/contract/rules/application-steps'
 import { and, eq, or, type SQL } from 'drizzle-orm';
 import { loadPeople } from '../accounts/people';
 import type { UserContext } from '../platform/context';
+import { onlyRow } from '../platform/database/queries';
 import { newerThan, type Page, PAGE_FETCH, toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
 import { posts } from '../posts/tables';
@@ -58,9 +59,7 @@ export async function viewApplications(ctx: UserContext, rows: Found[]): Promise
 }
 
 export async function viewApplication(ctx: UserContext, id: string): Promise<ServedApplication> {
-  const [served] = await viewApplications(ctx, await selectApplications(ctx, eq(applications.id, id)));
-  if (!served) throw notFound('application');
-  return served;
+  return onlyRow(await viewApplications(ctx, [await requireApplication(ctx, id)]));
 }
 
 export async function listApplicants(ctx: UserContext, id: string, cursor?: string): Promise<Page<ServedApplication>> {

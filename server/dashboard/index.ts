@@ -1,4 +1,4 @@
-import { findOwnBusiness, saveBusiness } from '../accounts/business-profile';
+import { findBusiness, saveBusiness } from '../accounts/business-profile';
 import type { Feature } from '../platform/feature';
 import { notFound } from '../platform/refusal';
 import { checkConfirmation } from '../wallet/pin/confirmation';
@@ -12,7 +12,7 @@ export const dashboard: Feature = {
     routes.write('PUT /me/business', {
       act: (ctx, { body }) => saveBusiness(ctx, body),
       async reply(ctx) {
-        const business = await findOwnBusiness(ctx);
+        const business = await findBusiness(ctx, ctx.user.id);
         if (!business) throw notFound('business profile');
         return business;
       },

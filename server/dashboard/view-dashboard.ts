@@ -2,7 +2,7 @@ import type { OutputOf } from '@vouch/contract/api';
 import type { Dashboard } from '@vouch/contract/api/dashboard';
 import { COUNTED_LEADS, RANKED_REFERRERS } from '@vouch/contract/rules/dashboard';
 import { sql } from 'drizzle-orm';
-import { findOwnBusiness, requireBusiness } from '../accounts/business-profile';
+import { findBusiness, requireBusiness } from '../accounts/business-profile';
 import { isVisibleTo, loadPeople } from '../accounts/people';
 import type { UserContext } from '../platform/context';
 import { onlyRow, queryRows } from '../platform/database/queries';
@@ -46,7 +46,7 @@ async function readSpending(ctx: UserContext): Promise<Dashboard['spending']> {
 export async function viewDashboard(ctx: UserContext): Promise<OutputOf<'GET /dashboard'>> {
   requireBusiness(ctx);
   const [business, { ranking, ...counts }, spending] = await Promise.all([
-    findOwnBusiness(ctx),
+    findBusiness(ctx, ctx.user.id),
     readLeadFigures(ctx),
     readSpending(ctx),
   ]);

@@ -3,13 +3,13 @@ import type { Served } from '@vouch/contract/api/call';
 import type { DeskPayment } from '@vouch/contract/api/desk';
 import { id as anId } from '@vouch/contract/api/fields';
 import { PAYMENT_METHODS, type PaymentMethod } from '@vouch/contract/rules/wallet';
-import { and, asc, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { loadPeople } from '../accounts/people';
 import { HOUSE } from '../ledger/house-accounts';
 import { ledgerTransfers } from '../ledger/tables';
 import type { Context } from '../platform/context';
 import { isAnyOf, onlyRow } from '../platform/database/queries';
-import { newerThan, olderThan, type Page, PAGE_FETCH, toPage } from '../platform/paging';
+import { type Page, PAGE_FETCH, pagingOf, toPage } from '../platform/paging';
 import { toPayment } from '../wallet/payments/payment-rows';
 import { type PaymentRow, payments } from '../wallet/tables';
 
@@ -48,15 +48,15 @@ export async function listPayments(
   ctx: Context,
   { q, state, method, userId, cursor }: InputOf<'GET /admin/payments'>['query'],
 ): Promise<Page<ShownPayment>> {
-  const [pastCursor, inOrder] = state === 'pending' ? [newerThan, asc] : [olderThan, desc];
+  const { isPastCursor, order } = pagingOf(payments.id, cursor, state === 'pending');
   const firstOf = (wanted?: PaymentMethod): SQL => {
     const filters = and(
       state && eq(payments.state, state),
       wanted && eq(payments.method, wanted),
       userId ? eq(payments.userId, userId) : undefined,
-      pastCursor(payments.id, cursor),
+      isPastCursor,
     );
-    return sql`${ctx.db.select({ id: payments.id }).from(payments).where(filters).orderBy(inOrder(payments.id)).limit(PAGE_FETCH)}`;
+    return sql`${ctx.db.select({ id: payments.id }).from(payments).where(filters).orderBy(order).limit(PAGE_FETCH)}`;
   };
   // The index orders a state's payments within each method, so each method gives its own first rows.
   const firsts = state && !method ? PAYMENT_METHODS.map(firstOf) : [firstOf(method)];
@@ -64,7 +64,7 @@ export async function listPayments(
     .select()
     .from(payments)
     .where(q ? isNamedIn(q) : sql`${payments.id} = any(array(${sql.join(firsts, sql` union all `)}))`)
-    .orderBy(inOrder(payments.id))
+    .orderBy(order)
     .limit(PAGE_FETCH);
   const { items, nextCursor } = toPage(rows);
   return { items: await showPayments(ctx, items), nextCursor: q ? null : nextCursor };

@@ -4,8 +4,9 @@ import type { DeskUser, DeskUserDetail } from '@vouch/contract/api/desk';
 import { id as anId } from '@vouch/contract/api/fields';
 import { parseContact } from '@vouch/contract/rules/contacts';
 import { and, desc, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { findBusiness } from '../accounts/business-profile';
 import { toUser, type UserRow } from '../accounts/people';
-import { businessProfiles, users } from '../accounts/tables';
+import { users } from '../accounts/tables';
 import type { Context } from '../platform/context';
 import { isOnPageOfMatches } from '../platform/database/newest-matches';
 import { olderThan, type Page, PAGE_FETCH, toPage } from '../platform/paging';
@@ -52,7 +53,7 @@ export async function viewDeskUser(
   { params: { id } }: { params: { id: string } },
 ): Promise<Served<typeof DeskUserDetail>> {
   const row = await requireAccount(ctx, id);
-  const [profile] = await ctx.db.select().from(businessProfiles).where(eq(businessProfiles.userId, id));
+  const profile = await findBusiness(ctx, id);
   const isBusiness = row.type === 'business' && row.status !== 'deleted';
   const business = isBusiness ? (profile ?? { name: row.displayName, verified: false }) : null;
   return { ...toDeskUser(ctx, row), purgeAt: row.purgeAt, business, bank: await viewBank(ctx, id) };

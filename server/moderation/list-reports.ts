@@ -1,8 +1,8 @@
 import type { InputOf, OutputOf } from '@vouch/contract/api';
-import { and, asc, desc, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import { loadPeople } from '../accounts/people';
 import type { Context } from '../platform/context';
-import { newerThan, olderThan, PAGE_FETCH, toPage } from '../platform/paging';
+import { PAGE_FETCH, pagingOf, toPage } from '../platform/paging';
 import { reports } from './tables';
 import type { Targets } from './targets';
 
@@ -16,12 +16,12 @@ export async function listReports(
   targets: Targets,
   { state, cursor }: InputOf<'GET /admin/reports'>['query'],
 ): Promise<OutputOf<'GET /admin/reports'>> {
-  const [pastCursor, inOrder] = state === 'open' ? [newerThan, asc] : [olderThan, desc];
+  const { isPastCursor, order } = pagingOf(reports.id, cursor, state === 'open');
   const rows = await ctx.db
     .select({ ...getTableColumns(reports), isUnpaidContact })
     .from(reports)
-    .where(and(eq(reports.state, state), isNotNull(reports.ownerId), pastCursor(reports.id, cursor)))
-    .orderBy(inOrder(reports.id))
+    .where(and(eq(reports.state, state), isNotNull(reports.ownerId), isPastCursor))
+    .orderBy(order)
     .limit(PAGE_FETCH);
   const { items, nextCursor } = toPage(rows);
   const person = await loadPeople(

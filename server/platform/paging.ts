@@ -1,4 +1,4 @@
-import { gt, lt, type SQL } from 'drizzle-orm';
+import { asc, desc, gt, lt, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 export const PAGE_SIZE = 20;
@@ -17,6 +17,17 @@ export function olderThan(idColumn: PgColumn, cursor: string | undefined): SQL |
 
 export function newerThan(idColumn: PgColumn, cursor: string | undefined): SQL | undefined {
   return cursor ? gt(idColumn, cursor) : undefined;
+}
+
+/** For a list whose direction depends on its filter: what waits comes oldest first, and history newest first. */
+export function pagingOf(
+  idColumn: PgColumn,
+  cursor: string | undefined,
+  isOldestFirst: boolean,
+): { isPastCursor: SQL | undefined; order: SQL } {
+  return isOldestFirst
+    ? { isPastCursor: newerThan(idColumn, cursor), order: asc(idColumn) }
+    : { isPastCursor: olderThan(idColumn, cursor), order: desc(idColumn) };
 }
 
 /** Cuts rows that were fetched with one to spare. */

@@ -3,13 +3,13 @@ import type { InputOf, OutputOf } from '@vouch/contract/api';
 import type { Served } from '@vouch/contract/api/call';
 import type { Deletion } from '@vouch/contract/api/privacy';
 import type { DeletionView } from '@vouch/contract/rules/privacy';
-import { and, asc, desc, eq, gt, isNotNull, lte, type SQL, sql } from 'drizzle-orm';
+import { and, asc, eq, gt, isNotNull, lte, type SQL, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { ledgerAccounts } from '../ledger/tables';
 import type { Context } from '../platform/context';
 import { onlyRow } from '../platform/database/queries';
 import type { Download } from '../platform/http/routes';
-import { newerThan, olderThan, PAGE_FETCH, toPage } from '../platform/paging';
+import { newerThan, PAGE_FETCH, pagingOf, toPage } from '../platform/paging';
 import { deletions } from './tables';
 
 type ServedDeletion = Served<typeof Deletion>;
@@ -49,19 +49,18 @@ export async function viewDeletion(ctx: Context, id: string): Promise<ServedDele
   return onlyRow(await selectDeletions(ctx, eq(deletions.id, id), asc(deletions.id)));
 }
 
-/** What waits for something comes oldest first, and history newest first. */
 export async function listDeletions(
   ctx: Context,
   { view, receipt, cursor }: InputOf<'GET /admin/deletions'>['query'],
 ): Promise<OutputOf<'GET /admin/deletions'>> {
-  const isHistory = !view || view === 'done';
+  const { isPastCursor, order } = pagingOf(deletions.id, cursor, !!view && view !== 'done');
   const where = and(
     view && conditionOf(view, ctx.now),
     receipt ? eq(deletions.receipt, receipt) : undefined,
-    (isHistory ? olderThan : newerThan)(deletions.id, cursor),
+    isPastCursor,
   );
   return {
-    ...toPage(await selectDeletions(ctx, where, (isHistory ? desc : asc)(deletions.id))),
+    ...toPage(await selectDeletions(ctx, where, order)),
     overdueCount: await ctx.db.$count(deletions, conditionOf('overdue', ctx.now)),
     owedCount: await ctx.db.$count(ledgerAccounts, isOwed),
   };

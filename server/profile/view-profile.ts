@@ -1,8 +1,9 @@
 import type { OutputOf } from '@vouch/contract/api';
 import { eq, sql } from 'drizzle-orm';
+import { findBusiness } from '../accounts/business-profile';
 import { loadConnections, withoutLeavers } from '../accounts/network';
 import { requireUser, toUser } from '../accounts/people';
-import { businessProfiles, users } from '../accounts/tables';
+import { users } from '../accounts/tables';
 import type { UserContext } from '../platform/context';
 import { onlyRow, prepared } from '../platform/database/queries';
 
@@ -27,7 +28,6 @@ const selectCounts = prepared((db) =>
 export async function viewProfile(ctx: UserContext, id: string): Promise<OutputOf<'GET /users/:id'>> {
   const row = await requireUser(ctx, id);
   const connection = await loadConnections(ctx, [id]);
-  const [business = null] =
-    row.type === 'business' ? await ctx.db.select().from(businessProfiles).where(eq(businessProfiles.userId, id)) : [];
+  const business = row.type === 'business' ? await findBusiness(ctx, id) : null;
   return { ...toUser(ctx, row), ...connection(id), ...onlyRow(await selectCounts(ctx, { id })), business };
 }

@@ -1,9 +1,9 @@
 import type { InputOf, OutputOf } from '@vouch/contract/api';
 import type { QueuedCashout } from '@vouch/contract/api/desk-payouts';
-import { and, asc, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { loadPeople } from '../../accounts/people';
 import type { Context } from '../../platform/context';
-import { newerThan, olderThan, toPage } from '../../platform/paging';
+import { pagingOf, toPage } from '../../platform/paging';
 import { unsealPayee } from '../../wallet/bank/payee';
 import { toCashout } from '../../wallet/cashouts/view-cashouts';
 import { cashouts } from '../../wallet/tables';
@@ -23,7 +23,7 @@ export async function listQueue(
   ctx: Context,
   { state, userId, batchId, cursor }: InputOf<'GET /admin/cashouts'>['query'],
 ): Promise<OutputOf<'GET /admin/cashouts'>> {
-  const [pastCursor, inOrder] = state === 'paid' || state === 'rejected' ? [olderThan, desc] : [newerThan, asc];
+  const { isPastCursor, order } = pagingOf(cashouts.id, cursor, state !== 'paid' && state !== 'rejected');
   const rows = await ctx.db
     .select({ ...getTableColumns(cashouts), isFrozen: hasFrozenOwner, earlier })
     .from(cashouts)
@@ -32,10 +32,10 @@ export async function listQueue(
         state ? eq(cashouts.state, state) : undefined,
         userId ? eq(cashouts.userId, userId) : undefined,
         batchId ? eq(cashouts.batchId, batchId) : undefined,
-        pastCursor(cashouts.id, cursor),
+        isPastCursor,
       ),
     )
-    .orderBy(inOrder(cashouts.id))
+    .orderBy(order)
     .limit(QUEUE_PAGE_SIZE + 1);
   const { items, nextCursor } = toPage(rows, QUEUE_PAGE_SIZE);
   const person = await loadPeople(

@@ -30,7 +30,7 @@ export function selectListings(
 }
 
 /** One that is on sale, or the caller's own. `lock` keeps its price and stock as they are until the commit. */
-export async function requireListing(ctx: UserContext, id: string, lock?: 'lock'): Promise<ListingRow> {
+export async function requireListing(ctx: UserContext, id: string, { lock = false } = {}): Promise<ListingRow> {
   const query = ctx.db
     .select(listingColumns)
     .from(listings)
@@ -41,7 +41,7 @@ export async function requireListing(ctx: UserContext, id: string, lock?: 'lock'
 }
 
 export async function lockOwnListing(ctx: UserContext, id: string): Promise<ListingRow> {
-  const listing = await requireListing(ctx, id, 'lock');
+  const listing = await requireListing(ctx, id, { lock: true });
   if (listing.sellerId !== ctx.user.id) throw forbidden('not_seller', 'Only the seller can change a listing.');
   return listing;
 }

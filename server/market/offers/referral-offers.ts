@@ -1,4 +1,5 @@
 import type { OutputOf } from '@vouch/contract/api';
+import { statusAt } from '@vouch/contract/rules/asks-states';
 import { MAX_OFFERS_ON_ASK } from '@vouch/contract/rules/market';
 import { and, eq, ne, or } from 'drizzle-orm';
 import { notify } from '../../activity/notify';
@@ -21,7 +22,7 @@ export async function attachListing(ctx: UserContext, referralId: string, listin
   const [before] = await ctx.db.delete(referralListings).where(eq(referralListings.referralId, referralId)).returning();
   if (listingId === null) return;
 
-  if (ask.status !== 'open' || ask.expiresAt <= ctx.now || status === 'rejected') {
+  if (statusAt(ask, ctx.now) !== 'open' || status === 'rejected') {
     throw conflict('referral_settled', 'That referral is settled, so it cannot take a listing.');
   }
   const { sellerId } = await requireListing(ctx, listingId);

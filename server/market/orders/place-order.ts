@@ -81,7 +81,7 @@ async function referralTerms(
 }
 
 export async function placeOrder(ctx: UserContext, request: Request, confirmation: Confirmation): Promise<string> {
-  const listing = await requireListing(ctx, request.listingId, 'lock');
+  const listing = await requireListing(ctx, request.listingId, { lock: true });
   if (listing.sellerId === ctx.user.id) throw forbidden('own_listing', 'You cannot buy your own listing.');
   if (listing.stock === 0) throw conflict('sold_out', 'This listing is sold out.');
   const coupon = request.couponCode ? await requireCouponFor(ctx, listing, request.couponCode) : undefined;
