@@ -1,5 +1,5 @@
 import { afterAll, describe, expect, it } from 'vitest';
-import { SAMPLE_PIN } from './demo/samples/cast';
+import { SAMPLE_PIN } from '@vouch/contract/rules/wallet';
 import { readSettings } from './platform/settings';
 import { createServer } from './start';
 import { Client } from './testing/client';

@@ -21,7 +21,7 @@ import { type Courier, createCourier } from './platform/messages/courier';
 import { OperatorError } from './platform/operator-error';
 import { createSecrets } from './platform/secrets';
 import type { Settings } from './platform/settings';
-import { Sweeper } from './platform/sweeps';
+import { Sweeper } from './platform/sweeper';
 
 export interface ServerOptions {
   settings: Settings;

@@ -3,7 +3,7 @@ export const APPLICATION_PROGRESS = ['applied', 'accepted', 'submitted', 'approv
 export const APPLICATION_STATUSES = [...APPLICATION_PROGRESS, 'rejected'] as const;
 export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number];
 
-export const LIVE_STATUSES = ['applied', 'accepted', 'submitted', 'approved'] as const;
+export const LIVE_APPLICATION_STATUSES = ['applied', 'accepted', 'submitted', 'approved'] as const;
 
 /** The ways to end as rejected. `lapse` is the collaboration ending first, and `void` a post deleted before approval. */
 export const APPLICATION_ENDINGS = ['reject', 'withdraw', 'lapse', 'void'] as const;

@@ -43,20 +43,20 @@ export const ASK_TRANSITIONS = {
   remove: { from: ['open'], to: 'closed',  by: ['owner', 'system'], coins: 'escrowToOwner',    rejection: 'askRemoved' },
 } as const satisfies Record<string, Transition<AskStatus>>;
 
-export const LIVE_STATUSES = ['pending', 'accepted'] as const;
+export const LIVE_REFERRAL_STATUSES = ['pending', 'accepted'] as const;
 
 // prettier-ignore
 export const REFERRAL_TRANSITIONS = {
-  accept:        { from: ['pending'],   to: 'accepted',  by: ['owner'] },
-  choose:        { from: LIVE_STATUSES, to: 'converted', by: ['owner'],    coins: 'escrowToReferrer' },
-  reject:        { from: LIVE_STATUSES, to: 'rejected',  by: ['owner'],    rejection: 'byAsker' },
-  withdraw:      { from: ['pending'],   to: 'rejected',  by: ['referrer'], rejection: 'withdrawn' },
-  showInterest:  { from: LIVE_STATUSES,                  by: ['referee'] },
-  decline:       { from: LIVE_STATUSES, to: 'rejected',  by: ['referee'],  rejection: 'declined' },
-  removeDetails: { from: LIVE_STATUSES, to: 'rejected',  by: ['system'],   rejection: 'detailsRemoved' },
-  windDown:      { from: LIVE_STATUSES, to: 'rejected',  by: ['system'],   rejection: 'withdrawn' },
+  accept:        { from: ['pending'],            to: 'accepted',  by: ['owner'] },
+  choose:        { from: LIVE_REFERRAL_STATUSES, to: 'converted', by: ['owner'],    coins: 'escrowToReferrer' },
+  reject:        { from: LIVE_REFERRAL_STATUSES, to: 'rejected',  by: ['owner'],    rejection: 'byAsker' },
+  withdraw:      { from: ['pending'],            to: 'rejected',  by: ['referrer'], rejection: 'withdrawn' },
+  showInterest:  { from: LIVE_REFERRAL_STATUSES,                  by: ['referee'] },
+  decline:       { from: LIVE_REFERRAL_STATUSES, to: 'rejected',  by: ['referee'],  rejection: 'declined' },
+  removeDetails: { from: LIVE_REFERRAL_STATUSES, to: 'rejected',  by: ['system'],   rejection: 'detailsRemoved' },
+  windDown:      { from: LIVE_REFERRAL_STATUSES, to: 'rejected',  by: ['system'],   rejection: 'withdrawn' },
   // The Ask's own ending gives the cause.
-  lapse:         { from: LIVE_STATUSES, to: 'rejected',  by: ['system'] },
+  lapse:         { from: LIVE_REFERRAL_STATUSES, to: 'rejected',  by: ['system'] },
 } as const satisfies Record<string, Transition<ReferralStatus>>;
 
 export type AskAction = keyof typeof ASK_TRANSITIONS;

@@ -4,7 +4,7 @@ import { onlyRow } from '../platform/database/queries';
 import { users } from './tables';
 
 /** For an account that is not erased yet. */
-export async function readOwnContact(ctx: Context, userId: string): Promise<string> {
+export async function readSignInContact(ctx: Context, userId: string): Promise<string> {
   const { contact } = onlyRow(await ctx.db.select({ contact: users.contact }).from(users).where(eq(users.id, userId)));
   if (contact === null) throw new Error('The contact of an erased account was asked for');
   return contact;
@@ -13,7 +13,7 @@ export async function readOwnContact(ctx: Context, userId: string): Promise<stri
 /** Makes the account's status `deleted`, which hides it everywhere. Gives its contact. */
 export async function hideAccount(ctx: Context, userId: string, purgeAt: Date): Promise<string> {
   await ctx.db.update(users).set({ purgeAt }).where(eq(users.id, userId));
-  return readOwnContact(ctx, userId);
+  return readSignInContact(ctx, userId);
 }
 
 export async function showAccount(ctx: Context, userId: string): Promise<void> {

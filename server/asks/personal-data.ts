@@ -1,4 +1,4 @@
-import { LIVE_STATUSES } from '@vouch/contract/rules/asks-states';
+import { LIVE_REFERRAL_STATUSES } from '@vouch/contract/rules/asks-states';
 import { countOf } from '@vouch/contract/rules/text';
 import { and, count, eq, getTableColumns, inArray, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
@@ -11,7 +11,7 @@ import { rejectReferrals } from './reject-referrals';
 import { takeDownAsks } from './remove-ask';
 import { askerRecords, asks, conversionPairs, referrals } from './tables';
 
-const isLive = inArray(referrals.status, LIVE_STATUSES);
+const isLive = inArray(referrals.status, LIVE_REFERRAL_STATUSES);
 
 function involving(userId: string): SQL {
   return sql`(${eq(referrals.referrerId, userId)} or ${eq(referrals.refereeUserId, userId)})`;

@@ -1,5 +1,5 @@
 import type { InputOf } from '@vouch/contract/api';
-import { LIVE_STATUSES } from '@vouch/contract/rules/asks-states';
+import { LIVE_REFERRAL_STATUSES } from '@vouch/contract/rules/asks-states';
 import { desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { NIL } from 'uuid';
 import type { Context, UserContext } from '../platform/context';
@@ -48,7 +48,7 @@ export async function readReferral(ctx: UserContext, id: string): Promise<ReadRe
 }
 
 const onAsk = eq(referrals.askId, value('askId'));
-const isLive = inArray(referrals.status, LIVE_STATUSES);
+const isLive = inArray(referrals.status, LIVE_REFERRAL_STATUSES);
 const shortlistOrder = sql`${referrals.groupId}, ${referrals.id}`;
 const afterCursor = sql`(${shortlistOrder}) > (
   coalesce((select group_id from referrals as last where last.id = ${value('cursor')}), ${value('cursor')}), ${value('cursor')})`;

@@ -1,4 +1,4 @@
-import { LIVE_STATUSES } from '@vouch/contract/rules/application-steps';
+import { LIVE_APPLICATION_STATUSES } from '@vouch/contract/rules/application-steps';
 import { HOUR_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
 import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context';
@@ -11,7 +11,7 @@ import { type ApplicationRow, applications, collabs } from './tables';
 
 const RECHECK_ORDERS_SECONDS = HOUR_SECONDS;
 
-export const isLive = inArray(applications.status, LIVE_STATUSES);
+export const isLive = inArray(applications.status, LIVE_APPLICATION_STATUSES);
 
 export function selectLive(ctx: Context, { collab }: Change, condition?: SQL): Promise<ApplicationRow[]> {
   return ctx.db

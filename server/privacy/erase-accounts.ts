@@ -1,7 +1,7 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { HOUR_SECONDS, MINUTE_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
 import { and, eq, isNull, lte } from 'drizzle-orm';
-import { readOwnContact } from '../accounts/deletion-state';
+import { readSignInContact } from '../accounts/deletion-state';
 import { isFrozen } from '../accounts/freeze';
 import { markWalletOwed, readHoldings } from '../ledger/wallets';
 import type { Context } from '../platform/context';
@@ -34,7 +34,7 @@ async function beginAttempt(ctx: Context, userId: string): Promise<DeletionRow |
 async function erase(ctx: Context, parts: PersonalData[], userId: string): Promise<void> {
   const deletion = await lockDeletion(ctx, userId);
   if (!deletion || deletion.erasedAt) return;
-  const contact = await readOwnContact(ctx, userId);
+  const contact = await readSignInContact(ctx, userId);
   await windDown(ctx, parts, userId);
   await forgetContact(ctx, parts, contact);
   for (const part of parts.toReversed()) await part.erase?.(ctx, userId);

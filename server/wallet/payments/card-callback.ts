@@ -1,40 +1,16 @@
 import { formatCurrencyUnits, formatMoney } from '@vouch/contract/rules/coins';
 import { eq } from 'drizzle-orm';
-import type { FastifyRequest } from 'fastify';
-import { Webhook } from 'standardwebhooks';
 import { notify } from '../../activity/notify';
 import { type Context, contextOf } from '../../platform/context';
 import { transact } from '../../platform/database/transact';
 import { done, type Routes } from '../../platform/http/routes';
-import { forbidden, invalid, notFound } from '../../platform/refusal';
+import { addSignedTarget, readSigned } from '../../platform/http/signed-targets';
+import { invalid, notFound } from '../../platform/refusal';
 import { type PaymentRow, payments } from '../tables';
 import type { CardOrders } from './card-orders';
 import { CALLBACK_PATH, cardHookOf, CardResult } from './gateway';
 import { lockPayment } from './payment-rows';
 import { creditPayment, isSettled, markPaid } from './settle-payment';
-
-/** Gives the JSON of a request that was signed with `secret` in the last five minutes. Its body must be unparsed. */
-export function readSigned(secret: string, { body, headers }: FastifyRequest): unknown {
-  try {
-    return new Webhook(secret).verify(String(body), headers as Record<string, string>);
-  } catch (error) {
-    if (error instanceof SyntaxError) throw invalid('bad_callback', 'The body is not JSON.');
-    throw forbidden('bad_signature', 'The signature is missing, wrong or too old.');
-  }
-}
-
-/** A target for signed requests, whose body is left as it was sent because the signature covers its bytes. */
-export function addSignedTarget(
-  { app }: Pick<Routes, 'app'>,
-  path: string,
-  handle: (request: FastifyRequest) => Promise<object>,
-): void {
-  void app.register(async (scope) => {
-    scope.removeAllContentTypeParsers();
-    scope.addContentTypeParser('*', { parseAs: 'string' }, (_request, body, next) => next(null, body));
-    scope.post(path, { schema: { hide: true } }, handle);
-  });
-}
 
 async function decline(ctx: Context, { id, userId, coins, state }: PaymentRow): Promise<void> {
   if (state !== 'pending') return;
