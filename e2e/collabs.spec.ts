@@ -45,9 +45,9 @@ test('acceptance check 9: a creator submits a post, the business approves it, an
 
   await page.reload();
   await button(page, 'Submit a post').click();
-  await expect(page.getByText('Breakfast, sorted')).toBeVisible();
+  await expect(button(page, /^Breakfast, sorted/)).toBeVisible();
   await checkScreen(page, 'collab-submit');
-  await page.getByText('Breakfast, sorted').click();
+  await button(page, /^Breakfast, sorted/).click();
   await button(page, 'Submit post').click();
   await expect(page.getByLabel('Step 3 of 5: Submitted')).toBeVisible();
   await checkScreen(page, 'collab-submitted');

@@ -161,7 +161,7 @@ test.describe('with the sample people', () => {
   test('the marketplace shows prices, coupons and reviews from the network', async ({ demo, open }) => {
     const page = await open(await demo.visitor.signIn('maya@demo.test'), '/app/marketplace');
     const plumber = button(page, /Emergency plumber/);
-    await expect(plumber).toContainText(/Brightside Plumbing\$40\.50\$45\.00.*10% off2 connections reviewed/);
+    await expect(plumber).toContainText(/Brightside Plumbing\$40\.50\$45\.00.*2 connections reviewed.*10% off/);
     await checkScreen(page, 'marketplace');
     await page.getByRole('radio', { name: 'Products' }).click();
     await expect(plumber).toBeHidden();

@@ -73,7 +73,7 @@ test('an Ask shows its owner the three listings that best match its telling word
   const [seller, owner] = [await vouch.signUp(), await vouch.signUp()];
   await list(seller, { title: 'Plumber for leaks', description: 'Any sink, any day.' });
   await list(seller, { title: 'Emergency plumber' });
-  await list(seller, { title: 'Handyman', description: 'I also fix a leak.' });
+  await list(seller, { title: 'Handyman', description: 'I also fix a leak under a sink.' });
   await list(seller, { title: 'Good coffee that you need', description: 'Does anyone know it?' });
   await list(seller, { title: 'Sink plumber, leak expert', stock: 0 });
   await list(owner, { title: 'My own plumber sink leak' });
@@ -90,4 +90,15 @@ test('an Ask shows its owner the three listings that best match its telling word
   expect((await seller.refused('GET /asks/:id/matches', { params: { id } })).status).toBe(404);
   const vague = await postAsk(owner, { text: 'Anyone? 🙏', rewardCoins: 0 });
   expect((await owner.call('GET /asks/:id/matches', { params: { id: vague.id } })).items).toEqual([]);
+});
+
+test('one stray word is no match, unless it names the need or is in the title', async () => {
+  const [seller, owner] = [await vouch.signUp(), await vouch.signUp()];
+  await list(seller, { title: 'House blend coffee', description: 'A slow roast.' });
+  await list(seller, { title: 'Sparks and Co', description: 'A licensed electrician.' });
+  await list(seller, { title: 'Spare fuses' });
+  const text = 'Who knows an electrician? The wiring in our attic is slow to blow a fuse, in an old house.';
+  const { id } = await postAsk(owner, { text, rewardCoins: 0 });
+  const { items } = await owner.call('GET /asks/:id/matches', { params: { id } });
+  expect(items.map(({ title }: { title: string }) => title)).toEqual(['Spare fuses', 'Sparks and Co']);
 });
