@@ -4,19 +4,20 @@ import { expect, type Page } from '@playwright/test';
 
 const NARROW = { width: 320, height: 640 };
 
+export async function findAccessFaults(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+}
+
 /** Fails on a serious or critical fault of accessibility. With SCREENSHOTS set to a folder, also saves the screen, as it is and at 320 wide. */
 export async function checkScreen(page: Page, name: string) {
   // A sheet or toast that is still fading in has not reached its contrast yet.
-  await expect(async () => {
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .analyze();
-    const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-    expect(
-      serious.flatMap(({ id, nodes }) => nodes.map((node) => `${name}: ${id}: ${node.html.slice(0, 200)}`)),
-    ).toEqual([]);
-  }).toPass({ timeout: 15_000 });
+  await expect.poll(() => findAccessFaults(page), { message: name, timeout: 15_000 }).toEqual([]);
 
   const folder = process.env.SCREENSHOTS;
   if (!folder) return;

@@ -28,7 +28,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
   // The outer row keeps the capsule as narrow as its text, in a column as well as in a row.
   return (
     <View className="max-w-full flex-row">
-      <View className={`shrink flex-row items-center gap-1 rounded-full px-2 py-0.5 ${surface}`}>
+      <View className={`shrink flex-row items-center gap-1 rounded-control px-2 py-0.5 ${surface}`}>
         {icon && <Icon name={icon} size={13} color={color} />}
         <Text variant="meta" weight="semibold" color={color} className="shrink">
           {label}

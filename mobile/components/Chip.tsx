@@ -24,7 +24,7 @@ export function Chip({ label, onPress, icon, isChosen, role = 'checkbox', disabl
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`min-h-11 min-w-11 max-w-full justify-center ${disabled ? 'opacity-40' : ''}`}
+      className={`min-h-11 min-w-11 max-w-full justify-center py-1 ${disabled ? 'opacity-40' : ''}`}
     >
       <View
         className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${isChosen ? 'border-ink bg-ink' : 'border-line bg-white'}`}

@@ -13,9 +13,9 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, text, children }: EmptyStateProps): ReactElement {
   return (
-    <View className="items-center gap-2 px-6 py-12">
+    <View className="items-center gap-2 px-6 py-10">
       <Icon name={icon} size={48} color="faint" />
-      <Text role="heading" variant="heading" weight="bold" className="mt-1 text-center">
+      <Text role="heading" variant="heading" weight="bold" className="mt-1 max-w-full text-center">
         {title}
       </Text>
       {!!text && (

@@ -99,14 +99,14 @@ export function Row({ onPress, disabled, ...content }: RowProps): ReactElement {
   );
 }
 
-/** A compact label and value, for the inside of a card or sheet. */
+/** A compact label and value, for the inside of a card or sheet. A long value takes a line of its own. */
 export function Fact({ label, value, isTotal }: { label: string; value: string; isTotal?: boolean }): ReactElement {
   return (
-    <View className="flex-row justify-between gap-3">
-      <Text color={isTotal ? 'heading' : 'muted'} weight={isTotal ? 'bold' : 'regular'} className="max-w-[55%]">
+    <View className="flex-row flex-wrap gap-x-3">
+      <Text color={isTotal ? 'heading' : 'muted'} weight={isTotal ? 'bold' : 'regular'} className="max-w-full">
         {label}
       </Text>
-      <Text selectable weight={isTotal ? 'bold' : 'semibold'} className="flex-1 text-right">
+      <Text selectable weight={isTotal ? 'bold' : 'semibold'} className="max-w-full grow text-right">
         {value}
       </Text>
     </View>

@@ -3,10 +3,12 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { type Gradient, gradients, sizes } from '@/constants/tokens';
+import { type Gradient, gradients, sizes, textScales } from '@/constants/tokens';
 import { useIsInTabs } from '@/hooks/useBottomSpace';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+const TITLE = { numberOfLines: 1, maxFontSizeMultiplier: textScales.limited };
 
 export interface HeaderProps {
   title: string;
@@ -24,8 +26,8 @@ function TitleRow({ title, action, closes }: HeaderProps): ReactElement {
   const side = { minWidth: Math.max(sizes.target, actionWidth) };
   if (isTab) {
     return (
-      <View className="min-h-[52px] flex-row items-center pl-3 pr-1">
-        <Text role="heading" variant="title" numberOfLines={1} className="flex-1">
+      <View className="min-h-[60px] flex-row items-center pl-3 pr-1">
+        <Text role="heading" variant="title" {...TITLE} className="flex-1">
           {title}
         </Text>
         {action}
@@ -44,7 +46,7 @@ function TitleRow({ title, action, closes }: HeaderProps): ReactElement {
           />
         )}
       </View>
-      <Text role="heading" variant="heading" weight="bold" numberOfLines={1} className="flex-1 px-1 text-center">
+      <Text role="heading" variant="heading" weight="bold" {...TITLE} className="flex-1 px-1 text-center">
         {title}
       </Text>
       <View className="items-end" style={side}>

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import type { ApiError } from '@/lib/api/errors';
 import { checkConnection, useIsOnline } from '@/stores/connection';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Problem } from './Notice';
-import { CardSkeleton } from './Skeleton';
+import { DetailSkeleton } from './Skeleton';
 
 /** What `useRead` and `usePaged` both give. */
 interface Loadable<Data> {
@@ -43,7 +44,7 @@ export function NotLoaded({ query, skeleton }: { query: Loadable<unknown>; skele
     );
   }
   if (query.error && !query.isFetching) return <ErrorState error={query.error} onRetry={query.refetch} />;
-  return skeleton ?? <CardSkeleton />;
+  return skeleton ?? <DetailSkeleton />;
 }
 
 /** Says that what is shown could not be refreshed. Offline, the banner says so already. */
@@ -54,12 +55,17 @@ export function RefreshProblem({ query }: { query: Loadable<unknown> }): ReactEl
 interface LoadedProps<Data> {
   query: Loadable<Data>;
   skeleton?: ReactNode;
+  /** Around a PagedList the screen has no gutter, so the other states bring their own. */
+  aroundList?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders a read's data, or else its loading, error or offline state. */
-export function Loaded<Data>({ query, skeleton, children }: LoadedProps<Data>): ReactElement {
-  if (query.data === undefined || isGone(query.error)) return <NotLoaded query={query} skeleton={skeleton} />;
+export function Loaded<Data>({ query, skeleton, aroundList, children }: LoadedProps<Data>): ReactElement {
+  if (query.data === undefined || isGone(query.error)) {
+    const standIn = <NotLoaded query={query} skeleton={skeleton} />;
+    return aroundList ? <View className="p-3">{standIn}</View> : standIn;
+  }
   return (
     <>
       <RefreshProblem query={query} />

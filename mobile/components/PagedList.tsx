@@ -9,6 +9,7 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useIsOnline } from '@/stores/connection';
 import { LIST_DISMISSES_KEYBOARD } from './keyboard';
 import { isGone, NotLoaded, RefreshProblem } from './Loaded';
+import { CardSkeleton } from './Skeleton';
 
 type PassedOn =
   | 'keyExtractor'
@@ -37,7 +38,7 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, PassedOn> {
 
 /** A list with all its states. It goes in a `<Screen scroll={false}>`. Items are keyed by `id` unless told otherwise. */
 export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
-  const { list, renderItem, header, flushHeader, empty, ending, skeleton, gap = 8, ...rest } = props;
+  const { list, renderItem, header, flushHeader, empty, ending, skeleton = <CardSkeleton />, gap = 8, ...rest } = props;
   const ref = useRef<FlashListRef<Item>>(null);
   const isOnline = useIsOnline();
   const pull = usePullToRefresh(list.refresh);

@@ -5,10 +5,11 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useRead } from '@/hooks/useRead';
+import { EmptyState } from './EmptyState';
 import { Loaded } from './Loaded';
 import { PersonRow } from './PersonRow';
 import { SearchBox } from './SearchBox';
-import { Text } from './Text';
+import { RowSkeleton } from './Skeleton';
 
 interface PersonPickerProps {
   onPick: (person: KnownPerson) => void;
@@ -35,13 +36,15 @@ export function PersonPicker({
   return (
     <View className="gap-3">
       <SearchBox label={label} value={typed} onChangeText={setTyped} maxLength={MAX_QUERY_CHARACTERS} />
-      <Loaded query={people}>
+      <Loaded query={people} skeleton={<RowSkeleton count={3} />}>
         {({ items }) => {
           const offered = items.filter(({ id }) => !excludeIds.includes(id));
           return offered.length === 0 ? (
-            <Text color="muted" className="py-4 text-center">
-              {q ? `Nobody matches “${q}”. Check the spelling, or try their handle.` : 'Type a name or a handle.'}
-            </Text>
+            <EmptyState
+              icon="people-outline"
+              title={q ? `Nobody matches “${q}”` : 'Find a person'}
+              text={q ? 'Check the spelling, or try their handle.' : 'Type a name or a handle.'}
+            />
           ) : (
             <View className="gap-2 rounded-card bg-white p-3">
               {offered.map((person) => (

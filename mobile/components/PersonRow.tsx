@@ -2,7 +2,6 @@ import type { Person } from '@vouch/contract/api/accounts';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar } from './Avatar';
-import { Badge } from './Badge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,18 +15,17 @@ interface PersonRowProps {
 }
 
 export function PersonRow({ person, detail, onPress, right }: PersonRowProps): ReactElement {
-  const secondLine = detail ?? (person.handle && `@${person.handle}`);
-  const layout = 'min-h-11 flex-1 flex-row items-center gap-2.5';
+  const about = detail ?? (person.handle && `@${person.handle}`);
+  const secondLine = [about, person.isSample && 'Sample'].filter(Boolean).join(' · ');
+  // What is on the right moves to a line of its own, rather than squeeze the name.
+  const layout = 'min-h-11 shrink grow basis-40 flex-row items-center gap-2.5';
   const content = (
     <>
       <Avatar person={person} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-1.5">
-          <Text weight="bold" numberOfLines={1} className="shrink">
-            {person.displayName}
-          </Text>
-          {person.isSample && <Badge label="Sample" />}
-        </View>
+        <Text weight="bold" numberOfLines={1}>
+          {person.displayName}
+        </Text>
         {!!secondLine && (
           <Text variant="meta" numberOfLines={2}>
             {secondLine}
@@ -37,7 +35,7 @@ export function PersonRow({ person, detail, onPress, right }: PersonRowProps): R
     </>
   );
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
       {onPress && person.status !== 'deleted' ? (
         <Touchable onPress={() => onPress()} className={layout}>
           {content}

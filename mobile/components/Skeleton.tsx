@@ -64,3 +64,38 @@ export function RowSkeleton({ count = 5 }: { count?: number }): ReactElement {
     </Skeleton>
   );
 }
+
+/** For one thing's own screen: its summary, and facts underneath. */
+export function DetailSkeleton({ hasPicture }: { hasPicture?: boolean }): ReactElement {
+  return (
+    <Skeleton>
+      <View className="gap-3 rounded-card bg-white p-3">
+        {hasPicture && <Bone className="h-52 w-full" />}
+        <Bone className="h-7 w-1/2" />
+        <Bone className="h-3.5 w-full" />
+        <Bone className="h-3.5 w-3/4" />
+      </View>
+      <View className="gap-5 rounded-card bg-white p-3">
+        {['w-1/3', 'w-1/4', 'w-2/5'].map((width) => (
+          <View key={width} className="flex-row justify-between">
+            <Bone className={`h-3.5 ${width}`} />
+            <Bone className="h-3.5 w-1/5" />
+          </View>
+        ))}
+      </View>
+    </Skeleton>
+  );
+}
+
+export function FormSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      {Array.from({ length: 3 }, (_, index) => (
+        <View key={index} className="gap-2 pb-3">
+          <Bone className="h-12 w-full" />
+          <Bone className="h-3 w-1/3" />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}

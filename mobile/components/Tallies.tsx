@@ -5,9 +5,11 @@ import { Text } from './Text';
 
 /** Large counts side by side, each over its name. One that has reached `most` is shown with a plus. */
 export function Tallies({ counts, most = Infinity }: { counts: Record<string, number>; most?: number }): ReactElement {
+  const minWidth = `${Math.floor(99 / Object.keys(counts).length)}%` as const;
+  // Each has a line on its left, and the one that starts a row is pushed out of sight.
   return (
-    <View className="flex-row">
-      {Object.entries(counts).map(([name, count], index) => {
+    <View className="flex-row flex-wrap gap-y-2 overflow-hidden">
+      {Object.entries(counts).map(([name, count]) => {
         const shown = `${formatCount(count)}${count >= most ? '+' : ''}`;
         return (
           <View
@@ -15,7 +17,8 @@ export function Tallies({ counts, most = Infinity }: { counts: Record<string, nu
             accessible
             role="img"
             aria-label={`${name}: ${shown}`}
-            className={`flex-1 items-center ${index > 0 ? 'border-l border-line' : ''}`}
+            className="-ml-px grow items-center border-l border-line px-2"
+            style={{ minWidth }}
           >
             <Text variant="title" weight="display">
               {shown}

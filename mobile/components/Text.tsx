@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { type Color, colors } from '@/constants/tokens';
+import { type Color, colors, textScales } from '@/constants/tokens';
 
 const VARIANTS = {
   figure: { size: 'text-figure', weight: 'display', color: 'heading' },
@@ -24,7 +24,7 @@ export function Text({ variant = 'body', weight, color, className = '', style, .
   const defaults = VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'figure' ? 1.3 : 2}
+      maxFontSizeMultiplier={variant === 'figure' ? textScales.limited : textScales.most}
       className={`${defaults.size} ${WEIGHTS[weight ?? defaults.weight]} ${className}`}
       style={[{ color: colors[color ?? defaults.color] }, style]}
       {...rest}

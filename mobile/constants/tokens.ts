@@ -56,6 +56,9 @@ export const textSizes = {
   meta: [12, 17],
 } satisfies Record<string, [number, number]>;
 
+/** How far text follows the phone's setting. Large figures and fixed bars stop sooner, to leave room for the content. */
+export const textScales = { most: 2, limited: 1.3 } as const;
+
 export const radii = { strip: 8, control: 12, bar: 14, card: 16, sheet: 20 } as const;
 
 export const sizes = { gutter: 12, target: 44, tabBar: 49, column: 600, wideColumn: 1100 } as const;

@@ -12,6 +12,7 @@ import { isGone, Loaded } from '@/components/Loaded';
 import { MatchingListings } from '@/components/market/MatchingListings';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { CardSkeleton } from '@/components/Skeleton';
 import { useRead } from '@/hooks/useRead';
 import { useMe } from '@/stores/session';
 
@@ -38,7 +39,7 @@ export function AskDetailScreen({ route: { params } }: ScreenProps<'AskDetail'>)
       action={shown && <AskMenuButton ask={shown} />}
       footer={shown && shown.actions.length > 0 && <AskBar ask={shown} onOpen={setSheet} />}
     >
-      <Loaded query={query}>
+      <Loaded query={query} skeleton={<CardSkeleton count={2} />}>
         {(ask) => (
           <>
             <AskOverview ask={ask} />

@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
+import { RowSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { usePaged } from '@/hooks/usePaged';
 import { useRead } from '@/hooks/useRead';
@@ -37,7 +38,7 @@ export function CloseAskScreen({ route }: ScreenProps<'CloseAsk'>): ReactElement
       scroll={false}
       footer={closable && list.data && <CloseBar ask={closable} winner={winner} />}
     >
-      <Loaded query={query}>
+      <Loaded query={query} aroundList skeleton={<RowSkeleton count={3} />}>
         {(ask) =>
           closable ? (
             <PagedList

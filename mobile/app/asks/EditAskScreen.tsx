@@ -10,6 +10,7 @@ import { Field } from '@/components/Field';
 import { NotLoaded } from '@/components/Loaded';
 import { Problem } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { FormSkeleton } from '@/components/Skeleton';
 import { useForm } from '@/hooks/useForm';
 import { useRead } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
@@ -56,7 +57,7 @@ export function EditAskScreen({ route: { params } }: ScreenProps<'EditAsk'>): Re
   if (query.data) return <EditAskForm ask={query.data} />;
   return (
     <Screen title={TITLE}>
-      <NotLoaded query={query} />
+      <NotLoaded query={query} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

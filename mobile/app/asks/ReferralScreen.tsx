@@ -6,13 +6,14 @@ import { ReferralTimeline } from '@/components/asks/ReferralTimeline';
 import { Section } from '@/components/Group';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
+import { CardSkeleton } from '@/components/Skeleton';
 import { useRead } from '@/hooks/useRead';
 
 export function ReferralScreen({ route: { params } }: ScreenProps<'Referral'>): ReactElement {
   const query = useRead('GET /referrals/:id', { params });
   return (
     <Screen pullToRefresh title="Referral">
-      <Loaded query={query}>
+      <Loaded query={query} skeleton={<CardSkeleton count={2} />}>
         {(referral) => (
           <>
             {/* Someone who is referred reads the need before they are asked to answer it. */}

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
+import { CardSkeleton } from '@/components/Skeleton';
 import { usePaged } from '@/hooks/usePaged';
 import { useRead } from '@/hooks/useRead';
 
@@ -21,7 +22,7 @@ export function ShortlistScreen({ route: { params } }: ScreenProps<'Shortlist'>)
   const list = usePaged('GET /asks/:id/referrals', { params, query: { only } });
   return (
     <Screen title="Shortlist" scroll={false}>
-      <Loaded query={query}>
+      <Loaded query={query} aroundList skeleton={<CardSkeleton />}>
         {(ask) => (
           <PagedList
             list={list}

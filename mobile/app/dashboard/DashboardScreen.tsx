@@ -21,7 +21,7 @@ export function DashboardScreen(): ReactElement {
   const [rewarded, setRewarded] = useState<Person>();
   return (
     <Screen title="Business dashboard" scroll={false}>
-      <Loaded query={figures}>
+      <Loaded aroundList query={figures}>
         {(dashboard) => (
           <PagedList
             list={leads}

@@ -3,6 +3,7 @@ import type { ScreenProps } from '@/app/navigation/navigate';
 import { NotLoaded } from '@/components/Loaded';
 import { ListingForm } from '@/components/market/ListingForm';
 import { Screen } from '@/components/Screen';
+import { FormSkeleton } from '@/components/Skeleton';
 import { useRead } from '@/hooks/useRead';
 
 export function EditListingScreen({ route }: ScreenProps<'EditListing'>): ReactElement {
@@ -11,7 +12,7 @@ export function EditListingScreen({ route }: ScreenProps<'EditListing'>): ReactE
   if (id === '' || listing.data) return <ListingForm listing={listing.data} />;
   return (
     <Screen title="Edit listing">
-      <NotLoaded query={listing} />
+      <NotLoaded query={listing} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

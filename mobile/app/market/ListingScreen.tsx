@@ -8,6 +8,7 @@ import { ListingDetails } from '@/components/market/ListingDetails';
 import { bestPriceCents } from '@/components/market/ListingFacts';
 import { Reviews } from '@/components/market/Reviews';
 import { Screen } from '@/components/Screen';
+import { DetailSkeleton } from '@/components/Skeleton';
 import { useMoney } from '@/hooks/useConfig';
 import { useMenu } from '@/hooks/useMenu';
 import { useRead } from '@/hooks/useRead';
@@ -56,7 +57,7 @@ export function ListingScreen({ route }: ScreenProps<'Listing'>): ReactElement {
       action={listing && <IconButton icon="ellipsis-horizontal" label="More" onPress={showMenu} />}
       footer={footer}
     >
-      <Loaded query={query}>
+      <Loaded query={query} skeleton={<DetailSkeleton hasPicture />}>
         {(loaded) => (
           <>
             <ListingDetails listing={loaded} />

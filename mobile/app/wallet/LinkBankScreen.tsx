@@ -4,6 +4,7 @@ import { MoneyButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
+import { FormSkeleton } from '@/components/Skeleton';
 import { BankForm } from '@/components/wallet/BankForm';
 import { useRead } from '@/hooks/useRead';
 
@@ -12,7 +13,7 @@ export function LinkBankScreen(): ReactElement {
   if (security.data?.hasPin) return <BankForm linked={security.data.bank} />;
   return (
     <Screen white title="Link bank">
-      <Loaded query={security}>
+      <Loaded query={security} skeleton={<FormSkeleton />}>
         {() => (
           <EmptyState
             icon="keypad-outline"

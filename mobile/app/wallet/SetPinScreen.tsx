@@ -6,8 +6,10 @@ import { goBack } from '@/app/navigation/navigate';
 import { Button, MoneyButton } from '@/components/Button';
 import { CodeField } from '@/components/CodeField';
 import { DemoCode } from '@/components/DemoCode';
+import { NotLoaded } from '@/components/Loaded';
 import { Notice, Problem } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { FormSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useForm } from '@/hooks/useForm';
 import { useRead } from '@/hooks/useRead';
@@ -17,9 +19,8 @@ import { toast } from '@/stores/toast';
 
 const RESET_WARNING = `After a reset, no coins can leave your wallet for ${describeWait(PIN_LIMITS.resetPauseSeconds)}, and biometrics are turned off.`;
 
-export function SetPinScreen(): ReactElement {
+function PinForm({ isReset }: { isReset: boolean }): ReactElement {
   const { contact } = useMe();
-  const isReset = useRead('GET /wallet/security').data?.hasPin;
   const [hasCode, setHasCode] = useState(false);
   const sendCode = useWrite('POST /me/code', { inline: true, onSuccess: () => setHasCode(true) });
   const save = useWrite('PUT /wallet/pin', {
@@ -69,6 +70,17 @@ export function SetPinScreen(): ReactElement {
         </>
       )}
       <Problem error={sendCode.error} onRetry={sendCode.retry} />
+    </Screen>
+  );
+}
+
+/** The form waits for the server, because a reset must never be made without its warning. */
+export function SetPinScreen(): ReactElement {
+  const security = useRead('GET /wallet/security');
+  if (security.data) return <PinForm isReset={security.data.hasPin} />;
+  return (
+    <Screen white title="PIN">
+      <NotLoaded query={security} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

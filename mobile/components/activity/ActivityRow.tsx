@@ -15,7 +15,7 @@ export function ActivityRow({ item, isNew }: { item: InboxItem; isNew: boolean }
     <Touchable
       aria-label={`${isNew ? 'New: ' : ''}${item.text} ${item.quote ? `“${item.quote}” ` : ''}${age}`}
       onPress={() => open(item.subjectId)}
-      className="flex-row items-center gap-3 rounded-card bg-white p-3"
+      className="flex-row gap-3 rounded-card bg-white p-3"
     >
       {item.actor && item.actor.status !== 'deleted' ? (
         <Avatar person={item.actor} />
@@ -31,7 +31,7 @@ export function ActivityRow({ item, isNew }: { item: InboxItem; isNew: boolean }
         )}
         <Text variant="meta">{age}</Text>
       </View>
-      {isNew && <View className="h-2.5 w-2.5 rounded-full bg-link" />}
+      {isNew && <View className="mt-1.5 h-2.5 w-2.5 rounded-full bg-link" />}
     </Touchable>
   );
 }

@@ -56,7 +56,7 @@ export function CloseBar({ ask, winner }: { ask: Ask; winner: Referral | undefin
     <>
       <Problem error={close.error} onRetry={close.retry} />
       {winner && hasReward && (
-        <Text variant="small" weight="semibold" color="coin" className="text-center">
+        <Text variant="small" weight="semibold" color="coin" numberOfLines={2} className="text-center">
           {money.withWorth(ask.rewardCoins)} to {winner.referrer.displayName}
         </Text>
       )}

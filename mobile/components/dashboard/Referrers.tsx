@@ -41,9 +41,9 @@ export function Referrers({ ranking, onReward }: { ranking: RankedReferrer[] } &
             detail={describeScore(referrer)}
             onPress={() => openScreen('UserProfile', { id: referrer.id })}
           />
-          <View className="flex-row items-center gap-2">
+          <View className="flex-row flex-wrap items-center justify-end gap-2">
             <Badge tone="mint" label={`Score ${referrer.conversionScore}`} />
-            <Text variant="meta" className="flex-1">
+            <Text variant="meta" className="grow basis-20">
               For you: {referrer.conversionCount} of {countOf(referrer.leadCount, 'lead')} converted
             </Text>
             <RewardButton person={referrer} onReward={onReward} />

@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { type Tone, TONES } from '@/components/Badge';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { textScales } from '@/constants/tokens';
 import { useConfig } from '@/hooks/useConfig';
 import { useIsOnline } from '@/stores/connection';
 import { useSession } from '@/stores/session';
@@ -50,7 +51,13 @@ export function Banners({ isOnBlack, children }: { isOnBlack: boolean; children:
         >
           <View className="flex-row items-center justify-center gap-1.5 px-3 py-1">
             <Icon name={icon} size={14} color={TONES[tone].color} />
-            <Text variant="meta" weight="semibold" color={TONES[tone].color} className="shrink">
+            <Text
+              variant="meta"
+              weight="semibold"
+              color={TONES[tone].color}
+              maxFontSizeMultiplier={textScales.limited}
+              className="shrink"
+            >
               {text}
             </Text>
           </View>

@@ -23,7 +23,7 @@ export function ListingPrice({
   const fullPrice = money.worth(listing.priceCents);
   return (
     <View className="flex-row flex-wrap items-baseline gap-x-1.5">
-      <Text variant={variant} weight="bold">
+      <Text variant={variant} weight="bold" className="max-w-full">
         {money.worth(bestPriceCents(listing))}
       </Text>
       {listing.coupon && (

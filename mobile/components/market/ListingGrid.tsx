@@ -1,12 +1,13 @@
 import type { Listing } from '@vouch/contract/api/listings';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Attribution } from '@/app/market/routes';
 import { openScreen } from '@/app/navigation/navigate';
 import { Card } from '@/components/Card';
 import { PagedList } from '@/components/PagedList';
 import { Bone, Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { textScales } from '@/constants/tokens';
 import type { Paged } from '@/hooks/usePaged';
 import { CouponBadge, ListingBadges, ListingPrice } from './ListingFacts';
 import { ListingPicture } from './ListingPicture';
@@ -65,10 +66,11 @@ interface ListingGridProps {
 }
 
 export function ListingGrid({ attribution, ...list }: ListingGridProps): ReactElement {
+  const hasLargeText = useWindowDimensions().fontScale > textScales.limited;
   return (
     <PagedList
       {...list}
-      numColumns={2}
+      numColumns={hasLargeText ? 1 : 2}
       skeleton={<GridSkeleton />}
       renderItem={(listing) => <ListingTile listing={listing} attribution={attribution} />}
     />

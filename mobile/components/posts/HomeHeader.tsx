@@ -23,6 +23,7 @@ export function HomeHeader(): ReactElement {
           <Bell />
         </View>
         <Capsules
+          isInBar
           label="Feed"
           options={FEED_OPTIONS}
           value={feed}

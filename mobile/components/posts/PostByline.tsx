@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { openScreen } from '@/app/navigation/navigate';
 import { Avatar } from '@/components/Avatar';
-import { Badge, IconDisc } from '@/components/Badge';
+import { IconDisc } from '@/components/Badge';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatAge } from '@/lib/dates';
@@ -32,14 +32,11 @@ export function PostByline({ post: { author, topics, group, createdAt } }: { pos
     <Touchable role="link" className={ROW} onPress={() => openScreen('UserProfile', { id: author.id })}>
       <Avatar person={author} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-1.5">
-          <Text weight="bold" numberOfLines={1} className="shrink">
-            {author.displayName}
-          </Text>
-          {author.isSample && <Badge label="Sample" />}
-        </View>
+        <Text weight="bold" numberOfLines={1}>
+          {author.displayName}
+        </Text>
         <Text variant="meta" numberOfLines={1}>
-          {[formatAge(createdAt), place].filter(Boolean).join(' · ')}
+          {[author.isSample && 'Sample', formatAge(createdAt), place].filter(Boolean).join(' · ')}
         </Text>
       </View>
     </Touchable>

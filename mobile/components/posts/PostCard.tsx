@@ -61,7 +61,7 @@ function PostText({ post, isWhole }: PostCardProps): ReactElement {
   const lines = text.split('\n');
   const preview = shorten(lines.slice(0, PREVIEW_LINES).join('\n').trimEnd(), PREVIEW_CHARACTERS);
   return (
-    <Touchable role="link" hitSlop={11} onPress={() => openPost(post)}>
+    <Touchable role="link" className="-my-[11px] py-[11px]" onPress={() => openPost(post)}>
       <Text weight={weight}>
         {preview}
         {preview !== text && (

@@ -41,9 +41,9 @@ export function Shortcuts({ type }: Pick<Me, 'type'>): ReactElement {
       )}
       <View className="flex-row flex-wrap py-1">
         {SHORTCUTS.map(({ label, icon, open }) => (
-          <Touchable key={label} onPress={open} className="min-h-16 w-1/3 items-center gap-1 px-0.5 py-2.5">
+          <Touchable key={label} onPress={open} className="min-h-16 min-w-[33%] grow items-center gap-1 px-0.5 py-2.5">
             <Icon name={icon} size={24} />
-            <Text variant="meta" weight="semibold" color="heading" className="text-center">
+            <Text variant="meta" weight="semibold" color="heading" className="max-w-full text-center">
               {label}
             </Text>
           </Touchable>

@@ -22,11 +22,9 @@ export function Page({ ctx, title, head, body }: PageContent & { ctx: Context })
         <style dangerouslySetInnerHTML={{ __html: PAGE_STYLE }} />
       </head>
       <body>
+        {ctx.settings.mode === 'demo' && <aside class="demo">This is a demo with play money.</aside>}
         <header>VOUCH</header>
-        <main>
-          {ctx.settings.mode === 'demo' && <p class="notice meta">This is a demo with play money.</p>}
-          {body}
-        </main>
+        <main>{body}</main>
         <footer>
           <a href="/terms">Terms</a>
           <a href="/privacy">Privacy</a>

@@ -11,6 +11,7 @@ ${fontFaces.join('\n')}
 *{box-sizing:border-box}
 body{margin:0;background:${color.page};color:${color.heading};font:15px/1.5 "Open Sans",system-ui,sans-serif;overflow-wrap:anywhere}
 header{background:${color.ink};color:${color.card};padding:20px 12px;text-align:center;font:300 22px Poppins,system-ui,sans-serif;letter-spacing:.4em}
+.demo{margin:0;padding:4px 12px;background:${color.coinTint};color:${color.coinInk};font-size:12px;font-weight:600;text-align:center}
 main{max-width:560px;margin:0 auto;padding:12px}
 footer{padding:4px 12px 24px;text-align:center;font-size:12px}
 footer a{display:inline-block;padding:13px 8px;color:${color.secondary}}
@@ -25,7 +26,7 @@ ul{padding-left:20px}
 .notice{background:${color.noticeTint};border-radius:12px;padding:12px;margin-bottom:12px}
 .quote{white-space:pre-wrap}
 .meta{color:${color.secondary};font-size:12px}
-.coins{display:inline-block;background:${color.coinTint};color:${color.coinInk};border-radius:99px;padding:4px 12px;font-weight:600}
+.coins{display:inline-block;background:${color.coinTint};color:${color.coinInk};border-radius:16px;padding:4px 12px;font-weight:600}
 .problem{color:${color.danger}}
 .good{color:${color.success}}
 label{display:block;font-weight:600;margin-bottom:4px}

@@ -31,7 +31,7 @@ export function addReturnPage(routes: Routes): void {
           Open the app
         </a>
         <a class="button grey" href={`/app/payments/${id}`}>
-          Continue in this browser
+          Continue in the browser
         </a>
       </section>
     );
