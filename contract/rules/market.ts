@@ -63,11 +63,3 @@ export function parseStock(typed: string): Parsed<number | null> {
   const problem = `Enter a whole number up to ${formatCount(MAX_STOCK)}, or leave it empty for no limit.`;
   return digits === '' ? { value: null } : readWhole(digits, 0, MAX_STOCK, problem);
 }
-
-export function parseCouponDays(typed: string): Parsed<number> {
-  const digits = typed
-    .normalize('NFKC')
-    .trim()
-    .replace(/\s*days?$/i, '');
-  return readWhole(digits, 1, MAX_COUPON_DAYS, `Enter a number of days from 1 to ${MAX_COUPON_DAYS}.`);
-}

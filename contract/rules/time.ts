@@ -1,3 +1,4 @@
+import type { Parsed } from './parsed';
 import { countOf } from './text';
 
 export const MINUTE_SECONDS = 60;
@@ -26,4 +27,10 @@ export function describeWait(seconds: number): string {
 /** "20 January 2027", for pages and messages, whose reader's time zone is not known. */
 export function describeDay(moment: Date): string {
   return moment.toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
+}
+
+/** Reads "14" or "14 days". */
+export function parseDays(typed: string, maxDays: number): Parsed<number> {
+  const value = Number(/^(\d+)\s*(days?)?$/i.exec(typed.normalize('NFKC').trim())?.[1]);
+  return value >= 1 && value <= maxDays ? { value } : { problem: `Enter a whole number of days from 1 to ${maxDays}.` };
 }

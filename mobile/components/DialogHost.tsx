@@ -5,7 +5,7 @@ import { useForm } from '@/hooks/useForm';
 import { anyText, requiredText } from '@/lib/field-rules';
 import { type Dialog, dismissDialog, useDialog } from '@/stores/dialog';
 import { Button } from './Button';
-import { Chip, ChipRow } from './Chip';
+import { ChoiceChips } from './Chip';
 import { Field } from './Field';
 import { KeyboardAvoidingView } from './keyboard';
 import { Text } from './Text';
@@ -23,17 +23,12 @@ function DialogCard({ dialog }: { dialog: Dialog }): ReactElement {
       </Text>
       {!!message && <Text color="muted">{message}</Text>}
       {suggestions && (
-        <ChipRow label="Suggestions" role="radiogroup">
-          {suggestions.map((text) => (
-            <Chip
-              key={text}
-              role="radio"
-              label={text}
-              isChosen={text === form.values.text}
-              onPress={() => form.set({ text })}
-            />
-          ))}
-        </ChipRow>
+        <ChoiceChips
+          label="Suggestions"
+          options={suggestions.map((text) => ({ value: text, label: text }))}
+          value={form.values.text}
+          onChange={(text) => form.set({ text })}
+        />
       )}
       {wantsText && <Field label={label} autoFocus={!suggestions} onSubmitEditing={submit} {...form.field('text')} />}
       <View className="mt-1 gap-2">

@@ -1,3 +1,4 @@
+import { parseSixDigits } from '@vouch/contract/rules/accounts';
 import type { Parsed } from '@vouch/contract/rules/parsed';
 import { countCharacters, countOf } from '@vouch/contract/rules/text';
 
@@ -22,3 +23,9 @@ export function requiredText(problem: string, maxCharacters = Infinity): Rule<st
 export function optional<Value>(rule: Rule<Value>): Rule<Value | undefined> {
   return (typed) => (typed.trim() === '' ? { value: undefined } : rule(typed));
 }
+
+/** For a field that the form does not show just now. */
+export const unused: Rule<undefined> = () => ({ value: undefined });
+
+/** A code that was sent by email or text. */
+export const oneTimeCode: Rule<string> = (typed) => parseSixDigits(typed, 'code');

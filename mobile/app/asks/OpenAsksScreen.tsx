@@ -1,4 +1,3 @@
-import { FEED_NAMES, FEEDS } from '@vouch/contract/rules/topics';
 import type { ReactElement } from 'react';
 import { openScreen } from '@/app/navigation/navigate';
 import { AskListCard } from '@/components/asks/AskListCard';
@@ -7,10 +6,9 @@ import { Capsules } from '@/components/Capsules';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
+import { FEED_OPTIONS } from '@/components/posts/looks';
 import { usePaged } from '@/hooks/usePaged';
 import { useFeedChoice } from '@/stores/feed';
-
-const FEED_CHOICES = FEEDS.map((value) => ({ value, label: FEED_NAMES[value] }));
 
 export function OpenAsksScreen(): ReactElement {
   const { feed, setFeed } = useFeedChoice();
@@ -19,7 +17,7 @@ export function OpenAsksScreen(): ReactElement {
     <Screen title="Open Asks" scroll={false}>
       <PagedList
         list={list}
-        header={<Capsules label="Feed" options={FEED_CHOICES} value={feed} onChange={setFeed} />}
+        header={<Capsules label="Feed" options={FEED_OPTIONS} value={feed} onChange={setFeed} />}
         renderItem={(ask) => <AskListCard ask={ask} />}
         empty={
           <EmptyState

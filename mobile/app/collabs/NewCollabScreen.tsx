@@ -6,7 +6,6 @@ import {
   RATE_UNITS,
 } from '@vouch/contract/rules/collabs';
 import { daysAfter } from '@vouch/contract/rules/time';
-import { FEED_NAMES, FEEDS } from '@vouch/contract/rules/topics';
 import type { ReactElement } from 'react';
 import { CoinsField } from '@/components/AmountFields';
 import { DaysField } from '@/components/asks/DaysField';
@@ -21,13 +20,13 @@ import { Field } from '@/components/Field';
 import { Section } from '@/components/Group';
 import { Notice, Problem } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { FEED_OPTIONS } from '@/components/posts/looks';
 import { useMoney } from '@/hooks/useConfig';
 import { useRead } from '@/hooks/useRead';
 import { serverNow } from '@/lib/clock';
 import { formatDate } from '@/lib/dates';
 
 const MODELS = PAYOUT_MODELS.map((value) => ({ value, label: PAYOUT_MODEL_NAMES[value] }));
-const FEED_CHOICES = FEEDS.map((value) => ({ value, label: FEED_NAMES[value] }));
 
 export function NewCollabScreen(): ReactElement {
   const money = useMoney();
@@ -69,7 +68,7 @@ export function NewCollabScreen(): ReactElement {
       <Section title="Feed">
         <Capsules
           label="Feed"
-          options={FEED_CHOICES}
+          options={FEED_OPTIONS}
           value={feed}
           onChange={(value) => pick({ feed: value, topics: [] })}
         />

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '@/app/navigation/navigate';
 import { EmptyState } from '@/components/EmptyState';
-import { canRead, GroupPanel, isMember } from '@/components/groups/GroupPanel';
+import { GroupPanel } from '@/components/groups/GroupPanel';
+import { canRead, isMember } from '@/components/groups/membership';
 import { useGroupMenu } from '@/components/groups/useGroupMenu';
 import { IconButton } from '@/components/IconButton';
 import { isGone, Loaded } from '@/components/Loaded';

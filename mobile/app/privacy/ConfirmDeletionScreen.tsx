@@ -1,4 +1,3 @@
-import { parseSixDigits } from '@vouch/contract/rules/accounts';
 import { ERASURE_WAIT_DAYS } from '@vouch/contract/rules/privacy';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
@@ -10,12 +9,13 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useForm } from '@/hooks/useForm';
 import { useWrite } from '@/hooks/useWrite';
+import { oneTimeCode } from '@/lib/field-rules';
 import { useMe } from '@/stores/session';
 
 export function ConfirmDeletionScreen(): ReactElement {
   const { contact } = useMe();
   const remove = useDeleteAccount();
-  const form = useForm({ code: (typed) => parseSixDigits(typed, 'code') }, { write: remove });
+  const form = useForm({ code: oneTimeCode }, { write: remove });
   const resend = useWrite('POST /me/code', {
     inline: true,
     onSuccess: () => {

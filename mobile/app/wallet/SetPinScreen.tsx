@@ -14,6 +14,7 @@ import { Text } from '@/components/Text';
 import { useForm } from '@/hooks/useForm';
 import { useRead } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
+import { oneTimeCode } from '@/lib/field-rules';
 import { useMe } from '@/stores/session';
 import { toast } from '@/stores/toast';
 
@@ -35,7 +36,7 @@ function PinForm({ isReset }: { isReset: boolean }): ReactElement {
   const repeat = useForm({
     pin: (value) => (value === pin ? { value } : { problem: 'The two PINs are not the same.' }),
   });
-  const proof = useForm({ code: (typed) => parseSixDigits(typed, 'code') }, { write: save });
+  const proof = useForm({ code: oneTimeCode }, { write: save });
 
   const askForCode = (): unknown => sendCode.run({ body: { purpose: 'pin' } });
   const title = isReset ? 'Reset PIN' : 'Set PIN';

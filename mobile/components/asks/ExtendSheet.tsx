@@ -1,6 +1,6 @@
 import type { Ask } from '@vouch/contract/api/asks';
 import { ASK_LIMITS } from '@vouch/contract/rules/asks';
-import { DAY_SECONDS, daysAfter, secondsBetween } from '@vouch/contract/rules/time';
+import { DAY_SECONDS, daysAfter, parseDays, secondsBetween } from '@vouch/contract/rules/time';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Notice, Problem } from '@/components/Notice';
@@ -10,7 +10,6 @@ import { useWrite } from '@/hooks/useWrite';
 import { serverNow } from '@/lib/clock';
 import { formatDate } from '@/lib/dates';
 import { DaysField } from './DaysField';
-import { parseDays } from './useAskForm';
 
 export function ExtendSheet({ ask, onClose }: { ask: Ask; onClose: () => void }): ReactElement {
   const expiresAt = new Date(ask.expiresAt);

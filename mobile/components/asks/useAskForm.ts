@@ -2,6 +2,7 @@ import type { RequestOf } from '@vouch/contract/api';
 import { ASK_LIMITS, defaultOpenDays } from '@vouch/contract/rules/asks';
 import { parseCoins, parsePrice } from '@vouch/contract/rules/coins';
 import type { Parsed } from '@vouch/contract/rules/parsed';
+import { parseDays } from '@vouch/contract/rules/time';
 import { type Feed, findTopic } from '@vouch/contract/rules/topics';
 import { useState } from 'react';
 import { type FieldBinding, useForm } from '@/hooks/useForm';
@@ -26,11 +27,6 @@ export interface AskForm {
   isUnsaved: boolean;
   /** Gives the request's body, or shows each problem beside its field and gives undefined. */
   read: (text: string) => NewAsk | undefined;
-}
-
-export function parseDays(typed: string, maxDays: number): Parsed<number> {
-  const value = Number(/^(\d+)\s*(days?)?$/i.exec(typed.normalize('NFKC').trim())?.[1]);
-  return value >= 1 && value <= maxDays ? { value } : { problem: `Enter a whole number of days from 1 to ${maxDays}.` };
 }
 
 /** The fields that an Ask has beside its text and feed. */

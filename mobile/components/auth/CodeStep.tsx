@@ -1,4 +1,4 @@
-import { CODE_LIMITS, parseSixDigits } from '@vouch/contract/rules/accounts';
+import { CODE_LIMITS } from '@vouch/contract/rules/accounts';
 import { describeWait } from '@vouch/contract/rules/time';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
@@ -9,12 +9,13 @@ import { Text } from '@/components/Text';
 import { useForm } from '@/hooks/useForm';
 import { useWait } from '@/hooks/useWait';
 import { useWrite } from '@/hooks/useWrite';
+import { oneTimeCode } from '@/lib/field-rules';
 import { startSession } from '@/stores/session';
 import type { SentCode } from './ContactStep';
 
 export function CodeStep({ channel, contact }: SentCode): ReactElement {
   const verify = useWrite('POST /auth/otp/verify', { inline: true, refresh: false, onSuccess: startSession });
-  const form = useForm({ code: (typed) => parseSixDigits(typed, 'code') }, { write: verify });
+  const form = useForm({ code: oneTimeCode }, { write: verify });
   const resend = useWrite('POST /auth/otp/request', {
     inline: true,
     onSuccess: () => {

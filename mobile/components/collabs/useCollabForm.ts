@@ -1,13 +1,13 @@
 import { parseCoins } from '@vouch/contract/rules/coins';
 import { DEFAULT_COLLAB_DAYS, MAX_COLLAB_DAYS, type PayoutModel } from '@vouch/contract/rules/collabs';
 import { MAX_POST_CHARACTERS } from '@vouch/contract/rules/posts';
+import { parseDays } from '@vouch/contract/rules/time';
 import type { Feed } from '@vouch/contract/rules/topics';
 import { useState } from 'react';
 import { replaceScreen } from '@/app/navigation/navigate';
-import { parseDays } from '@/components/asks/useAskForm';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useWrite, type WriteState } from '@/hooks/useWrite';
-import { requiredText, type Rule } from '@/lib/field-rules';
+import { requiredText, type Rule, unused } from '@/lib/field-rules';
 
 interface Picks {
   model: PayoutModel;
@@ -31,8 +31,6 @@ interface CollabForm extends Picks {
   pick: (changes: Partial<Picks>) => void;
   send: () => void;
 }
-
-const unused: Rule<undefined> = () => ({ value: undefined });
 
 function rulesFor(model: PayoutModel): Rules {
   return {

@@ -7,6 +7,7 @@ import { Section } from '@/components/Group';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { Bone, Skeleton } from '@/components/Skeleton';
+import { isMember } from '@/components/groups/membership';
 import { usePaged } from '@/hooks/usePaged';
 
 interface GroupChoiceProps {
@@ -17,7 +18,7 @@ interface GroupChoiceProps {
 
 export function GroupChoice({ value, onChange, error }: GroupChoiceProps): ReactElement {
   const mine = usePaged('GET /groups', { query: { mine: 'true' } });
-  const joined = mine.items.filter(({ membership }) => membership === 'owner' || membership === 'member');
+  const joined = mine.items.filter(isMember);
   const chosen = joined.find(({ id }) => id === value);
   const audience =
     chosen && (chosen.isPrivate ? 'Only its members will see this.' : 'Anyone can see this group’s posts.');

@@ -6,14 +6,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useWrite } from '@/hooks/useWrite';
 import { describeRequests, GroupHeading } from './GroupHeading';
-
-export function isMember({ membership }: Group): boolean {
-  return membership === 'owner' || membership === 'member';
-}
-
-export function canRead(group: Group): boolean {
-  return !group.isPrivate || isMember(group);
-}
+import { canRead, isMember } from './membership';
 
 /** The top of a group's screen, with what the viewer can do next. */
 export function GroupPanel({ group }: { group: Group }): ReactElement {

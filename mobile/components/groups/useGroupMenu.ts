@@ -5,7 +5,7 @@ import { useReport } from '@/hooks/useReport';
 import { useWrite } from '@/hooks/useWrite';
 import { confirm } from '@/stores/dialog';
 import { toast } from '@/stores/toast';
-import { isMember } from './GroupPanel';
+import { isMember } from './membership';
 
 function describeLeaving({ membership, memberCount, isPrivate }: Group): string {
   if (memberCount === 1) return 'You are its last member, so the group is removed and its posts are hidden for good.';

@@ -1,5 +1,6 @@
-import { DEFAULT_COUPON_DAYS, parseCouponCode, parseCouponDays, parsePercent } from '@vouch/contract/rules/market';
+import { DEFAULT_COUPON_DAYS, MAX_COUPON_DAYS, parseCouponCode, parsePercent } from '@vouch/contract/rules/market';
 import type { ReactElement } from 'react';
+import { parseDays } from '@vouch/contract/rules/time';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Problem } from '@/components/Notice';
@@ -10,7 +11,8 @@ import { useWrite } from '@/hooks/useWrite';
 import type { Rule } from '@/lib/field-rules';
 
 const percentOff: Rule<number> = (typed) => parsePercent(typed, 1, 100);
-const RULES = { code: parseCouponCode, percentOff, days: parseCouponDays };
+const days: Rule<number> = (typed) => parseDays(typed, MAX_COUPON_DAYS);
+const RULES = { code: parseCouponCode, percentOff, days };
 
 /** Without a listing, the coupon covers all of the seller's. */
 export function CouponSheet({ listingId, onClose }: { listingId?: string; onClose: () => void }): ReactElement {

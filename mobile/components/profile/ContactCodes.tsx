@@ -1,4 +1,4 @@
-import { CODE_LIMITS, parseSixDigits } from '@vouch/contract/rules/accounts';
+import { CODE_LIMITS } from '@vouch/contract/rules/accounts';
 import { describeWait } from '@vouch/contract/rules/time';
 import type { ReactElement } from 'react';
 import { goBack } from '@/app/navigation/navigate';
@@ -10,11 +10,9 @@ import { Problem } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useForm } from '@/hooks/useForm';
 import { useWrite } from '@/hooks/useWrite';
-import type { Rule } from '@/lib/field-rules';
+import { oneTimeCode } from '@/lib/field-rules';
 import { setMe, useMe } from '@/stores/session';
 import { toast } from '@/stores/toast';
-
-const sixDigits: Rule<string> = (typed) => parseSixDigits(typed, 'code');
 
 /** The second step of a change of contact. */
 export function ContactCodes({ contact, onStartOver }: { contact: string; onStartOver: () => void }): ReactElement {
@@ -27,7 +25,7 @@ export function ContactCodes({ contact, onStartOver }: { contact: string; onStar
       toast(`You now sign in with ${me.contact}.`);
     },
   });
-  const form = useForm({ code: sixDigits, newCode: sixDigits }, { write: change });
+  const form = useForm({ code: oneTimeCode, newCode: oneTimeCode }, { write: change });
   return (
     <>
       <Text color="muted">We sent two codes. They work for {describeWait(CODE_LIMITS.lifeSeconds)}.</Text>

@@ -16,7 +16,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useConfig } from '@/hooks/useConfig';
 import { useForm } from '@/hooks/useForm';
-import { requiredText, type Rule } from '@/lib/field-rules';
+import { requiredText, unused } from '@/lib/field-rules';
 import { toast } from '@/stores/toast';
 import { useConfirmedWrite } from './useConfirmedWrite';
 
@@ -25,7 +25,6 @@ const KINDS = [
   { value: 'iban', label: 'IBAN' },
 ] as const;
 
-const unused: Rule<string | undefined> = () => ({ value: undefined });
 const NUMBER_INPUT = { autoComplete: 'off', autoCorrect: false } as const;
 
 export function BankForm({ linked }: { linked: BankAccount | null }): ReactElement {
