@@ -1,5 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Chevron } from './Chevron';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -94,7 +95,7 @@ export function Row({ onPress, disabled, ...content }: RowProps): ReactElement {
       className={`${ROW_LAYOUT} ${disabled ? 'opacity-40' : ''}`}
     >
       <RowContent {...content} />
-      <Icon name="chevron-forward" size={18} color="faint" />
+      <Chevron />
     </Touchable>
   );
 }

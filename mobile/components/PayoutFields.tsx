@@ -4,9 +4,9 @@ import type { Form } from '@/hooks/useForm';
 import { useRead } from '@/hooks/useRead';
 import type { WriteState } from '@/hooks/useWrite';
 import { CoinsField } from './AmountFields';
-import { Shortfall } from './asks/Shortfall';
 import { MoneyButton } from './Button';
 import { Problem } from './Notice';
+import { Shortfall } from './Shortfall';
 import { Text } from './Text';
 
 interface PayoutFieldsProps {

@@ -8,8 +8,8 @@ import {
 import { daysAfter } from '@vouch/contract/rules/time';
 import type { ReactElement } from 'react';
 import { CoinsField } from '@/components/AmountFields';
-import { DaysField } from '@/components/asks/DaysField';
-import { Shortfall } from '@/components/asks/Shortfall';
+import { DaysField } from '@/components/DaysField';
+import { Shortfall } from '@/components/Shortfall';
 import { MoneyButton } from '@/components/Button';
 import { Capsules } from '@/components/Capsules';
 import { ChoiceChips } from '@/components/Chip';

@@ -12,10 +12,10 @@ import { Loaded } from '@/components/Loaded';
 import { Problem } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { RowSkeleton } from '@/components/Skeleton';
+import { ConfirmAmountSheet } from '@/components/wallet/ConfirmAmountSheet';
 import { cashoutCoins } from '@/components/wallet/amount-rules';
 import { BankRow } from '@/components/wallet/BankRow';
 import { PauseNotice } from '@/components/wallet/PauseNotice';
-import { ReviewSheet } from '@/components/wallet/ReviewSheet';
 import { UnresolvedPayments } from '@/components/wallet/UnresolvedPayments';
 import { useConfirmedWrite } from '@/components/wallet/useConfirmedWrite';
 import { useConfig, useMoney } from '@/hooks/useConfig';
@@ -74,7 +74,7 @@ export function CashOutScreen(): ReactElement {
           <BankRow bank={bank} />
         </Group>
       )}
-      <ReviewSheet
+      <ConfirmAmountSheet
         title="Cash out these coins?"
         coins={reviewed}
         note="The coins are held until the cashout is approved. You can cancel it until then."
@@ -83,7 +83,7 @@ export function CashOutScreen(): ReactElement {
         onClose={() => setReviewed(undefined)}
       >
         {bank && <Fact label="To" value={`${bank.holderName}, ${maskAccount(bank.lastFour)}`} />}
-      </ReviewSheet>
+      </ConfirmAmountSheet>
     </Screen>
   );
 }

@@ -6,8 +6,8 @@ import { openScreen } from '@/app/navigation/navigate';
 import { Badge, type Tone } from '@/components/Badge';
 import { MoneyButton } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Chevron } from '@/components/Chevron';
 import { Fact } from '@/components/Group';
-import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -41,7 +41,7 @@ export function BatchCard({ batch, actions }: { batch: PayoutBatch; actions: Bat
           <Text variant="meta">{formatDateTime(createdAt)}</Text>
         </View>
         <Badge {...statusOf(batch)} />
-        <Icon name="chevron-forward" size={18} color="faint" />
+        <Chevron />
       </Touchable>
       <View className="gap-1">
         {parts.map((part) => (

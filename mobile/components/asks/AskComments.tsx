@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { openScreen } from '@/app/navigation/navigate';
 import { Avatar } from '@/components/Avatar';
 import { IconDisc } from '@/components/Badge';
+import { Chevron } from '@/components/Chevron';
 import { ROW_LAYOUT } from '@/components/Group';
-import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { usePaged } from '@/hooks/usePaged';
@@ -29,7 +29,7 @@ export function AskComments({ post, isDeciding }: { post: Post; isDeciding: bool
           {newest ? `${newest.author.displayName}: ${newest.text}` : 'Comments are public, so leave contacts out.'}
         </Text>
       </View>
-      <Icon name="chevron-forward" size={18} color="faint" />
+      <Chevron />
     </Touchable>
   );
 }

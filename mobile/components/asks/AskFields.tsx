@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { daysAfter } from '@vouch/contract/rules/time';
 import { CoinsField } from '@/components/AmountFields';
+import { DaysField } from '@/components/DaysField';
 import { Notice } from '@/components/Notice';
+import { Shortfall } from '@/components/Shortfall';
 import { useConfig } from '@/hooks/useConfig';
 import { useRead } from '@/hooks/useRead';
 import { serverNow } from '@/lib/clock';
 import { explainHold } from './ask-words';
-import { DaysField } from './DaysField';
-import { Shortfall } from './Shortfall';
 import { TermsFields } from './TermsFields';
 import type { AskForm } from './useAskForm';
 

@@ -6,7 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { openScreen } from '@/app/navigation/navigate';
 import { IconDisc } from '@/components/Badge';
 import { Strip } from '@/components/Card';
-import { Icon } from '@/components/Icon';
+import { Chevron } from '@/components/Chevron';
 import { Text } from '@/components/Text';
 import { useConfig } from '@/hooks/useConfig';
 import { serverNow } from '@/lib/clock';
@@ -52,7 +52,7 @@ export function AskStrip({ ask, offersRefer = true }: AskStripProps): ReactEleme
           </Text>
         </View>
       ) : (
-        <Icon name="chevron-forward" size={18} color="faint" />
+        <Chevron />
       )}
     </Strip>
   );

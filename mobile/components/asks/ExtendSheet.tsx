@@ -3,13 +3,13 @@ import { ASK_LIMITS } from '@vouch/contract/rules/asks';
 import { DAY_SECONDS, daysAfter, parseDays, secondsBetween } from '@vouch/contract/rules/time';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
+import { DaysField } from '@/components/DaysField';
 import { Notice, Problem } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { useForm } from '@/hooks/useForm';
 import { useWrite } from '@/hooks/useWrite';
 import { serverNow } from '@/lib/clock';
 import { formatDate } from '@/lib/dates';
-import { DaysField } from './DaysField';
 
 export function ExtendSheet({ ask, onClose }: { ask: Ask; onClose: () => void }): ReactElement {
   const expiresAt = new Date(ask.expiresAt);

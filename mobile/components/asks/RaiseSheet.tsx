@@ -6,11 +6,11 @@ import { CoinsField } from '@/components/AmountFields';
 import { MoneyButton } from '@/components/Button';
 import { Notice, Problem } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
+import { Shortfall } from '@/components/Shortfall';
 import { useMoney } from '@/hooks/useConfig';
 import { useForm } from '@/hooks/useForm';
 import { useRead } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
-import { Shortfall } from './Shortfall';
 
 function parseRaise(typed: string, currentCoins: number): Parsed<number> {
   const parsed = parseCoins(typed);

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { openScreen } from '@/app/navigation/navigate';
 import { Badge } from '@/components/Badge';
 import { Card, Strip } from '@/components/Card';
+import { Chevron } from '@/components/Chevron';
 import { Fact } from '@/components/Group';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
@@ -62,7 +63,7 @@ export function CollabOffer({ collab, isOwn }: OverviewProps): ReactElement {
               {listingTitle}
             </Text>
           </View>
-          <Icon name="chevron-forward" size={18} color="faint" />
+          <Chevron />
         </Strip>
       )}
     </Card>

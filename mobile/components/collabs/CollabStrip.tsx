@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { openScreen } from '@/app/navigation/navigate';
 import { IconDisc } from '@/components/Badge';
 import { Strip } from '@/components/Card';
-import { Icon } from '@/components/Icon';
+import { Chevron } from '@/components/Chevron';
 import { Text } from '@/components/Text';
 import { describeCap, describeRate, describeTimeLeft } from './collab-words';
 
@@ -22,7 +22,7 @@ export function CollabStrip({ collab, isPlain }: { collab: CollabSummary; isPlai
           {describeCap(collab)} · {describeTimeLeft(collab)}
         </Text>
       </View>
-      <Icon name="chevron-forward" size={18} color="faint" />
+      <Chevron />
     </Strip>
   );
 }

@@ -2,6 +2,7 @@ import { countOf } from '@vouch/contract/rules/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Strip } from '@/components/Card';
+import { Chevron } from '@/components/Chevron';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 
@@ -18,7 +19,7 @@ export function PostExcerpt({ post, onPress }: PostExcerptProps): ReactElement {
         <Text numberOfLines={2}>{post.text || 'A post without text'}</Text>
         <Text variant="meta">{countOf(post.viewCount, 'unique view')}</Text>
       </View>
-      <Icon name="chevron-forward" size={18} color="faint" />
+      <Chevron />
     </Strip>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { openScreen } from '@/app/navigation/navigate';
 import { Badge } from '@/components/Badge';
 import { Card, Strip } from '@/components/Card';
-import { Icon } from '@/components/Icon';
+import { Chevron } from '@/components/Chevron';
 import { PersonRow } from '@/components/PersonRow';
 import { Text } from '@/components/Text';
 import { formatAge } from '@/lib/dates';
@@ -33,7 +33,7 @@ export function LeadCard({ lead, onReward }: { lead: Lead } & RewardProps): Reac
         <Text numberOfLines={2} color={lead.ask ? 'heading' : 'muted'} className="flex-1">
           {lead.ask?.text ?? 'This Ask is no longer available.'}
         </Text>
-        {open && <Icon name="chevron-forward" size={18} color="faint" />}
+        {open && <Chevron />}
       </Strip>
       <View className="flex-row items-center gap-2">
         <View className="flex-1">

@@ -6,7 +6,7 @@ import { openScreen } from '@/app/navigation/navigate';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card, Strip } from '@/components/Card';
-import { Icon } from '@/components/Icon';
+import { Chevron } from '@/components/Chevron';
 import { PersonRow } from '@/components/PersonRow';
 import { Text } from '@/components/Text';
 import { useMenu } from '@/hooks/useMenu';
@@ -73,7 +73,7 @@ export function ReportCard({ report, onDecide }: ReportCardProps): ReactElement 
           <Text variant="meta">Their {REPORT_NOUNS[targetType]}</Text>
           <Text numberOfLines={screen ? 6 : undefined}>{report.summary || 'No text'}</Text>
         </View>
-        {screen && <Icon name="chevron-forward" size={18} color="faint" />}
+        {screen && <Chevron />}
       </Strip>
       {!outcome && <ReportedMedia {...report} />}
       <View className="gap-1">

@@ -12,9 +12,9 @@ import { useMoney } from '@/hooks/useConfig';
 import { useForm } from '@/hooks/useForm';
 import { usePaged } from '@/hooks/usePaged';
 import { toast } from '@/stores/toast';
+import { ConfirmAmountSheet } from './ConfirmAmountSheet';
 import { someCoins } from './amount-rules';
 import { PauseNotice } from './PauseNotice';
-import { ReviewSheet } from './ReviewSheet';
 import { UnresolvedPayments } from './UnresolvedPayments';
 import { useConfirmedWrite } from './useConfirmedWrite';
 
@@ -56,7 +56,7 @@ export function SendForm({ recipient, onChange }: { recipient: Person; onChange:
       {form.error?.code === 'not_enough_coins' && (
         <Button variant="outline" icon="add" label="Add coins" onPress={() => openScreen('AddCoins')} />
       )}
-      <ReviewSheet
+      <ConfirmAmountSheet
         title="Send these coins?"
         coins={reviewed}
         note="They arrive at once, and you cannot take them back."
@@ -69,7 +69,7 @@ export function SendForm({ recipient, onChange }: { recipient: Person; onChange:
             <PersonRow person={recipient} />
           </View>
         </Strip>
-      </ReviewSheet>
+      </ConfirmAmountSheet>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ChoiceChips } from '@/components/Chip';
-import { Field, type FieldProps } from '@/components/Field';
+import { ChoiceChips } from './Chip';
+import { Field, type FieldProps } from './Field';
 import type { FieldBinding } from '@/hooks/useForm';
 
 const COMMON_DAYS = [7, 14, 30, 60, 90, 180];

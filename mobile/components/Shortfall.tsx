@@ -1,8 +1,8 @@
 import { formatCoins } from '@vouch/contract/rules/coins';
 import type { ReactElement } from 'react';
 import { openScreen } from '@/app/navigation/navigate';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { Button } from './Button';
+import { Notice } from './Notice';
 
 interface ShortfallProps {
   neededCoins: number;

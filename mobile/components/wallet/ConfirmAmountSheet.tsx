@@ -4,7 +4,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Amount } from './Amount';
 
-interface ReviewSheetProps {
+interface ConfirmAmountSheetProps {
   title: string;
   /** The sheet is open while there is an amount. */
   coins: number | undefined;
@@ -17,7 +17,7 @@ interface ReviewSheetProps {
 }
 
 /** Shows an amount as it was read, and where it goes, before it leaves. */
-export function ReviewSheet(props: ReviewSheetProps): ReactElement | null {
+export function ConfirmAmountSheet(props: ConfirmAmountSheetProps): ReactElement | null {
   const { title, coins, children, note, confirmLabel, onConfirm, onClose } = props;
   if (coins === undefined) return null;
   return (

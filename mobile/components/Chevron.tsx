@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { Icon } from './Icon';
+
+/** Ends a row that opens something. */
+export function Chevron(): ReactElement {
+  return <Icon name="chevron-forward" size={18} color="faint" />;
+}
