@@ -4,10 +4,9 @@ import { ASK_TRANSITIONS, type AskAction } from '../rules/asks-states';
 import { MAX_AMOUNT } from '../rules/coins';
 import { MAX_POST_CHARACTERS, MAX_POST_IMAGES } from '../rules/posts';
 import { formatCount } from '../rules/text';
-import { FEEDS } from '../rules/topics';
 import { AskCard } from './ask-summary';
 import type { Calls, Received } from './call';
-import { amount, confirmation, Done, id, moment, optionalText, pageOf, PageQuery, text } from './fields';
+import { amount, confirmation, Done, feed, id, moment, optionalText, pageOf, PageQuery, text } from './fields';
 import { Referral, referralCalls } from './referrals';
 
 export const AskEvent = z.object({
@@ -33,7 +32,6 @@ export const Ask = AskCard.extend({
 });
 export type Ask = Received<typeof Ask>;
 
-const feed = z.enum(FEEDS, { error: 'The feed is social or pro.' });
 const rewardCoins = amount('The reward', 0);
 const expiresAt = moment('The expiry');
 const terms = {

@@ -5,8 +5,8 @@ import { findTermsProblem, MAX_COLLAB_DAYS, PAYOUT_MODELS } from '../rules/colla
 import { MAX_POST_CHARACTERS } from '../rules/posts';
 import { Person, Score } from './accounts';
 import type { Calls, Received } from './call';
-import { amount, confirmation, Done, id, moment, optionalText, pageOf, PageQuery, text } from './fields';
-import { feed, readTopics, typedTopics } from './posts';
+import { amount, confirmation, Done, feed, id, moment, optionalText, pageOf, PageQuery, text } from './fields';
+import { readTopics, typedTopics } from './posts';
 
 /** What a collaboration's strip shows on its post. */
 export const CollabSummary = z.object({

@@ -4,7 +4,7 @@ import { CASHOUT_FLAGS, COIN_ORIGINS, DESK_LIMITS } from '../rules/desk';
 import { Person } from './accounts';
 import type { Calls, Received } from './call';
 import { Cashout } from './cashouts';
-import { amount, Done, id, line, pageOf, PageQuery, reason } from './fields';
+import { amount, bankReference, Done, id, pageOf, PageQuery, reason } from './fields';
 
 export const QueuedCashout = Cashout.extend({
   user: Person,
@@ -45,7 +45,6 @@ const ids = z
   .array(id, { error: 'Give the cashouts as a list of ids.' })
   .min(1, 'Choose at least one cashout.')
   .max(DESK_LIMITS.cashoutsAtOnce, `Choose at most ${DESK_LIMITS.cashoutsAtOnce} cashouts at once.`);
-const reference = line('The bank’s reference', DESK_LIMITS.referenceCharacters);
 const Decided = z.object({ items: z.array(Cashout) });
 
 export const payoutCalls = {
@@ -86,7 +85,7 @@ export const payoutCalls = {
   'POST /admin/cashouts/paid': {
     summary: 'Record that the bank paid approved cashouts, all or none',
     access: 'admin',
-    body: z.object({ ids, reference }),
+    body: z.object({ ids, reference: bankReference }),
     reply: Decided,
   },
   'POST /admin/cashouts/bounced': {
@@ -98,13 +97,13 @@ export const payoutCalls = {
   'POST /admin/cashouts/already-paid': {
     summary: 'While payouts are paused after a restore, record that the bank has paid cashouts that show as requested',
     access: 'admin',
-    body: z.object({ ids, reference }),
+    body: z.object({ ids, reference: bankReference }),
     reply: Decided,
   },
   'POST /admin/users/:id/missing-payouts': {
     summary: 'While payouts are paused after a restore, debit a wallet for a payout that the backup does not hold',
     access: 'admin',
-    body: z.object({ coins: amount('The amount'), reference }),
+    body: z.object({ coins: amount('The amount'), reference: bankReference }),
     reply: Done,
   },
   'POST /admin/payout-batches': {
@@ -127,7 +126,7 @@ export const payoutCalls = {
     summary: 'Record that the bank paid the batch’s latest download. With coins, refused unless that is its total',
     access: 'admin',
     body: z.object({
-      reference,
+      reference: bankReference,
       coins: z.int({ error: 'The total must be a whole number.' }).min(1, 'The total must be at least 1.').optional(),
     }),
     reply: PayoutBatch,

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { AskSummary } from './ask-summary';
 import type { Calls, Received } from './call';
 import { CollabSummary } from './collabs';
-import { pageOf, PageQuery } from './fields';
-import { feed, Post } from './posts';
+import { feed, pageOf, PageQuery } from './fields';
+import { Post } from './posts';
 
 /** A post with what its strip shows. */
 export const FeedPost = Post.extend({ ask: AskSummary.nullable(), collab: CollabSummary.nullable() });

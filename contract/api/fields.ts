@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { MAX_REASON_CHARACTERS, parseSixDigits } from '../rules/accounts';
 import { MAX_AMOUNT } from '../rules/coins';
+import { DESK_LIMITS } from '../rules/desk';
 import type { Parsed } from '../rules/parsed';
 import { countCharacters, countOf, formatCount } from '../rules/text';
+import { FEEDS } from '../rules/topics';
 import type { Call } from './call';
 
 export const id = z.guid({ error: 'That is not an id.' }).toLowerCase();
@@ -65,6 +67,10 @@ export function moment(label: string): z.ZodType<Date, string> {
 export const code = typed('The code', (input) => parseSixDigits(input, 'code'));
 export const pin = typed('The PIN', (input) => parseSixDigits(input, 'PIN'));
 export const reason = text('The reason', MAX_REASON_CHARACTERS);
+
+export const bankReference = line('The bank’s reference', DESK_LIMITS.referenceCharacters);
+
+export const feed = z.enum(FEEDS, { error: 'The feed is social or pro.' });
 
 /** Spread into the body of every call that the PIN guards. */
 export const confirmation = { pin: pin.optional(), deviceSecret: text('The device secret', 200).optional() };

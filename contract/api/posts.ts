@@ -8,12 +8,10 @@ import {
   POST_KINDS,
   REACTIONS,
 } from '../rules/posts';
-import { type Feed, FEED_NAMES, FEEDS, findTopic } from '../rules/topics';
+import { type Feed, FEED_NAMES, findTopic } from '../rules/topics';
 import { Person } from './accounts';
 import type { Calls, Received } from './call';
-import { Done, id, optionalText, pageOf, PageQuery, text } from './fields';
-
-export const feed = z.enum(FEEDS, { error: 'The feed is social or pro.' });
+import { Done, feed, id, optionalText, pageOf, PageQuery, text } from './fields';
 
 export const Media = z.object({ url: z.string(), width: z.number(), height: z.number() });
 export type Media = Received<typeof Media>;

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { DESK_LIMITS } from '../rules/desk';
 import { DELETION_VIEWS, FATES, MAX_REAPPLIED_AT_ONCE, parseReceipt } from '../rules/privacy';
 import { Me } from './accounts';
 import type { Calls, Received } from './call';
-import { code, id, line, moment, pageOf, PageQuery, reason, typed } from './fields';
+import { bankReference, code, id, moment, pageOf, PageQuery, reason, typed } from './fields';
 
 export const DeletionPreview = z.object({
   /** When the data is erased, if deletion is asked for now. */
@@ -82,7 +81,7 @@ export const privacyCalls = {
       coins: z
         .int({ error: 'Give the number of coins that you paid.' })
         .positive('Give the number of coins that you paid.'),
-      reference: line('The bank’s reference', DESK_LIMITS.referenceCharacters),
+      reference: bankReference,
     }),
     reply: Deletion,
   },

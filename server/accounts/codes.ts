@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { CODE_LIMITS } from '@vouch/contract/rules/accounts';
 import { describeWait, HOUR_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
-import type { Context } from '../platform/context';
+import type { Context, UserContext } from '../platform/context';
 import { transact } from '../platform/database/transact';
 import { sendMessages } from '../platform/messages/outbox';
 import { requireReachable } from '../platform/messages/reach';
@@ -39,6 +39,11 @@ export async function limitCodesByAddress(ctx: Context, networkAddress: string):
   const { count, endsAt } = await addToTally(ctx, ctx.secrets.digest('codes by address', networkAddress), HOUR_SECONDS);
   if (count > CODES_PER_ADDRESS_PER_HOUR)
     throw tooSoon('too_many_codes', 'Too many codes were asked for from your network.', ctx.now, endsAt);
+}
+
+/** A code that goes to the caller's own contact. */
+export function ownCodeUse({ user }: UserContext, purpose: CodeUse['purpose']): CodeUse {
+  return { contact: user.contact, userId: user.id, purpose };
 }
 
 export function describeSentCode(ctx: Context, contact: string): { contact: string; expiresAt: Date } {

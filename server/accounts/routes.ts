@@ -1,6 +1,6 @@
 import { TOPICS } from '@vouch/contract/rules/topics';
 import { done, type Routes } from '../platform/http/routes';
-import { describeSentCode, limitCodesByAddress, sendCode } from './codes';
+import { describeSentCode, limitCodesByAddress, ownCodeUse, sendCode } from './codes';
 import { readContact } from './contacts';
 import { viewMe } from './people';
 import { signIn } from './sign-in';
@@ -30,7 +30,7 @@ export function accountRoutes(routes: Routes): void {
     reply: (ctx) => viewMe(ctx, ctx.user.id),
   });
   routes.write('POST /me/code', {
-    act: (ctx, { body }) => sendCode(ctx, { contact: ctx.user.contact, userId: ctx.user.id, purpose: body.purpose }),
+    act: (ctx, { body }) => sendCode(ctx, ownCodeUse(ctx, body.purpose)),
     reply: async (ctx) => describeSentCode(ctx, ctx.user.contact),
   });
 }

@@ -1,4 +1,4 @@
-import { checkCode, spendCode } from '../accounts/codes';
+import { checkCode, ownCodeUse, spendCode } from '../accounts/codes';
 import { viewMe } from '../accounts/people';
 import type { Routes } from '../platform/http/routes';
 import type { PersonalData } from '../platform/personal-data';
@@ -16,8 +16,7 @@ export function privacyRoutes(routes: Routes, parts: PersonalData[]): void {
   routes.download('GET /me/export', (ctx) => exportData(ctx, parts));
   routes.read('GET /me/deletion', (ctx) => previewDeletion(ctx, parts, ctx.user.id));
   routes.write('DELETE /me', {
-    prepare: (ctx, { body }) =>
-      checkCode(ctx, { contact: ctx.user.contact, userId: ctx.user.id, purpose: 'delete' }, body.code),
+    prepare: (ctx, { body }) => checkCode(ctx, ownCodeUse(ctx, 'delete'), body.code),
     async act(ctx, _input, checked) {
       await spendCode(ctx, checked);
       await requestDeletion(ctx, parts, ctx.user.id);

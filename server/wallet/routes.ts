@@ -1,4 +1,4 @@
-import { checkCode } from '../accounts/codes';
+import { checkCode, ownCodeUse } from '../accounts/codes';
 import { done, type Routes } from '../platform/http/routes';
 import { notFound } from '../platform/refusal';
 import { linkBank, viewBank } from './bank/bank-account';
@@ -20,8 +20,7 @@ export function walletRoutes(routes: Routes): void {
 
   routes.read('GET /wallet/security', (ctx) => viewSecurity(ctx, ctx.user.id));
   routes.write('PUT /wallet/pin', {
-    prepare: (ctx, { body }) =>
-      checkCode(ctx, { contact: ctx.user.contact, userId: ctx.user.id, purpose: 'pin' }, body.code),
+    prepare: (ctx, { body }) => checkCode(ctx, ownCodeUse(ctx, 'pin'), body.code),
     act: (ctx, { body }, code) => setPin(ctx, body.pin, code),
     reply: (ctx) => viewSecurity(ctx, ctx.user.id),
   });

@@ -35,3 +35,17 @@ export function Page({ ctx, title, head, body }: PageContent & { ctx: Context })
     </html>
   );
 }
+
+/** A page whose first card is headed by its title. */
+export function cardPage(title: string, content: ComponentChildren, below?: ComponentChildren): PageContent {
+  const body = (
+    <>
+      <section class="card">
+        <h1>{title}</h1>
+        {content}
+      </section>
+      {below}
+    </>
+  );
+  return { title, body };
+}

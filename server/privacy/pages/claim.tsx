@@ -7,13 +7,13 @@ import type { Context } from '../../platform/context';
 import { transact } from '../../platform/database/transact';
 import type { Routes } from '../../platform/http/routes';
 import type { PageRequest } from '../../platform/pages/add-page';
-import type { PageContent } from '../../platform/pages/page';
+import { cardPage, type PageContent } from '../../platform/pages/page';
 import type { Refusal } from '../../platform/refusal';
 import { toBankDetails } from '../../wallet/bank/payee';
 import { worthOf } from '../../wallet/worth';
 import { claimOwed, findOwed, type Owed } from '../claims';
 import { addCodeGate, type Proof, type ProvenStep } from './code-gate';
-import { cardPage, Field, Form, orBackTo, readField, typedIn } from './forms';
+import { Field, Form, orBackTo, readField, typedIn } from './forms';
 
 const NOTHING_OWED = cardPage(
   'Nothing is owed to this contact',

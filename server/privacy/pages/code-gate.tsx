@@ -8,8 +8,8 @@ import { readContact } from '../../accounts/contacts';
 import type { Context } from '../../platform/context';
 import type { Routes } from '../../platform/http/routes';
 import { addPage, type PageRequest } from '../../platform/pages/add-page';
-import type { PageContent } from '../../platform/pages/page';
-import { cardPage, Field, Form, orBackTo, readField, typedIn } from './forms';
+import { cardPage, type PageContent } from '../../platform/pages/page';
+import { Field, Form, orBackTo, readField, typedIn } from './forms';
 
 export interface Proof {
   checked: CheckedCode;

@@ -3,12 +3,12 @@ import { countOf } from '@vouch/contract/rules/text';
 import { describeDay } from '@vouch/contract/rules/time';
 import type { VNode } from 'preact';
 import type { Context } from '../../platform/context';
-import type { PageContent } from '../../platform/pages/page';
+import { cardPage, type PageContent } from '../../platform/pages/page';
 import { worthOf } from '../../wallet/worth';
 import type { Preview } from '../preview';
 import type { DeletionRow } from '../tables';
 import type { Proof } from './code-gate';
-import { cardPage, Form } from './forms';
+import { Form } from './forms';
 
 export const DELETION_PATH = '/delete-account';
 

@@ -33,19 +33,6 @@ export async function orBackTo(
   }
 }
 
-export function cardPage(title: string, content: ComponentChildren, below?: ComponentChildren): PageContent {
-  const body = (
-    <>
-      <section class="card">
-        <h1>{title}</h1>
-        {content}
-      </section>
-      {below}
-    </>
-  );
-  return { title, body };
-}
-
 interface FormProps {
   action: string;
   /** Carried from step to step in the form, as the pages set no cookie. */

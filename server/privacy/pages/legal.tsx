@@ -9,9 +9,8 @@ import type { ComponentChildren, VNode } from 'preact';
 import type { Context } from '../../platform/context';
 import type { Routes } from '../../platform/http/routes';
 import { addPage } from '../../platform/pages/add-page';
-import type { PageContent } from '../../platform/pages/page';
+import { cardPage, type PageContent } from '../../platform/pages/page';
 import { worthOf } from '../../wallet/worth';
-import { cardPage } from './forms';
 
 function Operator({ ctx: { settings } }: { ctx: Context }): VNode {
   const { OPERATOR_NAME: name, OPERATOR_ADDRESS: address, SUPPORT_CONTACT: contact } = settings;

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Routes } from '../../platform/http/routes';
 import { addPage } from '../../platform/pages/add-page';
+import { cardPage } from '../../platform/pages/page';
 import { notFound } from '../../platform/refusal';
 import { payments } from '../tables';
 import { RETURN_PATH } from './gateway';
@@ -22,10 +23,9 @@ export function addReturnPage(routes: Routes): void {
     const { data: id } = z.guid().safeParse(params.id);
     const [payment] = id ? await ctx.db.select().from(payments).where(eq(payments.id, id)) : [];
     if (payment?.method !== 'card') throw notFound('payment');
-    const title = HEADINGS[payment.state];
-    const body = (
-      <section class="card">
-        <h1>{title}</h1>
+    return cardPage(
+      HEADINGS[payment.state],
+      <>
         <p>You can close this page. The app shows the result by itself.</p>
         <a class="button" href={`vouch://payments/${id}`}>
           Open the app
@@ -33,8 +33,7 @@ export function addReturnPage(routes: Routes): void {
         <a class="button grey" href={`/app/payments/${id}`}>
           Continue in the browser
         </a>
-      </section>
+      </>,
     );
-    return { title, body };
   });
 }
