@@ -1,8 +1,6 @@
-import type { Page } from '@playwright/test';
 import { accept, closeAsk, openAsk, postAsk, refer } from '../server/asks/testing';
 import { checkScreen, expect, test } from './support';
-
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
+import { press } from './support/controls';
 
 test('a referral typed while its Ask closes is refused in the sheet, which keeps the text', async ({ demo, open }) => {
   const { owner, referrer, ask } = await openAsk(demo);

@@ -3,13 +3,11 @@ import { accept, openAsk, postAsk, readAsk, refer } from '../server/asks/testing
 import { TEST_PIN } from '../server/testing/client';
 import { setPin } from '../server/wallet/testing';
 import { checkScreen, expect, test } from './support';
+import { press, sees } from './support/controls';
 
 const WEEK_SECONDS = 7 * 24 * 60 * 60;
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
 const choose = (page: Page, name: string | RegExp) => page.getByRole('radio', { name, exact: true }).click();
 const fill = (page: Page, name: string, text: string) => page.getByRole('textbox', { name, exact: true }).fill(text);
-const sees = (page: Page, text: string | RegExp) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
 test('a plumber is asked for, referred, answers on the invite page, and is chosen', async ({ demo, open }) => {
   const owner = await demo.signUp({ displayName: 'Ana Ruiz', coins: 1000 });

@@ -1,8 +1,9 @@
 import { answer, applyTo, hire, offerCollab, signUpBusiness, startCollab } from '../server/collabs/testing';
-import { balanceOf, buy, list } from '../server/market/testing';
+import { buy, list } from '../server/market/testing';
 import { publish } from '../server/posts/testing';
+import { balanceOf } from '../server/wallet/testing';
 import { checkScreen, expect, test } from './support';
-import { button } from './support/button';
+import { button } from './support/controls';
 
 test('acceptance check 8: a business with 0 coins is refused a collaboration with a budget of 1,000', async ({
   demo,

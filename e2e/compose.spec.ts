@@ -1,5 +1,5 @@
-import { about, readFixture } from '../server/posts/testing';
-import type { Client } from '../server/testing/client';
+import { readFixture } from '../server/posts/testing';
+import { about, type Client } from '../server/testing/client';
 import { checkScreen, expect, test } from './support';
 import { cardOf, photos, pickFiles, pressPublish, startPost } from './support/compose';
 

@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 import { TEST_PIN } from '../server/testing/client';
 import { expect, test } from './support';
+import { fill, press, sees } from './support/controls';
 
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
-const fill = (page: Page, name: string, text: string) => page.getByLabel(name, { exact: true }).fill(text);
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
-const sees = (page: Page, text: string | RegExp) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 const hasBalance = (page: Page, balance: string) =>
   expect(page.getByRole('group', { name: /^Balance/ })).toHaveAccessibleName(`Balance: ${balance}`);
 

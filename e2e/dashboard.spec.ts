@@ -1,8 +1,8 @@
 import { closeAsk, openAsk, refer } from '../server/asks/testing';
 import { signUpBusiness } from '../server/collabs/testing';
-import { balanceOf } from '../server/market/testing';
+import { balanceOf } from '../server/wallet/testing';
 import { checkScreen, expect, test } from './support';
-import { button } from './support/button';
+import { button } from './support/controls';
 
 test('a business sets up its profile, sees a converted lead and rewards the referrer', async ({ demo, open }) => {
   const business = await signUpBusiness(demo);

@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
 import pg from 'pg';
+import { requestDeletion } from '../server/accounts/testing';
 import { publish } from '../server/posts/testing';
-import { cashoutsOf, ERASURE, findReceipt, leave } from '../server/privacy/testing';
+import { cashoutsOf, ERASURE, findReceipt } from '../server/privacy/testing';
 import { startVouch } from '../server/testing/process';
 import { makeStorage, POSTGRES_URL } from '../server/testing/storage';
 import { signUpWithBank } from '../server/wallet/testing';
@@ -17,7 +18,7 @@ test('a server that is killed halfway through an erasure finishes it when it sta
   try {
     const ana = await signUpWithBank(demo, 300);
     await publish(ana, { text: 'Halfway' });
-    const request = await leave(ana);
+    const request = await requestDeletion(ana);
 
     // Erasure reaches this table after it has taken the posts and made the closing payout.
     await blocker.query('begin; lock table business_profiles in share mode');

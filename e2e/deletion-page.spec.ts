@@ -3,8 +3,8 @@ import { openAsk, readReferral, refer } from '../server/asks/testing';
 import { cashoutsOf, ERASURE } from '../server/privacy/testing';
 import type { Demo } from '../server/testing/client';
 import { checkScreen, expect, test } from './support';
+import { press } from './support/controls';
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const NO_SCRIPTS = { javaScriptEnabled: false };
 
 async function prove(page: Page, demo: Demo, contact: string) {

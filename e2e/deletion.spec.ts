@@ -1,12 +1,13 @@
 import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
+import { requestDeletion } from '../server/accounts/testing';
 import { postAsk } from '../server/asks/testing';
 import { publish } from '../server/posts/testing';
-import { DAY, ERASURE, findReceipt, leave } from '../server/privacy/testing';
+import { DAY, ERASURE, findReceipt } from '../server/privacy/testing';
 import { signUpWithBank } from '../server/wallet/testing';
 import { checkScreen, expect, test } from './support';
+import { press } from './support/controls';
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const storedKeys = (page: Page) =>
   page.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('vouch.')));
 
@@ -80,7 +81,7 @@ test('the device is wiped also when the reply to the request is lost', async ({ 
 });
 
 test('the operator settles what is owed, and deletes an account by its id', async ({ demo, open }) => {
-  const request = await leave(await demo.signUp({ coins: 300 }));
+  const request = await requestDeletion(await demo.signUp({ coins: 300 }));
   await demo.advance(ERASURE);
   const revived = await demo.signUp();
   const page = await open(await demo.admin(), '/app/admin/deletions');

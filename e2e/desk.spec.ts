@@ -3,10 +3,9 @@ import type { Page } from '@playwright/test';
 import { approvedCashout, decide, setFrozen, signUpPayee } from '../server/desk/testing';
 import { cashOut, finishCheckout, linkBank, postCardResult, resultOf, TEST_IBAN } from '../server/wallet/testing';
 import { checkScreen, expect, test } from './support';
+import { press } from './support/controls';
 
 const WIDE = { viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false };
-
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
 
 async function answer(page: Page, label: string, text: string, button: string) {
   await page.getByRole('textbox', { name: label }).fill(text);

@@ -1,7 +1,7 @@
 import { see } from '../server/collabs/testing';
 import { publish } from '../server/posts/testing';
 import { checkScreen, expect, test } from './support';
-import { button } from './support/button';
+import { button } from './support/controls';
 
 test('an empty pool says so, and once an admin funds it a creator is paid at the week’s end', async ({
   demo,

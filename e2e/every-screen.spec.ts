@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import type { Page, Route } from '@playwright/test';
+import { requestDeletion } from '../server/accounts/testing';
 import { postAsk } from '../server/asks/testing';
-import { leave } from '../server/privacy/testing';
 import { Client, type Demo } from '../server/testing/client';
 import { expect, test } from './support';
-import { button } from './support/button';
+import { button } from './support/controls';
 import { paths } from './support/tour/from-app';
 import { isWanted, type Role, stopsOf, type Things, VISITS } from './support/tour/screens';
 import { stretchSamples } from './support/tour/stretch-samples';
@@ -170,7 +170,7 @@ test('every screen shows that it is loading, offers Retry after an error, and sa
 
 test('the screens before the app fit, and a wide window centres the app in a column', async ({ demo, open }) => {
   const leaver = await demo.signUp({ coins: 88_888_888 });
-  await leave(leaver);
+  await requestDeletion(leaver);
   const gates = {
     SignIn: null,
     Onboarding: await new Client(demo.url).signIn('newcomer@example.com'),

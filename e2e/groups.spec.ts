@@ -1,10 +1,8 @@
-import type { Page } from '@playwright/test';
-import { at } from '../server/accounts/testing';
 import { makeGroup } from '../server/groups/testing';
 import { publish } from '../server/posts/testing';
+import { about } from '../server/testing/client';
 import { checkScreen, expect, test } from './support';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+import { button } from './support/controls';
 
 test('a private group is made, posted in, and opened to someone by approval', async ({ demo, open }) => {
   const owner = await open(await demo.signUp({ displayName: 'Ana Ruiz' }), '/app/groups');
@@ -70,5 +68,5 @@ test('a public group is found, read, joined and left', async ({ demo, open }) =>
   await button(page, 'Leave').click();
   await page.getByRole('radio', { name: 'My groups' }).click();
   await expect(page.getByText('No group matches')).toBeVisible();
-  expect((await ana.call('GET /groups/:id', at(group))).membership).toBe('none');
+  expect((await ana.call('GET /groups/:id', about(group))).membership).toBe('none');
 });

@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 import { postAsk } from '../server/asks/testing';
-import { about, publish, uploadImage } from '../server/posts/testing';
-import { Client } from '../server/testing/client';
+import { publish, uploadImage } from '../server/posts/testing';
+import { about, Client } from '../server/testing/client';
 import { checkScreen, expect, test } from './support';
 import { cardOf } from './support/compose';
 

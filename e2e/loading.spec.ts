@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support';
-import { button } from './support/button';
+import { button } from './support/controls';
 
 const SECOND_BUNDLE = /\/later-\w+\.js$/;
 

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
-import { balanceOf, buy, openShop, readListing, step } from '../server/market/testing';
+import { buy, openShop, readListing, step } from '../server/market/testing';
 import { TEST_PIN } from '../server/testing/client';
-import { setPin } from '../server/wallet/testing';
+import { balanceOf, setPin } from '../server/wallet/testing';
 import { checkScreen, expect, test } from './support';
-import { button } from './support/button';
+import { button } from './support/controls';
 
 async function pressAtGateway(page: Page, name: string) {
   const [gateway] = await Promise.all([page.context().waitForEvent('page'), button(page, 'Pay by card').click()]);

@@ -1,7 +1,8 @@
 import { postAsk, refer } from '../server/asks/testing';
-import { balanceOf, buy, openShop } from '../server/market/testing';
+import { buy, openShop } from '../server/market/testing';
+import { balanceOf } from '../server/wallet/testing';
 import { checkScreen, expect, test } from './support';
-import { button } from './support/button';
+import { button } from './support/controls';
 import { photos, pickFiles } from './support/compose';
 
 test('a seller creates, edits, pauses and deletes a listing, and gives it a coupon', async ({ demo, open }) => {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { postAsk } from '../server/asks/testing';
-import { about, publish } from '../server/posts/testing';
-import type { Client } from '../server/testing/client';
+import { publish } from '../server/posts/testing';
+import { about, type Client } from '../server/testing/client';
 import { checkScreen, expect, test } from './support';
 import { cardOf, photos, pickFiles, pressPublish, startPost } from './support/compose';
 

@@ -1,7 +1,7 @@
-import { at, follow } from '../server/accounts/testing';
+import { follow } from '../server/accounts/testing';
 import { list } from '../server/market/testing';
 import { blankImage, publish } from '../server/posts/testing';
-import { Client } from '../server/testing/client';
+import { about, Client } from '../server/testing/client';
 import { checkScreen, expect, test } from './support';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausenbergerdorff-Featherstone';
@@ -112,7 +112,7 @@ test('someone else’s profile is followed, reviewed, reported, blocked and unbl
   await checkScreen(page, 'blocked');
   await button(/^Unblock/).click();
   await expect(page.getByText('You have blocked nobody')).toBeVisible();
-  expect(await ana.call('GET /users/:id', at(max))).toMatchObject({ isFollowed: false, followerCount: 0 });
+  expect(await ana.call('GET /users/:id', about(max))).toMatchObject({ isFollowed: false, followerCount: 0 });
 });
 
 test('Settings changes the sign-in contact with two codes, and signs out everywhere', async ({ demo, open }) => {

@@ -1,10 +1,8 @@
-import type { Page } from '@playwright/test';
 import { openAsk } from '../server/asks/testing';
 import { openShop } from '../server/market/testing';
 import { publish } from '../server/posts/testing';
 import { checkScreen, expect, test } from './support';
-
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+import { press } from './support/controls';
 
 test('a shared Ask shows its need and reward to a stranger, and opens after they sign up', async ({ demo, open }) => {
   const { ask, referrer } = await openAsk(demo, { area: 'Oakland', budget: 150 });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { checkScreen, expect, test } from './support';
+import { press } from './support/controls';
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const codeField = (page: Page) => page.getByRole('textbox', { name: 'Code' });
 const homeTab = (page: Page) => page.getByRole('tab', { name: 'Home' });
 

@@ -4,9 +4,8 @@ import { offerCollab } from '../server/collabs/testing';
 import { TEST_PIN } from '../server/testing/client';
 import { cashOut, setPin, signUpWithBank } from '../server/wallet/testing';
 import { checkScreen, expect, test } from './support';
+import { fill, press } from './support/controls';
 
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
-const fill = (page: Page, label: string, text: string) => page.getByLabel(label, { exact: true }).fill(text);
 const balance = (page: Page) => page.getByRole('group', { name: /^Balance/ });
 
 test('the wallet shows where every coin is, and is read-only offline, also after a reload', async ({ demo, open }) => {

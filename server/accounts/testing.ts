@@ -1,10 +1,8 @@
 import type { CallName } from '@vouch/contract/api';
-import type { Client, TestRequest } from '../testing/client';
-
-export const at = ({ id }: { id: string }) => ({ params: { id } });
+import { about, type Client, type TestRequest } from '../testing/client';
 
 export function follow(follower: Client, followee: Client) {
-  return follower.call('PUT /users/:id/follow', at(followee));
+  return follower.call('PUT /users/:id/follow', about(followee));
 }
 
 /** The ids of a whole list, page after page. */

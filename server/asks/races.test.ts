@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { serverForFile } from '../testing/server';
 import { POSTGRES_URL } from '../testing/storage';
+import { balanceOf } from '../wallet/testing';
 import { openAsk, PLUMBER, postAsk, readAsk, refer } from './testing';
 
 const ROUNDS = 8;
 const times = (count, make) => Promise.all(Array.from({ length: count }, (_, index) => make(index)));
 const successes = (replies) => replies.filter(({ status }) => status === 200);
-const balanceOf = async (user) => (await user.call('GET /wallet')).balance;
 const close = (owner, ask, referral?) =>
   owner.attempt('POST /asks/:id/close', { params: { id: ask.id }, body: { referralId: referral?.id } });
 const attemptReferral = (user, ask, body = PLUMBER) =>

@@ -1,11 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { makeGroup } from '../groups/testing';
-import { balanceOf, list } from '../market/testing';
-import { about, publish } from '../posts/testing';
-import { TEST_PIN } from '../testing/client';
+import { list } from '../market/testing';
+import { publish } from '../posts/testing';
+import { about, TEST_PIN } from '../testing/client';
 import { serverForFile } from '../testing/server';
 import { POSTGRES_URL } from '../testing/storage';
-import { setPin } from '../wallet/testing';
+import { balanceOf, setPin } from '../wallet/testing';
 import {
   answer,
   applyTo,

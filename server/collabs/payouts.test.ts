@@ -2,11 +2,12 @@ import { DAY_SECONDS } from '@vouch/contract/rules/time';
 import { expect, test } from 'vitest';
 import { requestDeletion } from '../accounts/testing';
 import { lockOrder, moveOrder } from '../market/orders/move-order';
-import { balanceOf, buy, list, step } from '../market/testing';
+import { buy, list, step } from '../market/testing';
 import { contextOf } from '../platform/context';
 import { transact } from '../platform/database/transact';
-import { about } from '../posts/testing';
+import { about } from '../testing/client';
 import { serverForFile } from '../testing/server';
+import { balanceOf } from '../wallet/testing';
 import { changeCollab, runTimer, selectLive } from './change-collab';
 import {
   answer,

@@ -1,5 +1,5 @@
-import { about, publish } from '../posts/testing';
-import type { Client, Demo } from '../testing/client';
+import { publish } from '../posts/testing';
+import { about, type Client, type Demo } from '../testing/client';
 
 export const FIXED_TERMS = { brief: 'Show our oat milk at breakfast', model: 'fixed', rate: 300, budgetCoins: 1000 };
 

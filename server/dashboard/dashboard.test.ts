@@ -2,11 +2,10 @@ import { COUNTED_LEADS } from '@vouch/contract/rules/dashboard';
 import { expect, test } from 'vitest';
 import { closeAsk, openAsk, PLUMBER, postAsk, refer } from '../asks/testing';
 import { answer, deliver, signUpBusiness, startCollab } from '../collabs/testing';
-import { balanceOf, buy, list, referListing, step } from '../market/testing';
-import { about } from '../posts/testing';
-import { TEST_PIN } from '../testing/client';
+import { buy, list, referListing, step } from '../market/testing';
+import { about, TEST_PIN } from '../testing/client';
 import { serverForFile } from '../testing/server';
-import { setPin } from '../wallet/testing';
+import { balanceOf, setPin } from '../wallet/testing';
 
 const vouch = await serverForFile();
 

@@ -2,10 +2,11 @@ import { WEEK_SECONDS } from '@vouch/contract/rules/earnings';
 import { expect, onTestFinished, test } from 'vitest';
 import { requestDeletion } from '../accounts/testing';
 import { see } from '../collabs/testing';
-import { balanceOf } from '../market/testing';
 import { contextOf } from '../platform/context';
-import { about, publish } from '../posts/testing';
+import { publish } from '../posts/testing';
+import { about } from '../testing/client';
 import { startServer } from '../testing/server';
+import { balanceOf } from '../wallet/testing';
 import { COUNT_BATCH_ROWS } from './points';
 import { splitPool } from './split-pool';
 

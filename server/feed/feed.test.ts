@@ -4,8 +4,8 @@ import { requestDeletion } from '../accounts/testing';
 import { postAsk } from '../asks/testing';
 import { contextOf } from '../platform/context';
 import { addStarterPosts } from '../posts/starter-posts';
-import { about, publish, uploadClip } from '../posts/testing';
-import type { Client } from '../testing/client';
+import { publish, uploadClip } from '../posts/testing';
+import { about, type Client } from '../testing/client';
 import { serverForFile } from '../testing/server';
 
 const vouch = await serverForFile();

@@ -1,6 +1,7 @@
 import { DAY_SECONDS } from '@vouch/contract/rules/time';
 import { expect, test } from 'vitest';
-import { at, idsOf, requestDeletion } from '../accounts/testing';
+import { idsOf, requestDeletion } from '../accounts/testing';
+import { about } from '../testing/client';
 import { serverForFile } from '../testing/server';
 import { inGroup, makeGroup } from './testing';
 
@@ -13,12 +14,12 @@ test('a public group is listed, found by its words, joined at once and left', as
   expect(group).toMatchObject({ name: 'Café riders', membership: 'owner', memberCount: 1, isPrivate: false });
   expect(await idsOf(ana, 'GET /groups', { query: { q: 'CAFE sun' } })).toEqual([group.id]);
 
-  await Promise.all([1, 2, 3].map(() => ana.call('POST /groups/:id/join', at(group))));
-  expect(await ana.call('GET /groups/:id', at(group))).toMatchObject({ membership: 'member', memberCount: 2 });
+  await Promise.all([1, 2, 3].map(() => ana.call('POST /groups/:id/join', about(group))));
+  expect(await ana.call('GET /groups/:id', about(group))).toMatchObject({ membership: 'member', memberCount: 2 });
   expect(await idsOf(ana, 'GET /groups', { query: { mine: true } })).toEqual([group.id]);
 
-  await ana.call('POST /groups/:id/leave', at(group));
-  expect(await ana.call('GET /groups/:id', at(group))).toMatchObject({ membership: 'none', memberCount: 1 });
+  await ana.call('POST /groups/:id/leave', about(group));
+  expect(await ana.call('GET /groups/:id', about(group))).toMatchObject({ membership: 'none', memberCount: 1 });
   expect(await idsOf(ana, 'GET /groups', { query: { mine: true } })).toEqual([]);
 });
 
@@ -31,13 +32,13 @@ test('a private group is joined only by its owner’s approval', async () => {
   const [owner, ana, bo] = await people(3);
   const group = await makeGroup(owner, [], { isPrivate: true });
   for (const user of [ana, bo]) {
-    expect(await user.call('POST /groups/:id/join', at(group))).toMatchObject({
+    expect(await user.call('POST /groups/:id/join', about(group))).toMatchObject({
       membership: 'requested',
       requestCount: 0,
     });
   }
-  expect(await owner.call('GET /groups/:id', at(group))).toMatchObject({ requestCount: 2, memberCount: 1 });
-  expect(await idsOf(owner, 'GET /groups/:id/requests', at(group))).toEqual([ana.id, bo.id]);
+  expect(await owner.call('GET /groups/:id', about(group))).toMatchObject({ requestCount: 2, memberCount: 1 });
+  expect(await idsOf(owner, 'GET /groups/:id/requests', about(group))).toEqual([ana.id, bo.id]);
   expect((await owner.call('GET /me/activity')).items).toHaveLength(2);
   for (const name of [
     'GET /groups/:id/members',
@@ -49,7 +50,7 @@ test('a private group is joined only by its owner’s approval', async () => {
 
   await owner.call('POST /groups/:id/requests/:userId/approve', inGroup(group, ana));
   await owner.call('POST /groups/:id/requests/:userId/decline', inGroup(group, bo));
-  expect(await idsOf(ana, 'GET /groups/:id/members', at(group))).toEqual([owner.id, ana.id]);
+  expect(await idsOf(ana, 'GET /groups/:id/members', about(group))).toEqual([owner.id, ana.id]);
   const late = await owner.refused('POST /groups/:id/requests/:userId/approve', inGroup(group, bo));
   expect(late).toMatchObject({ code: 'no_request' });
 });
@@ -58,25 +59,25 @@ test('only the owner removes a member, also one whom they have blocked', async (
   const [owner, ana, bo] = await people(3);
   const group = await makeGroup(owner, [ana, bo]);
   expect(await ana.refused('DELETE /groups/:id/members/:userId', inGroup(group, bo))).toMatchObject({ status: 403 });
-  await owner.call('PUT /users/:id/block', at(bo));
-  expect(await idsOf(owner, 'GET /groups/:id/members', at(group))).toContain(bo.id);
+  await owner.call('PUT /users/:id/block', about(bo));
+  expect(await idsOf(owner, 'GET /groups/:id/members', about(group))).toContain(bo.id);
   await owner.call('DELETE /groups/:id/members/:userId', inGroup(group, bo));
-  expect(await bo.refused('POST /groups/:id/join', at(group))).toMatchObject({ status: 404 });
+  expect(await bo.refused('POST /groups/:id/join', about(group))).toMatchObject({ status: 404 });
 });
 
 test('an owner who leaves hands over to the longest-standing member, and the last one out removes the group', async () => {
   const [owner, first, second] = await people(3);
   const group = await makeGroup(owner, [first, second]);
-  await owner.call('POST /groups/:id/leave', at(group));
-  expect(await first.call('GET /groups/:id', at(group))).toMatchObject({
+  await owner.call('POST /groups/:id/leave', about(group));
+  expect(await first.call('GET /groups/:id', about(group))).toMatchObject({
     ownerId: first.id,
     membership: 'owner',
     memberCount: 2,
   });
   expect((await first.call('GET /me/activity')).items[0].text).toContain('you own it now');
 
-  await Promise.all([first, second].map((member) => member.call('POST /groups/:id/leave', at(group))));
-  expect(await owner.refused('GET /groups/:id', at(group))).toMatchObject({ status: 404 });
+  await Promise.all([first, second].map((member) => member.call('POST /groups/:id/leave', about(group))));
+  expect(await owner.refused('GET /groups/:id', about(group))).toMatchObject({ status: 404 });
 });
 
 test('a deletion request passes groups on at once, removes empty ones, and erasure ends the memberships', async () => {
@@ -87,16 +88,16 @@ test('a deletion request passes groups on at once, removes empty ones, and erasu
   await requestDeletion(alsoLeaving);
   await requestDeletion(leaver);
 
-  expect(await heir.call('GET /groups/:id', at(shared))).toMatchObject({
+  expect(await heir.call('GET /groups/:id', about(shared))).toMatchObject({
     name: 'Book swap',
     membership: 'owner',
     memberCount: 1,
   });
-  expect(await idsOf(heir, 'GET /groups/:id/members', at(shared))).toEqual([heir.id]);
-  expect(await heir.refused('GET /groups/:id', at(empty))).toMatchObject({ status: 404 });
+  expect(await idsOf(heir, 'GET /groups/:id/members', about(shared))).toEqual([heir.id]);
+  expect(await heir.refused('GET /groups/:id', about(empty))).toMatchObject({ status: 404 });
 
   await vouch.advance(15 * DAY_SECONDS);
-  expect((await heir.call('GET /groups/:id', at(shared))).memberCount).toBe(1);
+  expect((await heir.call('GET /groups/:id', about(shared))).memberCount).toBe(1);
   const { groups, group_members } = await vouch.dump();
   expect([groups, group_members].join()).not.toMatch(new RegExp(`${leaver.id}|secret|only mine`, 'i'));
 });

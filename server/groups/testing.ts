@@ -1,5 +1,4 @@
-import { at } from '../accounts/testing';
-import type { Client } from '../testing/client';
+import { about, type Client } from '../testing/client';
 
 export const inGroup = (group: { id: string }, user: Client) => ({ params: { id: group.id, userId: user.id } });
 
@@ -7,7 +6,7 @@ export const inGroup = (group: { id: string }, user: Client) => ({ params: { id:
 export async function makeGroup(owner: Client, members: Client[] = [], fields: object = {}) {
   const group = await owner.call('POST /groups', { body: { name: 'Maple Street', ...fields } });
   for (const member of members) {
-    await member.call('POST /groups/:id/join', at(group));
+    await member.call('POST /groups/:id/join', about(group));
     if (group.isPrivate) await owner.call('POST /groups/:id/requests/:userId/approve', inGroup(group, member));
   }
   return group;

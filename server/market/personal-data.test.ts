@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
-import { ERASURE, leave, unzipExport } from '../privacy/testing';
+import { requestDeletion } from '../accounts/testing';
+import { ERASURE, unzipExport } from '../privacy/testing';
 import { serverForFile } from '../testing/server';
-import { balanceOf, buy, list, openShop, readListing, referListing, reread, review, step } from './testing';
+import { balanceOf } from '../wallet/testing';
+import { buy, list, openShop, readListing, referListing, reread, review, step } from './testing';
 
 const vouch = await serverForFile();
 
@@ -21,7 +23,7 @@ test('a seller’s deletion undoes unsent orders, lets sent ones finish, and era
   expect(lines.map(({ title }: { title: string }) => title)).toEqual(
     expect.arrayContaining(['2 unsent orders', '1 sent order', '2 listings', '1 coupon', '3 orders']),
   );
-  await leave(seller);
+  await requestDeletion(seller);
   expect(await statuses()).toEqual(['cancelled', 'refunded', 'paid']);
   expect(await buyer.call('GET /wallet')).toMatchObject({ available: 4000, pending: 0 });
   expect(await reread(buyer, orders[2])).toMatchObject({
@@ -57,7 +59,7 @@ test('a buyer’s deletion hides their details and reviews at once, and erases t
   await review(buyer, listing, { text: 'Smells of juniper' });
 
   expect((await buyer.call('GET /me/deletion')).returnedCoins).toBe(1250);
-  await leave(buyer);
+  await requestDeletion(buyer);
   expect(await reread(seller, disputed)).toMatchObject({ stage: 'disputed', deliveryDetails: null, problem: null });
   expect(await readListing(seller, listing)).toMatchObject({ stock: 4, reviewCount: 0 });
 

@@ -44,10 +44,6 @@ export async function referListing(asker: Client, referrer: Client, listing: { i
   return { askId: ask.id, referralId: referral.id };
 }
 
-export async function balanceOf(user: Client): Promise<number> {
-  return (await user.call('GET /wallet')).balance;
-}
-
 export function readListing(user: Client, { id }: { id: string }) {
   return user.call('GET /listings/:id', { params: { id } });
 }

@@ -3,9 +3,9 @@ import { DAY_SECONDS } from '@vouch/contract/rules/time';
 import { describe, expect, test } from 'vitest';
 import { requestDeletion } from '../accounts/testing';
 import { postAsk } from '../asks/testing';
-import type { Client } from '../testing/client';
+import { about, type Client } from '../testing/client';
 import { serverForFile } from '../testing/server';
-import { about, asForm, publish, uploadClip, uploadImage } from './testing';
+import { asForm, publish, uploadClip, uploadImage } from './testing';
 
 const vouch = await serverForFile();
 const [ana, ben] = [await vouch.signUp({ coins: 500 }), await vouch.signUp({ displayName: 'Ben' })];

@@ -28,7 +28,3 @@ export function readFixture(name: string) {
 export async function uploadClip(owner: Client): Promise<string> {
   return (await owner.call('POST /uploads', { body: asForm(readFixture('geotagged.webm')) })).url;
 }
-
-export function about({ id }: { id: string }, body?: object) {
-  return { params: { id }, body };
-}

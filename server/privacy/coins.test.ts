@@ -1,10 +1,11 @@
 import { afterEach, expect, test } from 'vitest';
+import { requestDeletion } from '../accounts/testing';
 import { activityOf, openAsk, postAsk, readAsk, readReferral, refer } from '../asks/testing';
 import { buy, list, reread, step } from '../market/testing';
 import type { Client } from '../testing/client';
 import { serverForFile } from '../testing/server';
 import { cashOut, signUpWithBank, TEST_IBAN } from '../wallet/testing';
-import { cashoutsOf, DAY, ERASURE, findReceipt, freeze, leave, prove, submitForm } from './testing';
+import { cashoutsOf, DAY, ERASURE, findReceipt, freeze, prove, submitForm } from './testing';
 
 const vouch = await serverForFile();
 afterEach(async () => expect(await vouch.books()).toMatchObject({ balanced: true }));
@@ -26,7 +27,7 @@ async function claim({ contact }: Client) {
 
 test('300 coins and a bank account become a closing payout, under the usual minimum', async () => {
   const ana = await signUpWithBank(vouch, 300);
-  const request = await leave(ana);
+  const request = await requestDeletion(ana);
   await vouch.advance(ERASURE - 60);
   expect(await cashoutsOf(vouch, ana, 'requested')).toEqual([]);
 
@@ -47,7 +48,7 @@ test('300 coins and a bank account become a closing payout, under the usual mini
 test('300 coins and no bank account are owed, until the operator settles them against the receipt', async () => {
   const ana = await vouch.signUp({ coins: 300 });
   const before = await vouch.books();
-  const request = await leave(ana);
+  const request = await requestDeletion(ana);
   await vouch.advance(ERASURE);
   expect((await vouch.books()).owedCoins).toBe(before.owedCoins + 300);
   expect((await ana.messages())[0]!.text).toContain('We owe you 300 coins ($3.00)');
@@ -66,7 +67,7 @@ test('300 coins and no bank account are owed, until the operator settles them ag
 
 test('with no coins, nothing is paid or owed and no hash of the contact is kept', async () => {
   const ana = await signUpWithBank(vouch, 0);
-  const request = await leave(ana);
+  const request = await requestDeletion(ana);
   await vouch.advance(ERASURE);
   expect(await cashoutsOf(vouch, ana, 'requested')).toEqual([]);
   expect((await findReceipt(vouch, request)).owedCoins).toBe(0);
@@ -78,7 +79,7 @@ test('open Asks are closed and refunded at the request, and their referrers are 
   await postAsk(owner, { rewardCoins: 300 });
   const referral = await refer(referrer, ask);
   const toldBefore = (await activityOf(referrer)).length;
-  const request = await leave(owner);
+  const request = await requestDeletion(owner);
 
   expect((await readReferral(referrer, referral)).status).toBe('rejected');
   expect(await activityOf(referrer)).toHaveLength(toldBefore + 1);
@@ -90,7 +91,7 @@ test('a cashout in flight that bounces after erasure is owed, and a fresh code c
   const ana = await signUpWithBank(vouch, 600);
   const cashout = await cashOut(ana, 600);
   await move('approve', cashout);
-  const request = await leave(ana);
+  const request = await requestDeletion(ana);
   await vouch.advance(ERASURE);
   await move('paid', cashout);
   await vouch.advance(3 * DAY);
@@ -110,7 +111,7 @@ test('a frozen account’s coins are owed though it has a bank account, and a cl
     canCashOut: false,
     coinsNotice: { text: expect.stringContaining('frozen') },
   });
-  const request = await leave(ana);
+  const request = await requestDeletion(ana);
   await vouch.advance(ERASURE);
 
   expect((await ana.messages())[0]!.text).toMatch(/We owe you 900 coins.*frozen.*\/support$/);
@@ -148,7 +149,7 @@ test('a seller’s unsent order is refunded, a sent one is paid, and one release
   await step(seller, sent, 'send');
   await step(seller, disputed, 'send');
   await buyer.call('POST /orders/:id/report', { params: { id: disputed.id }, body: { reason: 'Cracked' } });
-  const request = await leave(seller);
+  const request = await requestDeletion(seller);
   expect((await reread(buyer, unsent)).status).toBe('refunded');
 
   await vouch.advance(ERASURE);
@@ -163,7 +164,7 @@ test('a seller’s unsent order is refunded, a sent one is paid, and one release
 test('a bank transfer that arrives after erasure is owed, and can be claimed', async () => {
   const ana = await vouch.signUp();
   const { id } = await ana.call('POST /payments', { body: { method: 'bank', coins: 700 } });
-  const request = await leave(ana);
+  const request = await requestDeletion(ana);
   await vouch.advance(ERASURE);
   await (
     await vouch.admin()
@@ -176,7 +177,7 @@ test('a payout that bounces long after its approval can still be claimed', async
   const ana = await signUpWithBank(vouch, 600);
   const cashout = await cashOut(ana, 600);
   await move('approve', cashout);
-  await leave(ana);
+  await requestDeletion(ana);
   await vouch.advance(45 * DAY);
   await move('paid', cashout);
   await vouch.advance(20 * DAY);
@@ -189,7 +190,7 @@ test('a refund for an order that was still disputed at erasure can be claimed', 
   const order = await buy(buyer, await list(seller));
   await step(seller, order, 'send');
   await buyer.call('POST /orders/:id/report', { params: { id: order.id }, body: { reason: 'Cracked' } });
-  await leave(buyer);
+  await requestDeletion(buyer);
   await vouch.advance(ERASURE + 3 * DAY);
   await (await vouch.admin()).call('POST /admin/orders/:id/refund', { params: order, body: { reason: 'Broken' } });
   expect(await claim(buyer)).toContain('1,000 coins ($10.00) will go');
@@ -200,7 +201,7 @@ test('a frozen leaver is not promised that their cashout goes to the bank', asyn
   await cashOut(ana, 900);
   await freeze(vouch, ana);
   expect(JSON.stringify(await ana.call('GET /me/deletion'))).toContain('wait while your account is frozen');
-  await leave(ana);
+  await requestDeletion(ana);
   await vouch.advance(ERASURE);
   expect((await ana.messages())[0]!.text).not.toContain('bank account');
 });

@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
+import { requestDeletion } from '../accounts/testing';
 import { activityOf, postAsk } from '../asks/testing';
 import { publish } from '../posts/testing';
 import { Client } from '../testing/client';
 import { serverForFile } from '../testing/server';
 import { cashOut, signUpWithBank } from '../wallet/testing';
-import { DAY, ERASURE, findReceipt, freeze, leave, unzipExport } from './testing';
+import { DAY, ERASURE, findReceipt, freeze, unzipExport } from './testing';
 
 const vouch = await serverForFile();
 
@@ -46,7 +47,7 @@ test('a request at once revokes every token, hides the person and sends the rece
   await ana.call('POST /wallet/send', { body: { toUserId: ben.id, coins: 5 } });
   const now = await vouch.advance(0);
 
-  const { receipt, purgeAt } = await leave(ana);
+  const { receipt, purgeAt } = await requestDeletion(ana);
   expect(receipt).toMatch(/^DEL(-[0-9A-Z]{4}){3}$/);
   expect((Date.parse(purgeAt) - now.getTime()) / 1000 / DAY).toBeCloseTo(14, 2);
   for (const device of [ana, tablet]) expect((await device.refused('GET /me')).status).toBe(401);
@@ -66,9 +67,9 @@ test('a request at once revokes every token, hides the person and sends the rece
 test('deleting twice keeps the first receipt and day', async () => {
   const ana = await vouch.signUp({ coins: 300 });
   await postAsk(ana);
-  const first = await leave(ana);
+  const first = await requestDeletion(ana);
   await vouch.advance(5 * DAY);
-  expect(await leave(await ana.signIn())).toEqual(first);
+  expect(await requestDeletion(await ana.signIn())).toEqual(first);
   expect((await ana.refused('GET /me')).status).toBe(401);
   await vouch.advance(9 * DAY);
   expect(await findReceipt(vouch, first)).toMatchObject({ erasedAt: expect.any(String), owedCoins: 300 });
@@ -90,7 +91,7 @@ test('signing in on day 13 restores nothing by itself, and Restore brings back p
   const [ana, ben] = [await vouch.signUp({ displayName: 'Ana Back', coins: 1000 }), await vouch.signUp()];
   const post = await publish(ana);
   const ask = await postAsk(ana);
-  const { purgeAt } = await leave(ana);
+  const { purgeAt } = await requestDeletion(ana);
   await vouch.advance(13 * DAY);
 
   expect(await (await ana.signIn()).call('GET /me')).toMatchObject({ status: 'deleted', purgeAt });
@@ -109,7 +110,7 @@ test('signing in on day 13 restores nothing by itself, and Restore brings back p
 test('after erasure the same contact gets a new, empty account, and the handle is free', async () => {
   const ana = await vouch.signUp({ coins: 40 });
   await ana.call('PATCH /me', { body: { handle: 'ana.gone' } });
-  await leave(ana);
+  await requestDeletion(ana);
   await ana.signIn();
   await vouch.advance(ERASURE);
   expect((await ana.refused('POST /me/restore')).status).toBe(401);
@@ -124,7 +125,7 @@ test('someone who never finished signing up can export and delete', async () => 
   const stranger = await new Client(vouch.url).signIn('half.way@example.com');
   expect((await unzipExport(stranger))['profile.json']!.toString()).toContain(stranger.contact);
   expect((await stranger.call('GET /me/deletion')).coinsNotice).toBeNull();
-  const request = await leave(stranger);
+  const request = await requestDeletion(stranger);
   await vouch.advance(ERASURE);
   expect((await findReceipt(vouch, request)).erasedAt).not.toBeNull();
 });
@@ -132,9 +133,9 @@ test('someone who never finished signing up can export and delete', async () => 
 test('a freeze outlives both Restore and erasure, also under another spelling of the inbox', async () => {
   const ana = await vouch.signUp({ contact: 'ana.frozen@gmail.com' });
   await freeze(vouch, ana);
-  await leave(ana);
+  await requestDeletion(ana);
   expect((await (await ana.signIn()).call('POST /me/restore')).status).toBe('frozen');
-  await leave(ana);
+  await requestDeletion(ana);
   await vouch.advance(ERASURE);
   const again = await new Client(vouch.url).signIn('anafrozen+new@gmail.com');
   expect((await again.call('GET /me')).status).toBe('frozen');

@@ -1,10 +1,11 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { requestDeletion } from '../accounts/testing';
 import { postAsk } from '../asks/testing';
 import { publish } from '../posts/testing';
 import type { Client } from '../testing/client';
 import { startServer, type TestServer } from '../testing/server';
 import { signUpWithBank } from '../wallet/testing';
-import { cashoutsOf, ERASURE, findReceipt, leave } from './testing';
+import { cashoutsOf, ERASURE, findReceipt } from './testing';
 
 async function start() {
   const vouch = await startServer();
@@ -25,7 +26,7 @@ test('an erasure that fails halfway holds up no other, shows as overdue, and fin
   const vouch = await start();
   const [stuck, next] = [await signUpWithBank(vouch, 300), await vouch.signUp()];
   await publish(stuck, { text: 'Halfway' });
-  const [first, second] = [await leave(stuck), await leave(next)];
+  const [first, second] = [await requestDeletion(stuck), await requestDeletion(next)];
   const mend = await breakErasureOf(vouch, stuck);
 
   await vouch.advance(ERASURE);
@@ -54,7 +55,7 @@ test('Restore at the last moment either wins whole or is refused, beside a proce
   const people = await Promise.all(Array.from({ length: 12 }, () => vouch.signUp({ coins: 100 })));
   for (const user of people) {
     await publish(user, { text: `By ${user.id}` });
-    await leave(user);
+    await requestDeletion(user);
     await user.signIn();
   }
   await vouch.query(`update deletions set next_attempt_at = requested_at`);
@@ -83,7 +84,7 @@ test('Restore at the last moment either wins whole or is refused, beside a proce
 test('an Ask that slipped in beside the request is refunded before erasure', async () => {
   const vouch = await start();
   const ana = await vouch.signUp({ coins: 500 });
-  const request = await leave(ana);
+  const request = await requestDeletion(ana);
   await vouch.query(`update users set purge_at = null where id = '${ana.id}'`);
   await postAsk(await ana.signIn(), { openDays: 100 });
   await vouch.query(`update users set purge_at = '${request.purgeAt}' where id = '${ana.id}'`);

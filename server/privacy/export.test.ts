@@ -1,8 +1,9 @@
 import { Readable } from 'node:stream';
 import { afterEach, expect, test, vi } from 'vitest';
+import { requestDeletion } from '../accounts/testing';
 import { publish, uploadImage } from '../posts/testing';
 import { serverForFile } from '../testing/server';
-import { freeze, leave, unzipExport } from './testing';
+import { freeze, unzipExport } from './testing';
 
 const vouch = await serverForFile();
 afterEach(() => void vi.restoreAllMocks());
@@ -34,7 +35,7 @@ test('a list longer than one batch comes out whole', async () => {
 test('a frozen account that awaits erasure can still export', async () => {
   const ana = await vouch.signUp();
   await freeze(vouch, ana);
-  await leave(ana);
+  await requestDeletion(ana);
   expect((await unzipExport(await ana.signIn()))['profile.json']!.toString()).toContain(ana.contact);
 });
 

@@ -3,11 +3,13 @@ import { join } from 'node:path';
 import { type CallName, calls } from '@vouch/contract/api';
 import { getTableName } from 'drizzle-orm';
 import { beforeAll, expect, test } from 'vitest';
+import { requestDeletion } from '../accounts/testing';
 import { features } from '../features';
+import { about } from '../testing/client';
 import { serverForFile } from '../testing/server';
 import { TEST_IBAN } from '../wallet/testing';
-import { ERASURE, findReceipt, leave, readEverything, unzipExport } from './testing';
-import { type Cast, gatherCast, LEAVER_MARK, LEAVER_PHONE, mark, on, PRIVATE_MARK, STAYS_MARK } from './testing/cast';
+import { ERASURE, findReceipt, readEverything, unzipExport } from './testing';
+import { type Cast, gatherCast, LEAVER_MARK, LEAVER_PHONE, mark, PRIVATE_MARK, STAYS_MARK } from './testing/cast';
 import { collaborate, earn } from './testing/creator-life';
 import { ask, trade, useWallet } from './testing/money-life';
 import { joinGroups, keepAccount, post, report } from './testing/social-life';
@@ -79,19 +81,19 @@ beforeAll(async () => {
   cast = await gatherCast(vouch);
   const { leaver, admin, demo } = cast;
   await keepAccount(cast);
-  await leave(leaver);
+  await requestDeletion(leaver);
   await (await leaver.signIn()).call('POST /me/restore');
   // Codes are limited to five in a quarter of an hour.
   await demo.advance(3600);
   bensPost = await post(cast);
   for (const live of [earn, joinGroups, report, useWallet, ask, collaborate]) await live(cast);
   bensListing = await trade(cast);
-  await leaver.call('PUT /users/:id/block', on(await demo.signUp()));
-  await admin.call('POST /admin/users/:id/freeze', on(leaver, { reason: mark('freeze') }));
+  await leaver.call('PUT /users/:id/block', about(await demo.signUp()));
+  await admin.call('POST /admin/users/:id/freeze', about(leaver, { reason: mark('freeze') }));
 
   exported = await unzipExport(leaver);
   const shownBefore = await shownToOthers();
-  const request = await leave(leaver);
+  const request = await requestDeletion(leaver);
   shown = { before: shownBefore, after: await shownToOthers() };
   await vouch.advance(ERASURE - 600);
   await leaver.signIn();
@@ -155,14 +157,14 @@ test('erasure changed nobody else’s balance, score or own content', async () =
 
 test('counts no longer include them', async () => {
   const { ben, cat } = cast;
-  expect(await ben.call('GET /posts/:id', on(bensPost))).toMatchObject({
+  expect(await ben.call('GET /posts/:id', about(bensPost))).toMatchObject({
     likeCount: 1,
     viewCount: 1,
     commentCount: 1,
     reactionCounts: { thanks: 1 },
   });
-  expect((await cat.call('GET /users/:id', on(ben))).followerCount).toBe(0);
-  expect((await ben.call('GET /users/:id', on(cat))).followingCount).toBe(0);
+  expect((await cat.call('GET /users/:id', about(ben))).followerCount).toBe(0);
+  expect((await ben.call('GET /users/:id', about(cat))).followingCount).toBe(0);
 });
 
 test('the export held what they made, and nobody else’s private details', () => {

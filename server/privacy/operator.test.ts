@@ -1,8 +1,9 @@
 import { parseDeletionList } from '@vouch/contract/rules/privacy';
 import { expect, onTestFinished, test } from 'vitest';
+import { requestDeletion } from '../accounts/testing';
 import { postAsk } from '../asks/testing';
 import { serverForFile, startServer } from '../testing/server';
-import { DAY, ERASURE, findReceipt, leave } from './testing';
+import { DAY, ERASURE, findReceipt } from './testing';
 
 const vouch = await serverForFile();
 
@@ -13,7 +14,7 @@ async function receiptsIn(view: string) {
 
 test('a deletion moves from due to done and owed, and is never shown with a name or contact', async () => {
   const ana = await vouch.signUp({ displayName: 'Ana Leaver', coins: 70 });
-  const request = await leave(ana);
+  const request = await requestDeletion(ana);
   expect(await receiptsIn('due')).toEqual([request.receipt]);
   expect(JSON.stringify(await findReceipt(vouch, { receipt: request.receipt.toLowerCase() }))).not.toMatch(/Ana|@/);
 
@@ -29,7 +30,7 @@ test('a deletion moves from due to done and owed, and is never shown with a name
 });
 
 test('nothing is settled before erasure, above what is owed, or while payouts are paused', async () => {
-  const { id } = await findReceipt(vouch, await leave(await vouch.signUp({ coins: 100 })));
+  const { id } = await findReceipt(vouch, await requestDeletion(await vouch.signUp({ coins: 100 })));
   const settle = async (coins: number) =>
     (
       await (
@@ -49,7 +50,7 @@ test('an admin cannot settle what is owed to their own earlier account', async (
   onTestFinished(own.stop);
   const admin = await own.admin();
   await admin.call('POST /demo/coins', { body: { coins: 50 } });
-  const request = await leave(admin);
+  const request = await requestDeletion(admin);
   await own.advance(ERASURE);
   const params = { id: (await findReceipt(own, request)).id };
   const refusal = await admin.refused('POST /admin/deletions/:id/settle', {
@@ -61,7 +62,7 @@ test('an admin cannot settle what is owed to their own earlier account', async (
 
 test('the downloaded list and the log both name each deletion by receipt and id', async () => {
   const ana = await vouch.signUp();
-  const request = await leave(ana);
+  const request = await requestDeletion(ana);
   const file = await (await vouch.admin()).call('GET /admin/deletions/file');
   const log = vouch.logLines.filter((line) => line.includes('"Deletion ')).join('');
   for (const text of [file, log]) expect(parseDeletionList(text).value).toContainEqual({ userId: ana.id, ...request });
@@ -70,7 +71,7 @@ test('the downloaded list and the log both name each deletion by receipt and id'
 test('applying a list deletes revived accounts with their first receipt and day, and passes over the rest', async () => {
   const [late, recent, gone] = [await vouch.signUp({ coins: 300 }), await vouch.signUp(), await vouch.signUp()];
   await postAsk(late);
-  await leave(gone);
+  await requestDeletion(gone);
   const now = (await vouch.advance(0)).getTime();
   const day = (days: number) => new Date(now + days * DAY * 1000).toISOString();
   const deletions = [

@@ -1,16 +1,17 @@
 import { expect, test } from 'vitest';
+import { requestDeletion } from '../accounts/testing';
 import { contextOf } from '../platform/context';
 import { serverForFile } from '../testing/server';
 import { privacy } from '.';
-import { DAY, leave } from './testing';
+import { DAY } from './testing';
 
 const vouch = await serverForFile();
 const startAgain = () => privacy([]).setUp!(contextOf(vouch.server.services));
 
 test('a request that a restored backup brings back waits two days, so that it can be withdrawn again', async () => {
   const [stayer, leaver] = [await vouch.signUp(), await vouch.signUp()];
-  await leave(stayer);
-  await leave(leaver);
+  await requestDeletion(stayer);
+  await requestDeletion(leaver);
   const restoredAt = await vouch.advance(14 * DAY - 60);
   await vouch.query(`update deployment set payouts_paused_at = '${restoredAt.toISOString()}'`);
   await startAgain();

@@ -1,8 +1,9 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { requestDeletion } from '../accounts/testing';
 import { openAsk, readAsk, refer } from '../asks/testing';
 import { serverForFile, startServer } from '../testing/server';
 import { TEST_IBAN } from '../wallet/testing';
-import { ERASURE, leave, prove, submitForm } from './testing';
+import { ERASURE, prove, submitForm } from './testing';
 
 const vouch = await serverForFile();
 
@@ -82,7 +83,7 @@ test('a mistake comes back on its form with the cause, and what was typed stays 
 
 test('the deletion page points to what is owed, and a wrong IBAN does not cost the code', async () => {
   const ana = await vouch.signUp({ coins: 120 });
-  const { receipt } = await leave(ana);
+  const { receipt } = await requestDeletion(ana);
   await vouch.advance(ERASURE);
   expect((await post('/review', await prove(vouch, '/delete-account', ana.contact))).html).toContain(
     'We owe you 120 coins',

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { at, follow, idsOf, requestDeletion } from '../accounts/testing';
+import { follow, idsOf, requestDeletion } from '../accounts/testing';
 import { publish } from '../posts/testing';
-import type { Client } from '../testing/client';
+import { about, type Client } from '../testing/client';
 import { serverForFile } from '../testing/server';
 
 const vouch = await serverForFile();
@@ -72,7 +72,7 @@ test('likes from the network raise a post, and so do interests shared with its a
   await Promise.all([follow(ana, twin), follow(ana, other)]);
   const ids = [];
   for (const author of [stranger, twin, other, stranger]) ids.push((await publish(author, { text: 'Kumquat jam' })).id);
-  await twin.call('PUT /posts/:id/like', at({ id: ids[0] }));
+  await twin.call('PUT /posts/:id/like', about({ id: ids[0] }));
   expect(await found(ana, 'kumquat')).toEqual(ids);
   expect((await search(ana, 'kumquat'))[0]).toMatchObject({ networkLikeCount: 1, networkReviewCount: 0 });
 });
@@ -130,10 +130,10 @@ test('what is blocked, deleted or off sale is not found, and gives no badge', as
     review(viaFriend, kept),
     list(frozen, 'Yarrow'),
   ]);
-  await ana.call('DELETE /posts/:id', at(await publish(ana, { text: 'Yarrow' })));
-  await blocked.call('PUT /users/:id/block', at(ana));
+  await ana.call('DELETE /posts/:id', about(await publish(ana, { text: 'Yarrow' })));
+  await blocked.call('PUT /users/:id/block', about(ana));
   await requestDeletion(leaver);
-  await (await vouch.admin()).call('POST /admin/users/:id/freeze', { ...at(frozen), body: { reason: 'Spam' } });
+  await (await vouch.admin()).call('POST /admin/users/:id/freeze', { ...about(frozen), body: { reason: 'Spam' } });
 
   expect(await search(ana, 'yarrow')).toMatchObject([{ id: frozen.id }, { id: kept.id, networkReviewCount: 0 }]);
 });
@@ -159,7 +159,7 @@ test('a word too common to read whole still puts the network’s results first, 
     await publish(friend, { text: 'Everywhere' }),
   ];
   const rare = await publish(stranger, { text: 'Everywhere a needle' });
-  await friend.call('PUT /posts/:id/like', at(liked));
+  await friend.call('PUT /posts/:id/like', about(liked));
   await vouch.query(`
     insert into posts (id, author_id, kind, feed, text, created_at)
     select ('ffffffff' || lpad(to_hex(n), 24, '0'))::uuid, '${stranger.id}', 'post', 'social', 'Everywhere', '2020-01-01'

@@ -127,3 +127,8 @@ export class Demo {
     return (await this.admin()).call('GET /admin/books');
   }
 }
+
+/** The request of a call whose path names one thing by its id. */
+export function about({ id }: { id: string }, body?: object) {
+  return { params: { id }, body };
+}

@@ -7,8 +7,8 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { requestDeletion } from '../accounts/testing';
-import { about, asForm, blankImage, publish, readFixture, uploadClip, uploadImage } from '../posts/testing';
-import type { Client } from '../testing/client';
+import { asForm, blankImage, publish, readFixture, uploadClip, uploadImage } from '../posts/testing';
+import { about, type Client } from '../testing/client';
 import { serverForFile } from '../testing/server';
 
 const vouch = await serverForFile();

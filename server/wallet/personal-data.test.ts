@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
+import { requestDeletion } from '../accounts/testing';
 import { serverForFile } from '../testing/server';
 import { cashOut, finishCheckout, signUpWithBank } from './testing';
 
 const vouch = await serverForFile();
 const ERASURE_SECONDS = 14 * 86_400;
 
-const requestDeletion = async (user) => user.call('DELETE /me', { body: { code: await user.freshCode('delete') } });
 const asAdmin = async (name, request) => (await vouch.admin()).call(name, request);
 const cashoutsOf = ({ id }) =>
   vouch.query(`select coins::int, state, is_closing, last_four from cashouts where user_id = '${id}' order by id`);

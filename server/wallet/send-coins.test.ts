@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { postAsk } from '../asks/testing';
 import { serverForFile } from '../testing/server';
-import { cashOut, signUpWithBank } from './testing';
+import { balanceOf, cashOut, signUpWithBank } from './testing';
 
 const vouch = await serverForFile();
-const balanceOf = async (user) => (await user.call('GET /wallet')).balance;
 
 test('a send shows in both wallets with the other party, and the recipient is told', async () => {
   const ana = await vouch.signUp({ displayName: 'Ana', coins: 1000 });

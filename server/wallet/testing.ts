@@ -60,3 +60,7 @@ export async function postCardResult(
   });
   return response.status;
 }
+
+export async function balanceOf(user: Client): Promise<number> {
+  return (await user.call('GET /wallet')).balance;
+}

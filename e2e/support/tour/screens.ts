@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { AllParams } from '../../../mobile/app/navigation/routes';
-import { button } from '../button';
+import { button } from '../controls';
 import { paths } from './from-app';
 
 export type Role = 'member' | 'business' | 'admin';

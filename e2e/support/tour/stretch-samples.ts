@@ -1,8 +1,8 @@
 import { MAX_AMOUNT } from '@vouch/contract/rules/coins';
 import { SAMPLE_PIN as pin } from '@vouch/contract/rules/wallet';
+import { requestDeletion } from '../../../server/accounts/testing';
 import { postAsk, refer } from '../../../server/asks/testing';
 import { CAST } from '../../../server/demo/samples/cast';
-import { leave } from '../../../server/privacy/testing';
 import { Client, type Demo } from '../../../server/testing/client';
 import type { Things } from './screens';
 
@@ -100,7 +100,7 @@ export async function stretchSamples(demo: Demo) {
   const link = await daniel.call('POST /share-links', { body: { itemType: 'ask', itemId: othersAsk.id } });
   const stranger = await demo.signUp({ displayName: LONG_NAMES.priya });
   await maya.call('PUT /users/:id/block', { params: { id: stranger.id } });
-  await leave(await demo.signUp({ coins: LARGE_COINS }));
+  await requestDeletion(await demo.signUp({ coins: LARGE_COINS }));
 
   const things: Things = {
     ...made,

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { postAsk, refer } from '../../asks/testing';
 import { serverForFile } from '../../testing/server';
-import { balanceOf, buy, list, openShop, referListing, reread, step } from '../testing';
+import { balanceOf } from '../../wallet/testing';
+import { buy, list, openShop, referListing, reread, step } from '../testing';
 
 const vouch = await serverForFile();
 

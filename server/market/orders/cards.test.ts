@@ -2,8 +2,8 @@ import { MINUTE_SECONDS } from '@vouch/contract/rules/time';
 import { afterEach, expect, test } from 'vitest';
 import { serverForFile } from '../../testing/server';
 import { CALLBACK_PATH } from '../../wallet/payments/gateway';
-import { finishCheckout } from '../../wallet/testing';
-import { balanceOf, buy, openShop, payByCard, readListing, reread, startCardPayment, step } from '../testing';
+import { balanceOf, finishCheckout } from '../../wallet/testing';
+import { buy, openShop, payByCard, readListing, reread, startCardPayment, step } from '../testing';
 
 const vouch = await serverForFile();
 afterEach(async () => expect(await vouch.books()).toMatchObject({ balanced: true }));

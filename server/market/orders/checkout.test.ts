@@ -2,8 +2,8 @@ import { DAY_SECONDS } from '@vouch/contract/rules/time';
 import { expect, test } from 'vitest';
 import { TEST_PIN } from '../../testing/client';
 import { serverForFile } from '../../testing/server';
-import { setPin } from '../../wallet/testing';
-import { balanceOf, buy, list, openShop, payByCard, readListing, reread, step } from '../testing';
+import { balanceOf, setPin } from '../../wallet/testing';
+import { buy, list, openShop, payByCard, readListing, reread, step } from '../testing';
 
 const vouch = await serverForFile();
 

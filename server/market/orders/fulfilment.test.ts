@@ -1,7 +1,8 @@
 import { DAY_SECONDS } from '@vouch/contract/rules/time';
 import { expect, test } from 'vitest';
 import { serverForFile } from '../../testing/server';
-import { balanceOf, buy, openShop, payByCard, readListing, reread, step } from '../testing';
+import { balanceOf } from '../../wallet/testing';
+import { buy, openShop, payByCard, readListing, reread, step } from '../testing';
 
 const vouch = await serverForFile();
 

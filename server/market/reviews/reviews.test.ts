@@ -1,12 +1,11 @@
 import { COUNTED_REVIEWS } from '@vouch/contract/rules/market';
 import { expect, test } from 'vitest';
+import { follow } from '../../accounts/testing';
 import type { Client } from '../../testing/client';
 import { serverForFile } from '../../testing/server';
 import { buy, openShop, readListing, review, step } from '../testing';
 
 const vouch = await serverForFile();
-
-const follow = (follower: Client, { id }: Client) => follower.call('PUT /users/:id/follow', { params: { id } });
 
 function reviewsOf(viewer: Client, { id }: { id: string }, cursor?: string) {
   return viewer.call('GET /reviews', { query: { targetType: 'listing', targetId: id, cursor } });

@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
 import { postAsk, refer } from '../../asks/testing';
 import { serverForFile } from '../../testing/server';
+import { balanceOf } from '../../wallet/testing';
 
 const vouch = await serverForFile();
-const balanceOf = async (user) => (await user.call('GET /wallet')).balance;
 
 /** Hands the server all of the requests in one turn of its event loop, so that they are sure to share batches. */
 async function atOnce(requests: [user: any, url: string, payload: object][]) {

@@ -22,10 +22,6 @@ export const secret = (field: string) => `${PRIVATE_MARK}${field}${(marksMade +=
 
 export const pin = TEST_PIN;
 
-export function on({ id }: { id: string }, body?: object) {
-  return { params: { id }, body };
-}
-
 function recordCalls(client: Client, made: Set<CallName>, makeKey = (): string => mark('key')) {
   const attempt = client.attempt.bind(client);
   client.attempt = async (name: CallName, request: TestRequest = {}) => {

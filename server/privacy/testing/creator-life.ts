@@ -2,15 +2,16 @@ import { postAsk } from '../../asks/testing';
 import { answer, applyTo, deliver, offerCollab, see } from '../../collabs/testing';
 import { publish } from '../../posts/testing';
 import { DAY } from '.';
-import { type Cast, mark, on, pin, stays } from './cast';
+import { about } from '../../testing/client';
+import { type Cast, mark, pin, stays } from './cast';
 
 export async function earn({ demo, leaver, admin, cat }: Cast) {
   await admin.call('POST /demo/coins', { body: { coins: 1000 } });
   await admin.call('POST /admin/pool/fund', { body: { coins: 1000 } });
   const post = await publish(leaver, { text: mark('post') });
   await see(cat, post.id);
-  await cat.call('PUT /posts/:id/like', on(post));
-  await leaver.call('PUT /posts/:id/like', on(await publish(cat, { text: stays('post') })));
+  await cat.call('PUT /posts/:id/like', about(post));
+  await leaver.call('PUT /posts/:id/like', about(await publish(cat, { text: stays('post') })));
   await demo.advance(8 * DAY);
 }
 
@@ -18,7 +19,7 @@ export async function collaborate({ leaver, ben, cat }: Cast) {
   await leaver.call('PUT /me/business', { body: { name: mark('business'), category: 'Other' } });
   await cat.call(
     'POST /asks/:id/referrals',
-    on(await postAsk(ben, { text: stays('ask'), openDays: 100 }), { refereeUserId: leaver.id }),
+    about(await postAsk(ben, { text: stays('ask'), openDays: 100 }), { refereeUserId: leaver.id }),
   );
   await leaver.call('POST /dashboard/rewards', { body: { referrerId: cat.id, coins: 5, pin } });
 
@@ -27,8 +28,8 @@ export async function collaborate({ leaver, ben, cat }: Cast) {
   const finished = await own();
   await answer(leaver, await deliver(cat, await hire(finished), stays('paidpost')), 'approve');
   await answer(leaver, await applyTo(ben, finished), 'reject', { reason: mark('rejection') });
-  await leaver.call('POST /collabs/:id/close', on(finished));
-  await leaver.call('DELETE /collabs/:id', on(await own()));
+  await leaver.call('POST /collabs/:id/close', about(finished));
+  await leaver.call('DELETE /collabs/:id', about(await own()));
   await deliver(cat, await hire(await own()), stays('paidpost'));
   await hire(await own());
 

@@ -7,8 +7,6 @@ import type { Call } from '@vouch/contract/api/call';
 import type { Client, Demo } from '../../testing/client';
 import type { TestServer } from '../../testing/server';
 
-export { requestDeletion as leave } from '../../accounts/testing';
-
 export const DAY = 86_400;
 export const ERASURE = 14 * DAY;
 

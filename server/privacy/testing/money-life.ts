@@ -1,7 +1,8 @@
 import { accept, closeAsk, postAsk, refer } from '../../asks/testing';
 import { buy, list, step } from '../../market/testing';
+import { about } from '../../testing/client';
 import { cashOut, finishCheckout, linkBank, setPin, TEST_IBAN } from '../../wallet/testing';
-import { type Cast, LEAVER_PHONE, mark, on, pin, secret, stays } from './cast';
+import { type Cast, LEAVER_PHONE, mark, pin, secret, stays } from './cast';
 
 export async function useWallet({ leaver, admin, ben }: Cast) {
   await setPin(leaver);
@@ -10,22 +11,22 @@ export async function useWallet({ leaver, admin, ben }: Cast) {
     leaver.call('POST /wallet/devices', {
       body: { name: mark('device'), deviceSecret: mark('secret').repeat(3), pin },
     });
-  await leaver.call('DELETE /wallet/devices/:id', on(await enrol()));
+  await leaver.call('DELETE /wallet/devices/:id', about(await enrol()));
   await enrol();
   await leaver.call('POST /wallet/send', { body: { toUserId: ben.id, coins: 10, pin } });
   await ben.call('POST /wallet/send', { body: { toUserId: leaver.id, coins: 20 } });
 
   const topUp = (method: string) => leaver.call('POST /payments', { body: { method, coins: 700 } });
   await finishCheckout((await topUp('card')).checkoutUrl, 'approve');
-  await leaver.call('POST /payments/:id/cancel', on(await topUp('bank')));
+  await leaver.call('POST /payments/:id/cancel', about(await topUp('bank')));
   const reversed = await topUp('bank');
-  await admin.call('POST /admin/payments/:id/confirm', on(reversed, { receivedCoins: 700 }));
-  await admin.call('POST /admin/payments/:id/reverse', on(reversed, { reason: mark('reversal') }));
-  await admin.call('POST /admin/users/:id/unfreeze', on(leaver, { reason: mark('unfreeze') }));
+  await admin.call('POST /admin/payments/:id/confirm', about(reversed, { receivedCoins: 700 }));
+  await admin.call('POST /admin/payments/:id/reverse', about(reversed, { reason: mark('reversal') }));
+  await admin.call('POST /admin/users/:id/unfreeze', about(leaver, { reason: mark('unfreeze') }));
   await topUp('bank');
 
   const request = async () => [(await cashOut(leaver, 500)).id];
-  await leaver.call('POST /cashouts/:id/cancel', on(await cashOut(leaver, 500)));
+  await leaver.call('POST /cashouts/:id/cancel', about(await cashOut(leaver, 500)));
   await admin.call('POST /admin/cashouts/reject', { body: { ids: await request(), reason: mark('rejection') } });
   const ids = await request();
   await admin.call('POST /admin/cashouts/approve', { body: { ids } });
@@ -33,8 +34,8 @@ export async function useWallet({ leaver, admin, ben }: Cast) {
   await admin.call('POST /admin/cashouts/bounced', { body: { ids, reason: mark('bounce') } });
   await admin.call('POST /admin/cashouts/approve', { body: { ids: await request() } });
   const batch = await admin.call('POST /admin/payout-batches');
-  await admin.call('GET /admin/payout-batches/:id/file', on(batch));
-  await admin.call('POST /admin/payout-batches/:id/paid', on(batch, { reference: 'BANK-2' }));
+  await admin.call('GET /admin/payout-batches/:id/file', about(batch));
+  await admin.call('POST /admin/payout-batches/:id/paid', about(batch, { reference: 'BANK-2' }));
   await request();
 }
 
@@ -46,11 +47,11 @@ export async function ask({ leaver, ben, cat, uploadImage }: Cast) {
     note: secret('note'),
   });
   const [paid, open, removed] = [await own(), await own(), await own()];
-  await leaver.call('PATCH /asks/:id', on(open, { text: mark('ask'), rewardCoins: 250 }));
-  await leaver.call('DELETE /asks/:id', on(removed));
+  await leaver.call('PATCH /asks/:id', about(open, { text: mark('ask'), rewardCoins: 250 }));
+  await leaver.call('DELETE /asks/:id', about(removed));
   await leaver.call(
     'POST /referrals/:id/reject',
-    on(await refer(cat, paid, outsider()), { reason: mark('rejection') }),
+    about(await refer(cat, paid, outsider()), { reason: mark('rejection') }),
   );
   const chosen = await refer(ben, paid, outsider());
   await accept(leaver, chosen);
@@ -66,18 +67,18 @@ export async function ask({ leaver, ben, cat, uploadImage }: Cast) {
   });
   const [won, live] = [await others(), await others()];
   await closeAsk(ben, won, { referralId: (await refer(leaver, won, typed())).id });
-  await leaver.call('POST /referrals/:id/withdraw', on(await refer(leaver, live, typed())));
-  await ben.call('POST /referrals/:id/reject', on(await refer(leaver, live, typed()), { reason: mark('rejected') }));
+  await leaver.call('POST /referrals/:id/withdraw', about(await refer(leaver, live, typed())));
+  await ben.call('POST /referrals/:id/reject', about(await refer(leaver, live, typed()), { reason: mark('rejected') }));
   const carrying = await refer(leaver, live, typed());
   await leaver.call(
     'PUT /referrals/:id/listing',
-    on(carrying, { listingId: (await list(cat, { title: stays('listing') })).id }),
+    about(carrying, { listingId: (await list(cat, { title: stays('listing') })).id }),
   );
 
   const naming = (target: { id: string }) =>
-    cat.call('POST /asks/:id/referrals', on(target, { refereeUserId: leaver.id, note: mark('about') }));
-  await leaver.call('POST /referrals/:id/interested', on(await naming(live), { contact: LEAVER_PHONE }));
-  await leaver.call('POST /referrals/:id/decline', on(await naming(await others())));
+    cat.call('POST /asks/:id/referrals', about(target, { refereeUserId: leaver.id, note: mark('about') }));
+  await leaver.call('POST /referrals/:id/interested', about(await naming(live), { contact: LEAVER_PHONE }));
+  await leaver.call('POST /referrals/:id/decline', about(await naming(await others())));
   await refer(cat, await others(), { refereeName: mark('about'), refereeContact: leaver.contact, note: mark('about') });
 }
 
@@ -86,9 +87,9 @@ export async function trade({ leaver, admin, ben, cat, uploadImage }: Cast) {
     list(leaver, { title: mark('listing'), description: mark('listing'), imageUrls: [await uploadImage()] });
   const coupon = () => leaver.call('POST /coupons', { body: { code: mark('c'), percentOff: 10 } });
   const own = await offer();
-  await leaver.call('PATCH /listings/:id', on(own, { title: mark('listing') }));
-  await leaver.call('DELETE /listings/:id', on(await offer()));
-  await leaver.call('DELETE /coupons/:id', on(await coupon()));
+  await leaver.call('PATCH /listings/:id', about(own, { title: mark('listing') }));
+  await leaver.call('DELETE /listings/:id', about(await offer()));
+  await leaver.call('DELETE /coupons/:id', about(await coupon()));
   await cat.call('POST /share-links', { body: { itemType: 'coupon', itemId: (await coupon()).id } });
 
   const sell = () => buy(cat, own, { deliveryDetails: secret('address') });
@@ -105,14 +106,14 @@ export async function trade({ leaver, admin, ben, cat, uploadImage }: Cast) {
   await step(leaver, await purchase(), 'cancel');
   await step(leaver, await sent(), 'confirm');
   for (const decision of ['refund', 'release'] as const) {
-    const order = await leaver.call('POST /orders/:id/report', on(await sent(), { reason: mark('problem') }));
-    await admin.call(`POST /admin/orders/:id/${decision}`, on(order, { reason: mark('decision') }));
+    const order = await leaver.call('POST /orders/:id/report', about(await sent(), { reason: mark('problem') }));
+    await admin.call(`POST /admin/orders/:id/${decision}`, about(order, { reason: mark('decision') }));
   }
 
   const review = (author: Cast['ben'], targetType: string, { id }: { id: string }, text: string) =>
     author.call('POST /reviews', { body: { targetType, targetId: id, rating: 4, text } });
   await review(leaver, 'listing', bens, mark('review'));
-  await leaver.call('DELETE /reviews/:id', on(await review(leaver, 'business', ben, mark('review'))));
+  await leaver.call('DELETE /reviews/:id', about(await review(leaver, 'business', ben, mark('review'))));
   await review(cat, 'listing', bens, stays('review'));
   await review(cat, 'listing', own, stays('review'));
   await review(cat, 'user', leaver, stays('review'));

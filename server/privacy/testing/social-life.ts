@@ -1,5 +1,6 @@
 import { publish } from '../../posts/testing';
-import { type Cast, mark, on, secret, stays } from './cast';
+import { about } from '../../testing/client';
+import { type Cast, mark, secret, stays } from './cast';
 
 export async function keepAccount({ leaver, admin, ben, cat, uploadImage, signInElsewhere }: Cast) {
   await uploadImage();
@@ -17,17 +18,17 @@ export async function keepAccount({ leaver, admin, ben, cat, uploadImage, signIn
   await (await signInElsewhere()).call('POST /auth/sign-out');
   await leaver.call('PUT /me/push-token', { body: { token: mark('push') } });
 
-  await leaver.call('PUT /users/:id/block', on(cat));
-  await leaver.call('DELETE /users/:id/block', on(cat));
-  await leaver.call('PUT /users/:id/follow', on(cat));
-  await leaver.call('DELETE /users/:id/follow', on(cat));
-  await leaver.call('PUT /users/:id/follow', on(ben));
-  await cat.call('PUT /users/:id/follow', on(leaver));
+  await leaver.call('PUT /users/:id/block', about(cat));
+  await leaver.call('DELETE /users/:id/block', about(cat));
+  await leaver.call('PUT /users/:id/follow', about(cat));
+  await leaver.call('DELETE /users/:id/follow', about(cat));
+  await leaver.call('PUT /users/:id/follow', about(ben));
+  await cat.call('PUT /users/:id/follow', about(leaver));
   await leaver.call('POST /me/activity/read');
 
-  await admin.call('PUT /admin/users/:id/verified', on(leaver, { verified: true, reason: mark('verified') }));
-  await admin.call('POST /admin/users/:id/freeze', on(leaver, { reason: mark('freeze') }));
-  await admin.call('POST /admin/users/:id/unfreeze', on(leaver, { reason: mark('unfreeze') }));
+  await admin.call('PUT /admin/users/:id/verified', about(leaver, { verified: true, reason: mark('verified') }));
+  await admin.call('POST /admin/users/:id/freeze', about(leaver, { reason: mark('freeze') }));
+  await admin.call('POST /admin/users/:id/unfreeze', about(leaver, { reason: mark('unfreeze') }));
 }
 
 export async function post({ leaver, ben, cat, uploadImage, uploadClip }: Cast) {
@@ -35,7 +36,7 @@ export async function post({ leaver, ben, cat, uploadImage, uploadClip }: Cast) 
   await publish(leaver, { kind: 'clip', text: mark('clip'), mediaUrls: [await uploadClip()] });
   await leaver.call(
     'DELETE /posts/:id',
-    on(await publish(leaver, { text: mark('removed'), mediaUrls: [await uploadImage()] })),
+    about(await publish(leaver, { text: mark('removed'), mediaUrls: [await uploadImage()] })),
   );
   const bens = await publish(ben, { text: stays('post') });
 
@@ -45,16 +46,16 @@ export async function post({ leaver, ben, cat, uploadImage, uploadClip }: Cast) 
     [cat, own, stays('comment')],
   ] as const) {
     await user.call('POST /views', { body: { postIds: [target.id] } });
-    await user.call('PUT /posts/:id/like', on(target));
-    await user.call('PUT /posts/:id/reaction', on(target, { reaction: 'thanks' }));
-    await user.call('POST /posts/:id/comments', on(target, { text }));
+    await user.call('PUT /posts/:id/like', about(target));
+    await user.call('PUT /posts/:id/reaction', about(target, { reaction: 'thanks' }));
+    await user.call('POST /posts/:id/comments', about(target, { text }));
     await user.call('POST /share-links', { body: { itemType: 'post', itemId: target.id } });
   }
-  await leaver.call('DELETE /posts/:id/like', on(own));
-  await leaver.call('DELETE /posts/:id/reaction', on(own));
+  await leaver.call('DELETE /posts/:id/like', about(own));
+  await leaver.call('DELETE /posts/:id/reaction', about(own));
   await leaver.call(
     'DELETE /comments/:id',
-    on(await leaver.call('POST /posts/:id/comments', on(bens, { text: mark('comment') }))),
+    about(await leaver.call('POST /posts/:id/comments', about(bens, { text: mark('comment') }))),
   );
   return bens;
 }
@@ -65,21 +66,21 @@ export async function joinGroups({ leaver, ben, cat }: Cast) {
   });
   await publish(leaver, { text: mark('grouppost'), groupId: lonely.id });
   const member = ({ id }: { id: string }) => ({ params: { id: lonely.id, userId: id } });
-  for (const user of [ben, cat]) await user.call('POST /groups/:id/join', on(lonely));
+  for (const user of [ben, cat]) await user.call('POST /groups/:id/join', about(lonely));
   await leaver.call('POST /groups/:id/requests/:userId/approve', member(ben));
   await leaver.call('POST /groups/:id/requests/:userId/decline', member(cat));
   await leaver.call('DELETE /groups/:id/members/:userId', member(ben));
 
   // A group that has members passes on with its name, which is theirs too.
   const shared = await leaver.call('POST /groups', { body: { name: stays('group') } });
-  await cat.call('POST /groups/:id/join', on(shared));
+  await cat.call('POST /groups/:id/join', about(shared));
   await publish(cat, { text: stays('grouppost'), groupId: shared.id });
 
   const open = await ben.call('POST /groups', { body: { name: stays('group') } });
-  for (const action of ['join', 'leave', 'join'] as const) await leaver.call(`POST /groups/:id/${action}`, on(open));
+  for (const action of ['join', 'leave', 'join'] as const) await leaver.call(`POST /groups/:id/${action}`, about(open));
   await leaver.call(
     'POST /groups/:id/join',
-    on(await ben.call('POST /groups', { body: { name: stays('group'), isPrivate: true } })),
+    about(await ben.call('POST /groups', { body: { name: stays('group'), isPrivate: true } })),
   );
 }
 
@@ -87,7 +88,7 @@ export async function report({ leaver, admin, ben, cat }: Cast) {
   const file = (reporter: Cast['ben'], targetType: string, { id }: { id: string }, reason: string) =>
     reporter.call('POST /reports', { body: { targetType, targetId: id, reason } });
   const decide = (filed: { id: string }, outcome: string) =>
-    admin.call('POST /admin/reports/:id/decide', on(filed, { outcome, reason: mark('decision') }));
+    admin.call('POST /admin/reports/:id/decide', about(filed, { outcome, reason: mark('decision') }));
 
   await file(leaver, 'user', ben, mark('report'));
   await file(cat, 'user', leaver, mark('reported') + secret('report'));

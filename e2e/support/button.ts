@@ -1,5 +1,0 @@
-import type { Page } from '@playwright/test';
-
-export function button(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
