@@ -68,7 +68,7 @@ function interests(feed: Feed): z.ZodType<string[], string[]> {
     );
 }
 
-export const ProfileChanges = z
+const ProfileChanges = z
   .object({
     displayName: line('The name', MAX_NAME_CHARACTERS),
     handle: typed('The handle', parseHandle),

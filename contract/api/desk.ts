@@ -8,7 +8,7 @@ import { Payment } from './payments';
 import { BankAccount, Wallet } from './wallet';
 
 /** What waits for the operator. */
-export const DeskOverview = z.object({
+const DeskOverview = z.object({
   requestedCashouts: z.number(),
   /** Approved, in no batch, and not a frozen user's. */
   cashoutsToBatch: z.number(),

@@ -9,10 +9,10 @@ const Pool = z.object({ poolCoins: z.number(), splitsAt: z.date() });
 export const Points = z.object({ views: z.number(), likes: z.number(), reactions: z.number() });
 export type Points = Received<typeof Points>;
 
-export const WeekEarnings = Points.extend({ id: z.string(), endsAt: z.date(), coins: z.number() });
+const WeekEarnings = Points.extend({ id: z.string(), endsAt: z.date(), coins: z.number() });
 export type WeekEarnings = Received<typeof WeekEarnings>;
 
-export const PoolWeek = z.object({
+const PoolWeek = z.object({
   id: z.string(),
   endsAt: z.date(),
   poolCoins: z.number(),

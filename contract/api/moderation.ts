@@ -8,7 +8,7 @@ const targetType = z.enum(REPORT_TARGET_TYPES, {
   error: `The target type is one of: ${REPORT_TARGET_TYPES.join(', ')}.`,
 });
 
-export const Report = z.object({
+const Report = z.object({
   id: z.string(),
   reporterId: z.string(),
   targetType,

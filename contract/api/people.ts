@@ -4,7 +4,7 @@ import type { Calls, Received } from './call';
 import { code, Done, PageQuery, pageOf } from './fields';
 
 /** How the caller knows someone. */
-export const Connection = z.object({ isFollowed: z.boolean(), followsYou: z.boolean(), mutualCount: z.number() });
+const Connection = z.object({ isFollowed: z.boolean(), followsYou: z.boolean(), mutualCount: z.number() });
 
 /** A row in a list of people. */
 export const KnownPerson = z.object({ ...User.shape, ...Connection.shape });

@@ -17,7 +17,7 @@ export const DeletionPreview = z.object({
 });
 export type DeletionPreview = Received<typeof DeletionPreview>;
 
-export const DeletionReceipt = z.object({ receipt: z.string(), purgeAt: z.date() });
+const DeletionReceipt = z.object({ receipt: z.string(), purgeAt: z.date() });
 
 /** As the operator sees it: never with a name. */
 export const Deletion = DeletionReceipt.extend({

@@ -14,7 +14,7 @@ export const TOKEN_IDLE_SECONDS = 90 * DAY_SECONDS;
 export const MIN_INTERESTS = 3;
 export const MAX_NAME_CHARACTERS = 60;
 export const MAX_BIO_CHARACTERS = 200;
-export const MAX_HANDLE_CHARACTERS = 30;
+const MAX_HANDLE_CHARACTERS = 30;
 export const MAX_REASON_CHARACTERS = 300;
 export const DELETED_USER_NAME = 'Deleted user';
 

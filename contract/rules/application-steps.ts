@@ -7,7 +7,7 @@ export const LIVE_APPLICATION_STATUSES = ['applied', 'accepted', 'submitted', 'a
 
 /** The ways to end as rejected. `lapse` is the collaboration ending first, and `void` a post deleted before approval. */
 export const APPLICATION_ENDINGS = ['reject', 'withdraw', 'lapse', 'void'] as const;
-export type ApplicationEnding = (typeof APPLICATION_ENDINGS)[number];
+type ApplicationEnding = (typeof APPLICATION_ENDINGS)[number];
 
 export const APPLICATION_ACTIONS = ['accept', 'submit', 'approve', 'pay', ...APPLICATION_ENDINGS] as const;
 export type ApplicationAction = (typeof APPLICATION_ACTIONS)[number];
@@ -26,7 +26,7 @@ export interface ApplicationStep {
 
 /** Everything that can happen to an application. Orders are paid beside it, from acceptance until it ends. */
 // prettier-ignore
-export const APPLICATION_STEPS: ApplicationStep[] = [
+const APPLICATION_STEPS: ApplicationStep[] = [
   { action: 'accept',   from: 'applied',   to: 'accepted',  by: ['business'],           coins: 'reserve' },
   { action: 'reject',   from: 'applied',   to: 'rejected',  by: ['business'] },
   { action: 'withdraw', from: 'applied',   to: 'rejected',  by: ['creator', 'system'] },

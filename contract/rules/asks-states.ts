@@ -1,5 +1,5 @@
 export const ASK_STATUSES = ['open', 'closed', 'expired'] as const;
-export type AskStatus = (typeof ASK_STATUSES)[number];
+type AskStatus = (typeof ASK_STATUSES)[number];
 
 export const REFERRAL_STATUSES = ['pending', 'accepted', 'converted', 'rejected'] as const;
 export type ReferralStatus = (typeof REFERRAL_STATUSES)[number];

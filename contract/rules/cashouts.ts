@@ -11,13 +11,13 @@ export type CashoutRejection = (typeof CASHOUT_REJECTIONS)[number];
 /** Both limits are inclusive. */
 export const CASHOUT_LIMITS = { minimumCoins: 500, dailyCoins: 50_000, windowSeconds: DAY_SECONDS } as const;
 
-export interface CashoutRoom {
+interface CashoutRoom {
   availableCoins: number;
   /** What the daily limit still allows. */
   leftTodayCoins: number;
 }
 
-export interface CashoutProblem {
+interface CashoutProblem {
   code: 'below_minimum' | 'over_daily_limit' | 'not_enough_coins';
   message: string;
 }

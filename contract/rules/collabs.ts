@@ -14,11 +14,11 @@ export const DEFAULT_COLLAB_DAYS = 30;
 export const MAX_COLLAB_DAYS = 180;
 export const REVIEW_DAYS = 7;
 export const REVIEW_SECONDS = REVIEW_DAYS * DAY_SECONDS;
-export const VIEWS_FOR_RATE = 1000;
+const VIEWS_FOR_RATE = 1000;
 /** Applications that are waiting or under way. A collaboration ends in one transaction, so this bounds its work. */
 export const MAX_LIVE_APPLICATIONS = 200;
 
-export interface PayTerms {
+interface PayTerms {
   model: PayoutModel;
   rate: number;
   /** The most that one creator earns, which accepting them reserves. For a fixed one it is the rate. */

@@ -15,7 +15,7 @@ interface Loadable<Data> {
   refetch: () => unknown;
 }
 
-export function ErrorState({ error, onRetry }: { error: ApiError; onRetry: () => unknown }): ReactElement {
+function ErrorState({ error, onRetry }: { error: ApiError; onRetry: () => unknown }): ReactElement {
   if (isGone(error)) return <EmptyState icon="eye-off-outline" title="Not available" text={error.message} />;
   return (
     <EmptyState icon="alert-circle-outline" title="This did not load" text={error.message}>

@@ -13,7 +13,7 @@ const VARIANTS = {
 
 const WEIGHTS = { regular: 'font-regular', semibold: 'font-semibold', bold: 'font-bold', display: 'font-display' };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   weight?: keyof typeof WEIGHTS;
   color?: Color;

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/Icon';
 import { colors, fonts, radii, sizes, textSizes } from '@/constants/tokens';
 
-export interface MenuItem {
+interface MenuItem {
   label: string;
   icon: IconName;
   onPress: () => unknown;

@@ -10,7 +10,7 @@ import { useIsOnScreen } from './useIsOnScreen';
 import type { ReadOptions } from './useRead';
 
 type PageOf<Item> = { nextCursor: string | null } & ({ items: Item[] } | { transactions: Item[] });
-export type ItemOf<Name extends ReadName> =
+type ItemOf<Name extends ReadName> =
   ReplyOf<Name> extends { items: (infer Item)[] }
     ? Item
     : ReplyOf<Name> extends { transactions: (infer Item)[] }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import type { ApiError } from '@/lib/api/errors';
 
 /** The whole seconds until a moment on this device's clock, counting down to 0. */
-export function useSecondsUntil(endMs: number): number {
+function useSecondsUntil(endMs: number): number {
   const [nowMs, setNowMs] = useState(Date.now);
   useEffect(() => {
     const tick = (): void => {

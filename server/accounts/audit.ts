@@ -2,7 +2,7 @@ import type { UserContext } from '../platform/context';
 import { newId } from '../platform/ids';
 import { adminActions } from './tables';
 
-export type AdminAction = Pick<typeof adminActions.$inferInsert, 'action' | 'reason' | 'userId' | 'targetId'>;
+type AdminAction = Pick<typeof adminActions.$inferInsert, 'action' | 'reason' | 'userId' | 'targetId'>;
 
 /** Every admin action calls this in its own transaction: who, when and why. */
 export async function logAdminActions(ctx: UserContext, actions: AdminAction[]): Promise<void> {

@@ -6,7 +6,7 @@ import { onlyRow } from '../platform/database/queries';
 import { type Refusal, tooSoon } from '../platform/refusal';
 import { codeHolders } from './tables';
 
-export type CodeHolder = typeof codeHolders.$inferSelect;
+type CodeHolder = typeof codeHolders.$inferSelect;
 
 /** A signed-in user's codes are counted apart from their contact's, so that a stranger cannot block them. */
 export function holderIdOf(ctx: Context, { contact, userId }: { contact: string; userId?: string }): string {

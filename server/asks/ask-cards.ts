@@ -13,9 +13,9 @@ import { posts } from '../posts/tables';
 import { toAskSummary } from './summaries';
 import { askerRecords, type AskRow, asks } from './tables';
 
-export type ServedAskCard = Served<typeof AskCard>;
+type ServedAskCard = Served<typeof AskCard>;
 
-export interface ReadAsk {
+interface ReadAsk {
   ask: AskRow;
   card: ServedAskCard;
   payRecord: { contactAsks: number; paidAsks: number };

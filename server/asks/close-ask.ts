@@ -10,7 +10,7 @@ import { requireAskAction, requireReferralAction } from './transitions';
 
 type Choice = BodyOf<'POST /asks/:id/close'>;
 
-export interface Close extends Pick<Choice, 'referralId' | 'hired'> {
+interface Close extends Pick<Choice, 'referralId' | 'hired'> {
   /** The Ask's. */
   id: string;
   user: Caller;

@@ -5,7 +5,7 @@ import type { Context } from '../platform/context';
 import { isAnyOf, prepared } from '../platform/database/queries';
 import { type AskRow, asks } from './tables';
 
-export type ServedAskSummary = Served<typeof AskSummary>;
+type ServedAskSummary = Served<typeof AskSummary>;
 
 export function toAskSummary(ask: AskRow): ServedAskSummary {
   const { id, ownerId, category, area, isJob, rewardCoins, status, expiresAt, closedReferralId, referralCount } = ask;

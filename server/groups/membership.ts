@@ -10,7 +10,7 @@ export function isMemberOf(viewerId: string | SQLWrapper, groupId: SQLWrapper): 
 }
 
 /** A condition on a column of group ids: in no group, or in one that is open to anyone at all. */
-export function isOutsidePrivateGroups(groupId: SQLWrapper): SQL {
+function isOutsidePrivateGroups(groupId: SQLWrapper): SQL {
   return sql`(${groupId} is null or not (select home.is_private from groups as home where home.id = ${groupId}))`;
 }
 

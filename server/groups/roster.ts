@@ -26,11 +26,7 @@ export function requireOwner(ctx: UserContext, { ownerId }: Pick<GroupRow, 'owne
   if (ownerId !== ctx.user.id) throw forbidden('not_the_owner', 'Only the group’s owner can do that.');
 }
 
-export function isEntry(
-  table: typeof groupMembers | typeof groupRequests,
-  groupId: string,
-  userId: string,
-): SQL | undefined {
+function isEntry(table: typeof groupMembers | typeof groupRequests, groupId: string, userId: string): SQL | undefined {
   return and(eq(table.groupId, groupId), eq(table.userId, userId));
 }
 

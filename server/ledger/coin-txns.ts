@@ -12,7 +12,7 @@ import { LAST_ID } from '../platform/ids';
 import { type Page, PAGE_SIZE, toPage } from '../platform/paging';
 
 /** One user's side of a transfer. Their balance is the sum of those that are settled. */
-export interface CoinTxn {
+interface CoinTxn {
   id: string;
   userId: string;
   amount: number;

@@ -6,7 +6,7 @@ import { onlyRow } from '../platform/database/queries';
 import { newId } from '../platform/ids';
 import { shareLinks } from './tables';
 
-export type ShareLinkRow = typeof shareLinks.$inferSelect;
+type ShareLinkRow = typeof shareLinks.$inferSelect;
 
 /** A person has one link to an item, so that its counts add up however often they share it. */
 export async function ensureShareLink(ctx: UserContext, itemType: ShareItemType, itemId: string): Promise<string> {

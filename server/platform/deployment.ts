@@ -3,7 +3,7 @@ import { onlyRow } from './database/queries';
 import { OperatorError } from './operator-error';
 import { deployment } from './tables';
 
-export type Deployment = typeof deployment.$inferSelect;
+type Deployment = typeof deployment.$inferSelect;
 
 export async function readDeployment(ctx: Pick<Context, 'db'>): Promise<Deployment> {
   return onlyRow(await ctx.db.select().from(deployment));

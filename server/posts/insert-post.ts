@@ -5,7 +5,7 @@ import { newId } from '../platform/ids';
 import { posts, postTopics } from './tables';
 import type { PostRow } from './visibility';
 
-export type NewPost = Pick<PostRow, 'authorId' | 'kind' | 'feed' | 'text' | 'topics'> &
+type NewPost = Pick<PostRow, 'authorId' | 'kind' | 'feed' | 'text' | 'topics'> &
   Partial<Pick<PostRow, 'media' | 'groupId'>>;
 
 const value = sql.placeholder;

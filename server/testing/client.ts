@@ -79,7 +79,7 @@ export class Client {
   }
 }
 
-export interface NewUser {
+interface NewUser {
   contact?: string;
   displayName?: string;
   type?: 'member' | 'business';

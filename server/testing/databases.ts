@@ -4,8 +4,6 @@ import { inject } from 'vitest';
 import { PGLITE_OPTIONS } from '../platform/database/durable-pglite';
 import { wrapPglite } from '../platform/database/embedded';
 
-export { makeStorage, POSTGRES_URL } from './storage';
-
 /** Starts from the blank that the global set-up made, which saves seconds for each test file. */
 export async function openInMemory() {
   const loadDataDir = new Blob([readFileSync(inject('blankDatabaseFile' as never))]);

@@ -6,7 +6,7 @@ import { Demo } from './client';
 
 const BUILT_COMMAND = fileURLToPath(new URL('../../dist/vouch.js', import.meta.url));
 
-export interface ProcessOptions {
+interface ProcessOptions {
   settings?: Record<string, string | undefined>;
   cwd?: string;
   command?: string;

@@ -7,7 +7,8 @@ import { createLog } from '../platform/log';
 import { readSettings } from '../platform/settings';
 import { createServer } from '../start';
 import { Demo } from './client';
-import { makeStorage, openInMemory } from './databases';
+import { openInMemory } from './databases';
+import { makeStorage } from './storage';
 
 export const TEST_SECRET = 'a secret for tests that is long enough';
 

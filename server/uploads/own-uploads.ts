@@ -5,7 +5,7 @@ import { invalid } from '../platform/refusal';
 import { discardUploads } from './discard-uploads';
 import { uploads } from './tables';
 
-export type Upload = typeof uploads.$inferSelect & { url: string };
+type Upload = typeof uploads.$inferSelect & { url: string };
 
 export function urlOf(name: string): string {
   return `/media/${name}`;

@@ -11,7 +11,7 @@ const ENVELOPE_BYTES = 16 * 1024;
 
 export const MULTIPART_LIMITS = { files: 1, fields: 10, fieldSize: 1024, fileSize: MAX_UPLOAD_BYTES.clip + 1 };
 
-export interface ReceivedFile {
+interface ReceivedFile {
   kind: UploadKind;
   sizeBytes: number;
   digest: string;

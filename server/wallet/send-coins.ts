@@ -8,7 +8,7 @@ import { conflict, invalid } from '../platform/refusal';
 import { checkConfirmation, requireConfirmation } from './pin/confirmation';
 import { worthOf } from './worth';
 
-export interface Send {
+interface Send {
   id: string;
   from: string;
   to: string;

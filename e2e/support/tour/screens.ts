@@ -23,7 +23,7 @@ export type Things = Record<
   string
 >;
 
-export interface Visit {
+interface Visit {
   /** The member, unless given. */
   as?: Role;
   /** What fills the path's parameter. */

@@ -21,7 +21,7 @@ const STATES: Record<DeskPayment['state'], { label: string; tone: Tone }> = {
   reversed: { label: 'Reversed', tone: 'danger' },
 };
 
-export interface PaymentHandlers {
+interface PaymentHandlers {
   onConfirm: (payment: DeskPayment) => unknown;
   onReverse: (payment: DeskPayment) => unknown;
 }

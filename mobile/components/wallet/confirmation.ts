@@ -2,7 +2,7 @@ import { ApiError } from '@/lib/api/errors';
 import { askPin, dismissPinRequest } from '@/stores/wallet';
 import { dropDeviceSecret, unlockDeviceSecret } from './device-secret';
 
-export interface Proof {
+interface Proof {
   pin?: string;
   deviceSecret?: string;
 }

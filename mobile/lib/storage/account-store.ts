@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { accountStorage, openAccount } from './account';
 
-export interface AccountStore<Value> {
+interface AccountStore<Value> {
   /** The initial value until the stored one is loaded. */
   useValue: () => Value;
   useIsLoaded: () => boolean;

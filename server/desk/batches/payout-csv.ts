@@ -2,7 +2,7 @@ import type { BankDetails } from '@vouch/contract/rules/bank';
 import { formatCurrencyUnits } from '@vouch/contract/rules/coins';
 import { stringify } from 'csv-stringify/sync';
 
-export type PayoutLine = BankDetails & { id: string; coins: number };
+type PayoutLine = BankDetails & { id: string; coins: number };
 
 const COLUMNS = {
   id: 'cashout_id',

@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { queryRows } from '../../platform/database/queries';
 
-export interface Assessment {
+interface Assessment {
   flags: CashoutFlag[];
   origins: { origin: CoinOrigin; coins: number }[];
 }

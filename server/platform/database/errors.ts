@@ -1,4 +1,4 @@
-export interface DatabaseFault {
+interface DatabaseFault {
   /** The SQLSTATE. */
   code?: string;
   constraint?: string;

@@ -20,8 +20,7 @@ export interface Write<Name extends CallName, Prepared> {
   reply(ctx: UserContext, input: Input<Name>, resultId: string): Promise<OutputOf<Name>>;
 }
 
-export interface SharedWrite<Name extends CallName, Plan>
-  extends SharedCommit<Plan>, Pick<Write<Name, never>, 'reply'> {
+interface SharedWrite<Name extends CallName, Plan> extends SharedCommit<Plan>, Pick<Write<Name, never>, 'reply'> {
   /** Checks one request, outside any transaction, and says what is to be done. The plan's id is the result's. */
   plan(ctx: UserContext, input: Input<Name>): Promise<Plan>;
 }

@@ -9,7 +9,7 @@ import { Page, type PageContent } from './page';
 /** Path parts and form fields arrive unchecked. */
 export type PageRequest = FastifyRequest<{ Params: Record<string, string>; Body: unknown }>;
 
-export type PageHandler = (ctx: Context, request: PageRequest) => Promise<PageContent | { redirectTo: string }>;
+type PageHandler = (ctx: Context, request: PageRequest) => Promise<PageContent | { redirectTo: string }>;
 
 function sendPage(ctx: Context, reply: FastifyReply, content: PageContent): FastifyReply {
   return reply

@@ -39,7 +39,7 @@ export async function viewPayment(ctx: UserContext, id: string): Promise<Served<
   return toPayment(ctx, row);
 }
 
-export function isPendingFor(userId: string): SQL | undefined {
+function isPendingFor(userId: string): SQL | undefined {
   return and(eq(payments.userId, userId), eq(payments.state, 'pending'));
 }
 

@@ -11,7 +11,7 @@ import type { CardOrders } from './card-orders';
 import { openCheckout } from './gateway';
 import { listPending, newReference } from './payment-rows';
 
-export type PaymentDraft = Pick<PaymentRow, 'id' | 'method' | 'coins' | 'orderId' | 'expiresAt' | 'checkoutUrl'>;
+type PaymentDraft = Pick<PaymentRow, 'id' | 'method' | 'coins' | 'orderId' | 'expiresAt' | 'checkoutUrl'>;
 
 /** An order has one checkout page at a time, so that paying again cannot charge twice. Refuses when too many wait. */
 async function findReusable(ctx: UserContext, orderId: string | null): Promise<PaymentRow | undefined> {
