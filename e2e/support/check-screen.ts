@@ -5,7 +5,9 @@ import { expect, type Page } from '@playwright/test';
 const NARROW = { width: 320, height: 640 };
 
 export async function findAccessFaults(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
+  // Sending and compiling axe is much of a check's cost, so a page gets it only once.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
