@@ -19,7 +19,6 @@ const DeskOverview = z.object({
   disputedOrders: z.number(),
   payoutsPausedAt: z.date().nullable(),
 });
-export type DeskOverview = Received<typeof DeskOverview>;
 
 export const DeskPayment = Payment.extend({
   user: Person,

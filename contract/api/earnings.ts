@@ -10,7 +10,6 @@ export const Points = z.object({ views: z.number(), likes: z.number(), reactions
 export type Points = Received<typeof Points>;
 
 const WeekEarnings = Points.extend({ id: z.string(), endsAt: z.date(), coins: z.number() });
-export type WeekEarnings = Received<typeof WeekEarnings>;
 
 const PoolWeek = z.object({
   id: z.string(),
@@ -20,7 +19,6 @@ const PoolWeek = z.object({
   paidCoins: z.number(),
   paidCreators: z.number(),
 });
-export type PoolWeek = Received<typeof PoolWeek>;
 
 export const earningCalls = {
   'GET /earnings': {
