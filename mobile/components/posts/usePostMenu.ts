@@ -21,6 +21,9 @@ export function usePostMenu(post: FeedPost): { openMenu: () => void; share?: () 
   const { id, kind, author, group } = post;
   const noun = NOUNS[kind];
   const isMine = author?.id === useMe().id;
+  // What ending these means for other people, and for the pay record, is told on their own screens.
+  const managedOn =
+    kind === 'collab' ? 'Collab' : post.ask?.status === 'open' && post.ask.referralCount > 0 && 'AskDetail';
   const showMenu = useMenu();
   const report = useReport();
   const shareItem = useShare();
@@ -58,9 +61,9 @@ export function usePostMenu(post: FeedPost): { openMenu: () => void; share?: () 
           onPress: () => report(kind === 'ask' ? 'ask' : 'post', id),
         },
       isMine &&
-        kind === 'collab' && { label: 'Manage', icon: 'settings-outline', onPress: () => openScreen('Collab', { id }) },
+        managedOn && { label: 'Manage', icon: 'settings-outline', onPress: () => openScreen(managedOn, { id }) },
       isMine &&
-        kind !== 'collab' && {
+        !managedOn && {
           label: `Delete ${noun}`,
           icon: 'trash-outline',
           isDestructive: true,
