@@ -58,7 +58,7 @@ export async function startLocalPostgres(settings: string[] = []): Promise<Local
   const options = { ...user, cwd: folder, stdio: 'ignore' } as const;
   execFileSync(
     postgresProgram('initdb'),
-    ['-D', folder, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync'],
+    ['-D', folder, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C.UTF-8', '--no-sync'],
     options,
   );
 

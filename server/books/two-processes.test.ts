@@ -55,7 +55,9 @@ describe.runIf(POSTGRES_URL)('two server processes on one PostgreSQL', () => {
     // The server retries after a deadlock, so only PostgreSQL's own count, complete once the processes are gone, shows one.
     const database = new pg.Client(storage.databaseUrl);
     await database.connect();
-    const { rows } = await database.query('select deadlocks::int from pg_stat_database where datname = current_database()');
+    const { rows } = await database.query(
+      'select deadlocks::int from pg_stat_database where datname = current_database()',
+    );
     await database.end();
     await storage.remove();
     expect([books.balanced, rows]).toEqual([true, [{ deadlocks: 0 }]]);

@@ -73,7 +73,10 @@ function rankingQuery(types: readonly SearchType[]): SQL {
     ), network as materialized (
       select * from ${networkOf(viewer)} as network order by hops, id
     ), signals as materialized (
-      ${sql.join(signals.filter((part) => part !== false), sql` union all `)}
+      ${sql.join(
+        signals.filter((part) => part !== false),
+        sql` union all `,
+      )}
     ), matches as materialized (
       select type, id, owner_id, max(${RELEVANCE}) as relevance
       from (${sql.join(matches, sql` union all `)}) as found, typed group by type, id, owner_id
