@@ -1,5 +1,6 @@
-import { eq, lte, type SQL, sql } from 'drizzle-orm';
+import { eq, lte, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context';
+import { isPickedBy } from '../platform/database/queries';
 import { transact } from '../platform/database/transact';
 import { type Sweep, SWEEP_BATCH_ROWS } from '../platform/sweeps';
 import { uploads } from './tables';
@@ -17,7 +18,7 @@ export const discardSweep: Sweep = {
     const rows = await ctx.db
       .update(uploads)
       .set({ isServed: false })
-      .where(sql`${uploads.id} = any(array(${due}))`)
+      .where(isPickedBy(uploads.id, due))
       .returning({ id: uploads.id, name: uploads.name });
     for (const { id, name } of rows) {
       await ctx.media.remove(name);
