@@ -153,13 +153,25 @@ describe('on a live server', () => {
   });
 
   it('answers carry security headers, and too many requests are slowed', async () => {
-    const { headers } = await as().fetch('/health');
-    expect(Object.fromEntries(headers)).toMatchObject({
-      'content-security-policy': expect.stringContaining("script-src 'self'"),
+    const headersOf = async (path: string) => Object.fromEntries((await as().fetch(path)).headers);
+    const everywhere = {
+      'strict-transport-security': expect.stringContaining('max-age'),
       'x-content-type-options': 'nosniff',
-      'referrer-policy': 'no-referrer',
       'cache-control': 'no-store',
-    });
+    };
+    for (const page of ['/delete-account', '/no-such-page']) {
+      expect(await headersOf(page)).toMatchObject({
+        ...everywhere,
+        'content-security-policy': expect.stringContaining("script-src 'self'"),
+        'referrer-policy': 'no-referrer',
+      });
+    }
+    for (const call of ['/health', '/wallet']) {
+      expect(await headersOf(call)).toMatchObject({
+        ...everywhere,
+        'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+      });
+    }
     const strict = await createServer({
       settings: { ...live.services.settings, REQUESTS_PER_MINUTE: 3 },
       dataFolder: demo.dataFolder,

@@ -2,28 +2,21 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { secondsAfter } from '@vouch/contract/rules/time';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Services } from '../context';
 import { notFound, type Refusal, tooSoon } from '../refusal';
-import { asRefusal, validatorFor } from './errors';
+import { asRefusal } from './errors';
+import { DATA_HEADERS, PAGE_HEADERS } from './security-headers';
+import { serializerFor, validatorFor } from './validation';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Set on the contract's calls. */
+    isCall?: boolean;
+  }
+}
 
 const MAX_JSON_BYTES = 256 * 1024;
-
-const setSecurityHeaders = helmet({
-  contentSecurityPolicy: {
-    directives: {
-      // Photos and clips are previewed from memory before they are uploaded.
-      'img-src': ["'self'", 'data:', 'blob:'],
-      'media-src': ["'self'", 'data:', 'blob:'],
-      'connect-src': ["'self'", 'data:', 'blob:'],
-      'font-src': ["'self'"],
-      'style-src': ["'self'", "'unsafe-inline'"],
-      // The demo is opened over plain HTTP on a local network.
-      'upgrade-insecure-requests': null,
-    },
-  },
-});
 
 /** Fastify with everything that all routes share. Its own logger is off, because it would log query strings. */
 export async function createApp({ settings, clock, log }: Services): Promise<FastifyInstance> {
@@ -46,7 +39,7 @@ export async function createApp({ settings, clock, log }: Services): Promise<Fas
   });
   app.decorateRequest('caller', null);
   app.setValidatorCompiler(validatorFor);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(serializerFor);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(notFound('address'), request, reply));
 
@@ -57,9 +50,10 @@ export async function createApp({ settings, clock, log }: Services): Promise<Fas
   );
 
   app.addHook('onRequest', (request, reply, done) => {
+    reply.headers(request.routeOptions.config.isCall ? DATA_HEADERS : PAGE_HEADERS);
     // The app reads the server's clock from Date, so that time left is right on a phone whose clock is not.
-    reply.headers({ 'cache-control': 'no-store', date: clock.now().toUTCString() });
-    setSecurityHeaders(request.raw, reply.raw, () => done());
+    reply.header('cache-control', 'no-store').header('date', clock.now().toUTCString());
+    done();
   });
   if (log.isLevelEnabled('debug')) {
     app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
