@@ -1,7 +1,7 @@
 import { type Connection, MAX_SECOND_HOP } from '@vouch/contract/rules/people';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { UserContext } from '../platform/context';
-import { preparedSql } from '../platform/database/queries';
+import { batchedLookup } from '../platform/database/lookups';
 
 const AWAITING_ERASURE = sql`select id from users where purge_at is not null and erased_at is null`;
 
@@ -34,8 +34,6 @@ export function networkOf(viewerId: string | SQLWrapper): SQL {
     group by id)`;
 }
 
-const viewer = sql.placeholder('viewerId');
-
 /** Reading this many entries of an index in a row costs about what one lookup by key does. */
 const ENTRIES_PER_LOOKUP = sql.raw('8');
 
@@ -61,7 +59,11 @@ const mutualCount = countShared(
   sql`(select follower_count from users where users.id = other.id)`,
 );
 
-const selectConnections = preparedSql<Connection & { id: string }>(sql`
+const viewer = sql`asked."viewerId"`;
+
+const selectConnections = batchedLookup<{ viewerId: string; ids: string[] }, Connection & { id: string }>(
+  '"viewerId" uuid, ids uuid[]',
+  sql`
   with followed as materialized (
     select followee_id as id from follows where follower_id = ${viewer} and followee_id not in (${AWAITING_ERASURE}))
   select
@@ -69,7 +71,8 @@ const selectConnections = preparedSql<Connection & { id: string }>(sql`
     other.id in (select id from followed) as "isFollowed",
     exists (select from follows where follower_id = other.id and followee_id = ${viewer} offset 0) as "followsYou",
     ${mutualCount} as "mutualCount"
-  from unnest(${sql.placeholder('ids')}::uuid[]) as other (id)`);
+  from unnest(asked.ids) as other (id)`,
+);
 
 const STRANGER: Connection = { isFollowed: false, followsYou: false, mutualCount: 0 };
 
@@ -78,8 +81,10 @@ export async function loadConnections(
   ctx: UserContext,
   userIds: (string | null | undefined)[],
 ): Promise<(id: string) => Connection> {
-  const ids = [...new Set(userIds)].filter((id) => id && id !== ctx.user.id);
+  const ids = [...new Set(userIds)].flatMap((id) => (id && id !== ctx.user.id ? id : []));
   const rows = ids.length > 0 ? await selectConnections(ctx, { viewerId: ctx.user.id, ids }) : [];
-  const connections = new Map(rows.map(({ id, ...connection }) => [id, connection]));
+  const connections = new Map(
+    rows.map(({ id, isFollowed, followsYou, mutualCount }) => [id, { isFollowed, followsYou, mutualCount }]),
+  );
   return (id) => connections.get(id) ?? STRANGER;
 }

@@ -3,7 +3,8 @@ import type { Served } from '@vouch/contract/api/call';
 import { DELETED_USER_NAME } from '@vouch/contract/rules/accounts';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Context, UserContext } from '../platform/context';
-import { batched, batchedLookup } from '../platform/database/batches';
+import { batched } from '../platform/database/batches';
+import { batchedLookup } from '../platform/database/lookups';
 import { isAnyOf, onlyRow, prepared } from '../platform/database/queries';
 import { notFound } from '../platform/refusal';
 import { users } from './tables';
@@ -94,6 +95,27 @@ export async function loadPeople(
   };
 }
 
+const selectAddressees = prepared((db) =>
+  db
+    .select({ id: users.id, contact: users.contact, displayName: users.displayName, status: users.status })
+    .from(users)
+    .where(isAnyOf(users.id, sql.placeholder('ids'))),
+);
+
+/** What a message needs of the people that it goes to or names. An erased user has no contact. */
+export async function loadAddressees(
+  ctx: Context,
+  ids: string[],
+): Promise<Map<string, Pick<UserRow, 'contact' | 'displayName'>>> {
+  const rows = await selectAddressees(ctx, { ids });
+  return new Map(
+    rows.map(({ id, contact, displayName, status }) => [
+      id,
+      { contact, displayName: status === 'deleted' ? DELETED_USER_NAME : displayName },
+    ]),
+  );
+}
+
 /** A condition on a column of user ids: not deleted, and no block between them and the viewer, either way. */
 export function isVisibleTo(viewerId: string | SQLWrapper, userId: SQLWrapper): SQL {
   return sql`(
@@ -128,7 +150,7 @@ const selectStatus = batchedLookup<{ id: string; viewerId: string }, Pick<UserRo
 
 /** `requireUser` for busy calls that need no more than this. */
 export async function requireStatus(ctx: UserContext, id: string): Promise<UserRow['status']> {
-  const row = await selectStatus(ctx, { id, viewerId: ctx.user.id });
+  const [row] = await selectStatus(ctx, { id, viewerId: ctx.user.id });
   if (!row) throw notFound('person');
   return row.status;
 }

@@ -2,7 +2,7 @@ import { TOKEN_IDLE_SECONDS } from '@vouch/contract/rules/accounts';
 import { HOUR_SECONDS, secondsAfter, secondsBetween } from '@vouch/contract/rules/time';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../platform/context';
-import { batchedLookup } from '../platform/database/batches';
+import { batchedLookup } from '../platform/database/lookups';
 import { isKeyUsed } from '../platform/http/idempotency';
 import { randomToken } from '../platform/secrets';
 import { typeOf, type UserRow } from './people';
@@ -28,7 +28,7 @@ const selectByToken = batchedLookup<{ tokenHash: string; key?: string }, TokenRo
 
 export async function findCaller(ctx: Context, token: string, key?: string): Promise<Caller | undefined> {
   const tokenHash = ctx.secrets.digest('token', token);
-  const row = await selectByToken(ctx, { tokenHash, key });
+  const [row] = await selectByToken(ctx, { tokenHash, key });
   if (!row || row.expiresAtMs <= ctx.now.getTime()) return undefined;
   const renewedTo = secondsAfter(ctx.now, TOKEN_IDLE_SECONDS);
   // Renewing hourly keeps a write off nearly every request.

@@ -1,10 +1,12 @@
+import { DELETED_USER_NAME } from '@vouch/contract/rules/accounts';
 import type { SubjectType } from '@vouch/contract/rules/activity';
 import { sql } from 'drizzle-orm';
-import { loadPeople } from '../accounts/people';
+import { loadAddressees } from '../accounts/people';
 import type { Context } from '../platform/context';
-import { preparedSql } from '../platform/database/queries';
+import { defineWrite, runWrites, type Write } from '../platform/database/writes';
 import { newId } from '../platform/ids';
-import { sendMessages } from '../platform/messages/outbox';
+import type { Message } from '../platform/messages/courier';
+import { messagesWrite } from '../platform/messages/outbox';
 
 export interface Notice {
   userId: string;
@@ -26,34 +28,39 @@ export function withActorName(text: string, actorName: string): string {
   return text.split('{actor}').join(actorName);
 }
 
-const insertItems = preparedSql<{ id: string; contact: string }>(sql`
-  with notices as (
-    select notice.*, (select contact from users where users.id = notice."userId") as contact
-    from jsonb_to_recordset(${sql.placeholder('notices')}::text::jsonb)
-      as notice (id uuid, "userId" uuid, "actorId" uuid, text text, "subjectType" text, "subjectId" uuid)
-  ), inserted as (
+const insertItems = defineWrite<(Notice & { id: string })[]>(
+  (notices, now) => sql`
     insert into activity_items (id, user_id, actor_id, text, subject_type, subject_id, created_at)
-    select id, "userId", "actorId", text, "subjectType", "subjectId", ${sql.placeholder('now')} from notices where contact is not null
-  )
-  select id, contact from notices where contact is not null`);
+    select *, ${now} from jsonb_to_recordset(${notices})
+      as notice (id uuid, "userId" uuid, "actorId" uuid, text text, "subjectType" text, "subjectId" uuid)
+    where (select contact is not null from users where users.id = notice."userId") returning 1`,
+);
 
-/** Writes Activity items, which are also the push queue, in the transaction of their cause. Erased users get none. */
-export async function notify(ctx: Context, notices: Notice[]): Promise<void> {
-  if (notices.length === 0) return;
-  const items = notices.map((notice) => ({ ...notice, id: newId() }));
-  const rows = await insertItems(ctx, { notices: JSON.stringify(items), now: ctx.now });
-  const contacts = new Map(rows.map(({ id, contact }) => [id, contact]));
+/** Activity items, which are also the push queue. Erased users get none. For notices with a message, use `noticeWrites`. */
+export function activityWrite(notices: Notice[]): Write {
+  return insertItems(notices.map((notice) => ({ id: newId(), ...notice })));
+}
 
-  const mailed = items.filter((item) => item.messageSubject);
-  const person = await loadPeople(
+async function messagesFor(ctx: Context, notices: Notice[]): Promise<Message[]> {
+  const mailed = notices.filter(({ messageSubject }) => messageSubject);
+  if (mailed.length === 0) return [];
+  const addressees = await loadAddressees(
     ctx,
-    mailed.map((item) => item.actorId),
+    mailed.flatMap(({ userId, actorId }) => [userId, actorId ?? userId]),
   );
-  const messages = mailed.flatMap(({ id, text, actorId, messageSubject: subject, messagePath }) => {
-    const to = contacts.get(id);
-    const named = actorId ? withActorName(text, person(actorId).displayName) : text;
+  return mailed.flatMap(({ userId, text, actorId, messageSubject: subject, messagePath }) => {
+    const to = addressees.get(userId)?.contact;
+    const named = actorId ? withActorName(text, addressees.get(actorId)?.displayName ?? DELETED_USER_NAME) : text;
     const link = messagePath ? `\n${ctx.publicUrl()}${messagePath}` : '';
     return to && subject ? { to, subject, text: `${ctx.settings.OPERATOR_NAME}: ${named}${link}` } : [];
   });
-  await sendMessages(ctx, messages);
+}
+
+/** The Activity items and messages that tell people of something, for the transaction of its cause. */
+export async function noticeWrites(ctx: Context, notices: Notice[]): Promise<Write[]> {
+  return [activityWrite(notices), messagesWrite(ctx, await messagesFor(ctx, notices))];
+}
+
+export async function notify(ctx: Context, notices: Notice[]): Promise<void> {
+  await runWrites(ctx, await noticeWrites(ctx, notices));
 }

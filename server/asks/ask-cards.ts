@@ -1,10 +1,11 @@
 import type { InputOf } from '@vouch/contract/api';
 import type { AskCard } from '@vouch/contract/api/ask-summary';
 import type { Served } from '@vouch/contract/api/call';
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { isVisibleTo, toUser } from '../accounts/people';
 import { users } from '../accounts/tables';
-import type { UserContext } from '../platform/context';
+import type { Context, UserContext } from '../platform/context';
+import { batched, MAX_BATCH_ITEMS } from '../platform/database/batches';
 import { isAnyOf, prepared } from '../platform/database/queries';
 import { LAST_ID } from '../platform/ids';
 import { type Page, PAGE_FETCH, toPage } from '../platform/paging';
@@ -15,7 +16,7 @@ import { askerRecords, type AskRow, asks } from './tables';
 
 type ServedAskCard = Served<typeof AskCard>;
 
-interface ReadAsk {
+export interface ReadAsk {
   ask: AskRow;
   card: ServedAskCard;
   payRecord: { contactAsks: number; paidAsks: number };
@@ -24,48 +25,74 @@ interface ReadAsk {
 const value = sql.placeholder;
 const viewerId = value('viewerId');
 
-const isAvailable = sql<boolean>`(${posts.status} = 'published' and ${isVisibleTo(viewerId, asks.ownerId)})`;
+function isAvailableTo(viewer: SQLWrapper): SQL<boolean> {
+  return sql`(${posts.status} = 'published' and ${isVisibleTo(viewer, asks.ownerId)})`;
+}
 
-function readerOf(...which: SQL[]): (ctx: UserContext, values: Record<string, unknown>) => Promise<ReadAsk[]> {
+const isAvailable = isAvailableTo(viewerId);
+
+function selectorOf(
+  viewer: SQLWrapper,
+  which: SQL[],
+  limit: number,
+): (ctx: Context, values: Record<string, unknown>) => Promise<ReadAsk[]> {
   const { contactAsks, paidAsks } = askerRecords;
   const select = prepared((db) =>
     db
-      .select({ ask: asks, owner: users, text: posts.text, isAvailable, payRecord: { contactAsks, paidAsks } })
+      .select({
+        ask: asks,
+        owner: users,
+        text: posts.text,
+        isAvailable: isAvailableTo(viewer),
+        payRecord: { contactAsks, paidAsks },
+      })
       .from(asks)
       .innerJoin(users, eq(users.id, asks.ownerId))
       .leftJoin(posts, eq(posts.id, asks.id))
       .leftJoin(askerRecords, eq(askerRecords.userId, asks.ownerId))
       .where(and(...which))
       .orderBy(desc(asks.id))
-      .limit(PAGE_FETCH),
+      .limit(limit),
   );
   return async (ctx, values) =>
-    (await select(ctx, { ...values, viewerId: ctx.user.id, now: ctx.now })).map(
-      ({ ask, owner, text, payRecord, ...row }) => {
-        const shown = row.isAvailable
-          ? { isAvailable: true, text: text ?? '' }
-          : { isAvailable: false, text: '', area: '', budget: null };
-        return {
-          ask,
-          card: {
-            ...toAskSummary(ask),
-            ...shown,
-            feed: ask.feed,
-            author: toUser(ctx, owner),
-            createdAt: ask.createdAt,
-          },
-          payRecord: payRecord ?? { contactAsks: 0, paidAsks: 0 },
-        };
+    (await select(ctx, values)).map(({ ask, owner, text, payRecord, isAvailable }) => ({
+      ask,
+      card: {
+        isAvailable,
+        feed: ask.feed,
+        author: toUser(ctx, owner),
+        createdAt: ask.createdAt,
+        ...toAskSummary(ask),
+        ...(isAvailable ? { text: text ?? '' } : { text: '', area: '', budget: null }),
       },
-    );
+      payRecord: payRecord ?? { contactAsks: 0, paidAsks: 0 },
+    }));
+}
+
+function readerOf(...which: SQL[]): (ctx: UserContext, values: Record<string, unknown>) => Promise<ReadAsk[]> {
+  const select = selectorOf(viewerId, which, PAGE_FETCH);
+  return (ctx, values) => select(ctx, { viewerId: ctx.user.id, now: ctx.now, ...values });
 }
 
 const readOne = readerOf(eq(asks.id, value('id')));
 
-/** `evenIfGone` is for the reply to the owner's write, whose replay must not turn into a refusal once the Ask is deleted. */
-export async function readAsk(ctx: UserContext, id: string, reach?: 'evenIfGone'): Promise<ReadAsk> {
+export async function readAsk(ctx: UserContext, id: string): Promise<ReadAsk> {
   const [row] = await readOne(ctx, { id });
-  if (!row || !(row.card.isAvailable || reach)) throw notFound('Ask');
+  if (!row?.card.isAvailable) throw notFound('Ask');
+  return row;
+}
+
+const selectAsOwners = selectorOf(asks.ownerId, [isAnyOf(asks.id, value('ids'))], MAX_BATCH_ITEMS);
+
+const readAsOwner = batched<string, ReadAsk | undefined>(async (ctx, ids) => {
+  const rows = await selectAsOwners(ctx, { ids });
+  return ids.map((id) => rows.find(({ ask }) => ask.id === id));
+});
+
+/** Also one that is no longer available. */
+export async function readOwnAsk(ctx: UserContext, id: string): Promise<ReadAsk> {
+  const row = await readAsOwner(ctx, id);
+  if (row?.ask.ownerId !== ctx.user.id) throw notFound('Ask');
   return row;
 }
 

@@ -74,7 +74,7 @@ export async function changeAsk(
   id: string,
   { rewardCoins, expiresAt, ...terms }: BodyOf<'PATCH /asks/:id'>,
 ): Promise<void> {
-  let ask: AskRow = await lockAsk(ctx, id);
+  let ask = await lockAsk(ctx, id);
   if (Object.keys(terms).length > 0) await edit(ctx, ask, terms);
   if (expiresAt) ask = await extend(ctx, ask, expiresAt);
   if (rewardCoins !== undefined) await raise(ctx, ask, rewardCoins);

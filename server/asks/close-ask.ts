@@ -1,8 +1,9 @@
 import type { BodyOf } from '@vouch/contract/api';
 import type { Caller, Context, UserContext } from '../platform/context';
+import type { Write } from '../platform/database/writes';
 import { conflict, invalid, notFound } from '../platform/refusal';
 import { checkConfirmation, type Confirmation, requireConfirmation } from '../wallet/pin/confirmation';
-import { endAsks } from './end-asks';
+import { beginEnding } from './end-asks';
 import type { Winners } from './escrow';
 import { findReferrals, lockAsk, lockAsksById } from './locks';
 import type { AskRow, ReferralRow } from './tables';
@@ -40,7 +41,7 @@ function requireAllowed(
 }
 
 /** Closes different Asks, all or none. */
-export async function closeAsks(ctx: Context, closes: Close[]): Promise<void> {
+export async function closeAsks(ctx: Context, closes: Close[]): Promise<Write[]> {
   const locked = await lockAsksById(ctx, { ids: closes.map(({ id }) => id) });
   const chosen = await findReferrals(ctx, { ids: closes.flatMap(({ referralId }) => referralId ?? []) });
   const winners: Winners = new Map();
@@ -54,15 +55,7 @@ export async function closeAsks(ctx: Context, closes: Close[]): Promise<void> {
     requireAllowed(asCloser, ask, close, winner);
     if (winner) winners.set(ask.id, winner);
   }
-  await endAsks(
-    ctx,
-    locked.filter(({ id }) => winners.has(id)),
-    'award',
-    winners,
-  );
-  await endAsks(
-    ctx,
-    locked.filter(({ id }) => !winners.has(id)),
-    'close',
-  );
+  const awarded = locked.filter(({ id }) => winners.has(id));
+  const refunded = locked.filter(({ id }) => !winners.has(id));
+  return [...(await beginEnding(ctx, awarded, 'award', winners)), ...(await beginEnding(ctx, refunded, 'close'))];
 }

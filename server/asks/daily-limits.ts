@@ -1,8 +1,8 @@
 import { ASK_LIMITS } from '@vouch/contract/rules/asks';
 import { sql } from 'drizzle-orm';
 import { daysAfter } from '@vouch/contract/rules/time';
-import type { Context, UserContext } from '../platform/context';
-import { onlyRow, preparedSql } from '../platform/database/queries';
+import type { Context } from '../platform/context';
+import { preparedSql } from '../platform/database/queries';
 import { tooSoon } from '../platform/refusal';
 
 /** A limit of N in 24 hours is reached while the Nth before this one is less than a day old. */
@@ -13,13 +13,16 @@ export function requireDayPassed(ctx: Context, nthBeforeAt: string | null, cause
 
 const timesKept = sql.raw(String(ASK_LIMITS.asksPerDay + 1));
 
-// One statement counts the Ask, reads the limit and makes one person's Asks take turns.
-const recordPosting = preparedSql<{ nthBeforeAt: string | null }>(sql`
-  insert into asker_records (user_id, posted_at) values (${sql.placeholder('userId')}, array[${sql.placeholder('now')}::timestamptz])
+// One statement counts the Asks, reads the limits and makes each person's Asks take turns.
+const recordPostings = preparedSql<{ nthBeforeAt: string | null }>(sql`
+  insert into asker_records (user_id, posted_at)
+  select user_id, array[${sql.placeholder('now')}::timestamptz] from unnest(${sql.placeholder('ownerIds')}::uuid[]) as user_id order by 1
   on conflict (user_id) do update set posted_at = (excluded.posted_at || asker_records.posted_at)[1:${timesKept}]
   returning posted_at[${timesKept}] as "nthBeforeAt"`);
 
-export async function countNewAsk(ctx: UserContext): Promise<void> {
-  const { nthBeforeAt } = onlyRow(await recordPosting(ctx, { userId: ctx.user.id, now: ctx.now }));
-  requireDayPassed(ctx, nthBeforeAt, `You can post ${ASK_LIMITS.asksPerDay} Asks in 24 hours.`);
+/** One new Ask for each of these different people. */
+export async function countNewAsks(ctx: Context, ownerIds: string[]): Promise<void> {
+  for (const { nthBeforeAt } of await recordPostings(ctx, { ownerIds, now: ctx.now })) {
+    requireDayPassed(ctx, nthBeforeAt, `You can post ${ASK_LIMITS.asksPerDay} Asks in 24 hours.`);
+  }
 }

@@ -1,10 +1,11 @@
 import { ASK_LIMITS } from '@vouch/contract/rules/asks';
 import { ASK_TRANSITIONS, type AskEnding, REFERRAL_TRANSITIONS } from '@vouch/contract/rules/asks-states';
 import { sql } from 'drizzle-orm';
-import { notify } from '../activity/notify';
-import { post } from '../ledger/post';
+import { noticeWrites } from '../activity/notify';
+import { postingWrite } from '../ledger/post';
 import type { Context } from '../platform/context';
 import { preparedSql } from '../platform/database/queries';
+import { runWrites, type Write } from '../platform/database/writes';
 import { endingOf, type Winners } from './escrow';
 import { chosenNotices, endedNotice, lapsedNotices, type Parties } from './notices';
 import { rescore } from './scores';
@@ -40,14 +41,15 @@ const markEnded = preparedSql<Parties & { askId: string }>(sql`
 /**
  * The one way that Asks end, however many: their referrals settle and their escrows empty in one posting.
  * The caller has locked them, and they are open. Only awards have winners.
+ * It gives the last writes, the notices and the posting, for the caller to run.
  */
-export async function endAsks(
+export async function beginEnding(
   ctx: Context,
   open: AskRow[],
   ending: AskEnding,
   winners: Winners = new Map(),
-): Promise<void> {
-  if (open.length === 0) return;
+): Promise<Write[]> {
+  if (open.length === 0) return [];
   const { to: status, rejection } = ASK_TRANSITIONS[ending];
   const ids = open.map(({ id }) => id);
   const winnerIds = ids.map((id) => winners.get(id)?.id ?? null);
@@ -62,10 +64,14 @@ export async function endAsks(
     awards.map(({ ask, winner }) => ({ referrerId: winner.referrerId, askerId: ask.ownerId })),
   );
 
-  await notify(ctx, [
+  const notices = await noticeWrites(ctx, [
     ...open.map((ask) => endedNotice(ctx, ask, ending)),
     ...lapsedNotices(settled, [...winners.values()], rejection),
     ...awards.flatMap(({ ask, winner }) => chosenNotices(ctx, ask, winner)),
   ]);
-  await post(ctx, endingOf(open, ending, winners));
+  return [...notices, postingWrite(endingOf(open, ending, winners))];
+}
+
+export async function endAsks(ctx: Context, open: AskRow[], ending: Exclude<AskEnding, 'award'>): Promise<void> {
+  await runWrites(ctx, await beginEnding(ctx, open, ending));
 }

@@ -26,17 +26,17 @@ export function transferFor(
 }
 
 /** An Ask with no reward has an escrow too, so that raising it later is only a transfer. */
-export function openingOf(ask: Parties, rewardCoins: number): Posting {
+export function openingOf(posted: Pick<AskRow, 'id' | 'ownerId' | 'rewardCoins'>[]): Posting {
   return {
-    opens: [{ id: ask.id, kind: 'escrow', ownerId: ask.ownerId, purpose: 'ask' }],
-    transfers: [transferFor('post', ask, rewardCoins)],
+    opens: posted.map(({ id, ownerId }) => ({ id, kind: 'escrow', ownerId, purpose: 'ask' })),
+    transfers: posted.map((ask) => transferFor('post', ask, ask.rewardCoins)),
   };
 }
 
 export function endingOf(ended: AskRow[], ending: AskEnding, winners: Winners): Posting {
   return {
     transfers: ended.map((ask) =>
-      transferFor(ending, { ...ask, referrerId: winners.get(ask.id)?.referrerId }, ask.rewardCoins),
+      transferFor(ending, { referrerId: winners.get(ask.id)?.referrerId, ...ask }, ask.rewardCoins),
     ),
     ends: ended.map(({ id }) => ({ id, ending: winners.has(id) ? 'paid' : 'returned' })),
   };

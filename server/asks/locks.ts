@@ -1,7 +1,6 @@
 import type { ReferralAction } from '@vouch/contract/rules/asks-states';
 import { eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { isVisibleTo } from '../accounts/people';
-import { users } from '../accounts/tables';
 import type { Context, UserContext } from '../platform/context';
 import { isAnyOf, prepared } from '../platform/database/queries';
 import { notFound } from '../platform/refusal';
@@ -15,18 +14,17 @@ export interface ReferralOnAsk {
 
 const selectAskForUpdate = prepared((db) =>
   db
-    .select({ ask: asks, ownerStatus: users.status })
+    .select()
     .from(asks)
-    .innerJoin(users, eq(users.id, asks.ownerId))
     .where(sql`${asks.id} = ${sql.placeholder('id')} and ${isVisibleTo(sql.placeholder('viewerId'), asks.ownerId)}`)
-    .for('no key update', { of: asks }),
+    .for('no key update'),
 );
 
 /** Every change to an Ask or to its referrals starts here, or at one of the locks below. */
-export async function lockAsk(ctx: UserContext, id: string): Promise<AskRow & { isOwnerFrozen: boolean }> {
-  const [row] = await selectAskForUpdate(ctx, { id, viewerId: ctx.user.id });
-  if (!row) throw notFound('Ask');
-  return { ...row.ask, isOwnerFrozen: row.ownerStatus === 'frozen' };
+export async function lockAsk(ctx: UserContext, id: string): Promise<AskRow> {
+  const [ask] = await selectAskForUpdate(ctx, { id, viewerId: ctx.user.id });
+  if (!ask) throw notFound('Ask');
+  return ask;
 }
 
 /** In the order of ids, so that two callers cannot deadlock. */

@@ -1,9 +1,11 @@
 import type { InputOf } from '@vouch/contract/api';
 import { LIVE_REFERRAL_STATUSES } from '@vouch/contract/rules/asks-states';
-import { desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { NIL } from 'uuid';
 import type { Context, UserContext } from '../platform/context';
-import { prepared } from '../platform/database/queries';
+import { batched, MAX_BATCH_ITEMS } from '../platform/database/batches';
+import { askedTable, batchedRows } from '../platform/database/lookups';
+import { isAnyOf, prepared } from '../platform/database/queries';
 import { LAST_ID } from '../platform/ids';
 import { type Page, PAGE_FETCH, PAGE_SIZE } from '../platform/paging';
 import { notFound } from '../platform/refusal';
@@ -21,7 +23,8 @@ const hasDuplicates = sql<boolean>`exists (
 
 function selectWhere(
   which: SQL,
-  ...order: SQL[]
+  order: SQL,
+  limit = PAGE_FETCH,
 ): (ctx: Context, values: Record<string, unknown>) => Promise<ReadReferral[]> {
   return prepared((db) =>
     db
@@ -29,8 +32,8 @@ function selectWhere(
       .from(referrals)
       .innerJoin(asks, eq(asks.id, referrals.askId))
       .where(which)
-      .orderBy(...order)
-      .limit(PAGE_FETCH),
+      .orderBy(order)
+      .limit(limit),
   );
 }
 
@@ -39,28 +42,54 @@ function cut(rows: ReadReferral[]): Page<ReadReferral> {
   return { items, nextCursor: rows.length > PAGE_SIZE ? (items.at(-1)?.referral.id ?? null) : null };
 }
 
-const selectById = selectWhere(eq(referrals.id, value('id')));
+const selectByIds = selectWhere(isAnyOf(referrals.id, value('ids')), asc(referrals.id), MAX_BATCH_ITEMS);
+
+const readById = batched<string, ReadReferral | undefined>(async (ctx, ids) => {
+  const rows = await selectByIds(ctx, { ids });
+  return ids.map((id) => rows.find(({ referral }) => referral.id === id));
+});
 
 export async function readReferral(ctx: UserContext, id: string): Promise<ReadReferral> {
-  const [row] = await selectById(ctx, { id });
+  const row = await readById(ctx, id);
   if (!row || !roleIn(ctx.user.id, row.ask, row.referral)) throw notFound('referral');
   return row;
 }
 
-const onAsk = eq(referrals.askId, value('askId'));
-const isLive = inArray(referrals.status, LIVE_REFERRAL_STATUSES);
-const shortlistOrder = sql`${referrals.groupId}, ${referrals.id}`;
-const afterCursor = sql`(${shortlistOrder}) > (
-  coalesce((select group_id from referrals as last where last.id = ${value('cursor')}), ${value('cursor')}), ${value('cursor')})`;
-
-function selectEachFilter(whose: SQL): Record<NonNullable<Filter> | 'all', ReturnType<typeof selectWhere>> {
-  const where = (filter: SQL): ReturnType<typeof selectWhere> =>
-    selectWhere(sql`${whose} and ${filter}`, shortlistOrder);
-  return { all: where(sql`true`), live: where(isLive), accepted: where(sql`${referrals.status} = 'accepted'`) };
+function forEachFilter<Reader>(make: (filter: SQL) => Reader): Record<NonNullable<Filter> | 'all', Reader> {
+  return {
+    all: make(sql`true`),
+    live: make(inArray(referrals.status, LIVE_REFERRAL_STATUSES)),
+    accepted: make(sql`${referrals.status} = 'accepted'`),
+  };
 }
 
-const selectShortlist = selectEachFilter(sql`${onAsk} and ${afterCursor}`);
-const selectOwnOnAsk = selectEachFilter(sql`${onAsk} and ${eq(referrals.referrerId, value('userId'))}`);
+const shortlistOrder = sql`${referrals.groupId}, ${referrals.id}`;
+const isOnAskedPage = sql`${referrals.askId} = asked."askId" and (${shortlistOrder}) > (
+  coalesce((select group_id from referrals as last where last.id = asked.cursor), asked.cursor), asked.cursor)`;
+
+const readShortlist = forEachFilter((filter) =>
+  batchedRows(
+    prepared((db) => {
+      const page = db
+        .select()
+        .from(referrals)
+        .where(and(isOnAskedPage, filter))
+        .orderBy(shortlistOrder)
+        .limit(PAGE_FETCH);
+      return db
+        .select({ position: sql<number>`position`, referral: referrals, hasDuplicates })
+        .from(askedTable('"askId" uuid, cursor uuid'))
+        .crossJoinLateral(page.as('referrals'))
+        .orderBy(shortlistOrder);
+    }),
+  ),
+);
+
+const onAsk = eq(referrals.askId, value('askId'));
+
+const selectOwnOnAsk = forEachFilter((filter) =>
+  selectWhere(sql`${onAsk} and ${eq(referrals.referrerId, value('userId'))} and ${filter}`, shortlistOrder),
+);
 
 /** The owner's shortlist, or a referrer's own few, which always fit one page. */
 export async function readReferralsOnAsk(
@@ -70,10 +99,12 @@ export async function readReferralsOnAsk(
   cursor: string = NIL,
 ): Promise<Page<ReadReferral>> {
   if (ask.referralCount === 0) return { items: [], nextCursor: null };
-  const values = { askId: ask.id, userId: ctx.user.id, cursor };
-  if (ask.ownerId === ctx.user.id) return cut(await selectShortlist[only ?? 'all'](ctx, values));
+  if (ask.ownerId === ctx.user.id) {
+    const rows = await readShortlist[only ?? 'all'](ctx, { askId: ask.id, cursor });
+    return cut(rows.map(({ referral, hasDuplicates }) => ({ ask, referral, hasDuplicates })));
+  }
   // The order of groups would tell a referrer that someone else had named the same person.
-  const own = await selectOwnOnAsk[only ?? 'all'](ctx, values);
+  const own = await selectOwnOnAsk[only ?? 'all'](ctx, { askId: ask.id, userId: ctx.user.id });
   return cut(own.sort((one, other) => (one.referral.id < other.referral.id ? -1 : 1)));
 }
 

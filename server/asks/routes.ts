@@ -6,29 +6,32 @@ import { changeAsk } from './change-ask';
 import { closeAsks, planClose } from './close-ask';
 import { acceptReferral, rejectReferral, withdrawReferral } from './decide-referral';
 import { listMyReferrals, listReferralsOnAsk, viewReferral, viewReferralOnAsk } from './list-referrals';
-import { postAsk } from './post-ask';
-import { refer } from './refer';
+import { planReferral } from './plan-referral';
+import { planAsk, postAsks } from './post-ask';
+import { countEachOther, referAll } from './refer';
 import { deleteOwnAsk } from './remove-ask';
-import { viewAsk } from './view-ask';
+import { viewAsk, viewOwnAsk } from './view-ask';
 import type { ServedReferral } from './view-referrals';
 
 export function askRoutes(routes: Routes): void {
   routes.read('GET /asks', (ctx, { query }) => listOpenAsks(ctx, query));
   routes.read('GET /me/asks', (ctx, { query }) => listMyAsks(ctx, query));
   routes.read('GET /asks/:id', (ctx, { params }) => viewAsk(ctx, params.id));
-  routes.write('POST /asks', {
-    act: (ctx, { body }) => postAsk(ctx, body),
-    reply: (ctx, _input, id) => viewAsk(ctx, id, 'evenIfGone'),
+  routes.writeTogether('POST /asks', {
+    plan: (ctx, { body }) => planAsk(ctx, body),
+    actOnAll: postAsks,
+    clashes: (one, other) => one.owner.id === other.owner.id,
+    reply: (ctx, _input, id) => viewOwnAsk(ctx, id),
   });
   routes.write('PATCH /asks/:id', {
     act: (ctx, { params, body }) => changeAsk(ctx, params.id, body),
-    reply: (ctx, { params }) => viewAsk(ctx, params.id, 'evenIfGone'),
+    reply: (ctx, { params }) => viewOwnAsk(ctx, params.id),
   });
   routes.writeTogether('POST /asks/:id/close', {
     plan: (ctx, { params, body }) => planClose(ctx, params.id, body),
     actOnAll: closeAsks,
     clashes: (one, other) => one.id === other.id,
-    reply: (ctx, { params }) => viewAsk(ctx, params.id, 'evenIfGone'),
+    reply: (ctx, { params }) => viewOwnAsk(ctx, params.id),
   });
   routes.write('DELETE /asks/:id', { act: (ctx, { params }) => deleteOwnAsk(ctx, params.id), reply: done });
 }
@@ -40,8 +43,10 @@ export function referralRoutes(routes: Routes): void {
   routes.read('GET /asks/:id/referrals', listReferralsOnAsk);
   routes.read('GET /me/referrals', listMyReferrals);
   routes.read('GET /referrals/:id', (ctx, { params }) => viewReferralOnAsk(ctx, params.id));
-  routes.write('POST /asks/:id/referrals', {
-    act: (ctx, { params, body }) => refer(ctx, params.id, body),
+  routes.writeTogether('POST /asks/:id/referrals', {
+    plan: (ctx, { params, body }) => planReferral(ctx, params.id, body),
+    actOnAll: referAll,
+    clashes: countEachOther,
     reply: (ctx, _input, id) => viewReferral(ctx, id),
   });
   routes.write('POST /referrals/:id/accept', { act: (ctx, { params }) => acceptReferral(ctx, params.id), reply });

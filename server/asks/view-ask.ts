@@ -3,7 +3,7 @@ import type { Served } from '@vouch/contract/api/call';
 import { ASK_LIMITS } from '@vouch/contract/rules/asks';
 import type { AskAction } from '@vouch/contract/rules/asks-states';
 import type { UserContext } from '../platform/context';
-import { readAsk } from './ask-cards';
+import { type ReadAsk, readAsk, readOwnAsk } from './ask-cards';
 import { readReferralOfCaller, readReferralsOnAsk } from './read-referrals';
 import type { AskRow } from './tables';
 import { askActionsOf } from './transitions';
@@ -27,8 +27,7 @@ function timelineOf(ask: AskRow, isOwner: boolean): ServedEvent[] {
   ].sort((one, other) => one.at.getTime() - other.at.getTime());
 }
 
-export async function viewAsk(ctx: UserContext, id: string, reach?: 'evenIfGone'): Promise<Served<typeof Ask>> {
-  const { ask, card, payRecord } = await readAsk(ctx, id, reach);
+async function detail(ctx: UserContext, { ask, card, payRecord }: ReadAsk): Promise<Served<typeof Ask>> {
   const page = await readReferralsOnAsk(ctx, ask);
   const served = await viewReferrals(ctx, [...page.items, ...(await readReferralOfCaller(ctx, ask))]);
   const referrals = served.slice(0, page.items.length);
@@ -39,12 +38,21 @@ export async function viewAsk(ctx: UserContext, id: string, reach?: 'evenIfGone'
   };
   const canAct = ctx.user.status === 'active' && card.author.status === 'active';
   return {
-    ...card,
     payRecord,
     referrals,
     referralsCursor: page.nextCursor,
     referralOfMe: served[referrals.length] ?? null,
     timeline: timelineOf(ask, ask.ownerId === ctx.user.id),
     actions: askActionsOf(ctx, ask).filter((action) => canAct && !isBarred[action]),
+    ...card,
   };
+}
+
+export async function viewAsk(ctx: UserContext, id: string): Promise<Served<typeof Ask>> {
+  return detail(ctx, await readAsk(ctx, id));
+}
+
+/** The reply to the owner's write, whose replay must not turn into a refusal once the Ask is deleted. */
+export async function viewOwnAsk(ctx: UserContext, id: string): Promise<Served<typeof Ask>> {
+  return detail(ctx, await readOwnAsk(ctx, id));
 }

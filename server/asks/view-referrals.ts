@@ -75,8 +75,20 @@ function toReferral(
   const isHidden = referrer.status === 'deleted' || referee?.status === 'deleted';
   const details = isHidden ? NO_DETAILS : detailsFor(ctx, role, referral);
   return {
-    ...{ id, askId, role, referrerId, referrer, refereeUserId, referee, answer, status, rejection },
-    ...{ createdAt, acceptedAt, settledAt, erasedAt },
+    id,
+    askId,
+    role,
+    referrerId,
+    referrer,
+    refereeUserId,
+    referee,
+    answer,
+    status,
+    rejection,
+    createdAt,
+    acceptedAt,
+    settledAt,
+    erasedAt,
     ...details,
     contactLabel: details.refereeContact ? labelContact(details.refereeContact) : '',
     ...(person(ask.ownerId).status === 'deleted' && { rejectionReason: null }),

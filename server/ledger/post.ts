@@ -2,8 +2,7 @@ import { formatCoins } from '@vouch/contract/rules/coins';
 import type { TransferReason } from '@vouch/contract/rules/transfers';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
-import { faultOf } from '../platform/database/errors';
-import { preparedSql } from '../platform/database/queries';
+import { defineWrite, runWrites, type Write } from '../platform/database/writes';
 import { newId } from '../platform/ids';
 import { conflict } from '../platform/refusal';
 import type { ledgerAccounts } from './tables';
@@ -29,27 +28,27 @@ export interface Posting {
 
 const NOT_ENOUGH_COINS = 'VC001';
 
-const callPosting = preparedSql(
-  sql`select ledger_post(${sql.placeholder('posting')}::text::jsonb, ${sql.placeholder('now')})`,
-);
-
-/**
- * The one way that coins move. Put all of a transaction's transfers in one posting, which then cannot deadlock.
- * Refuses with `not_enough_coins` when a wallet is short.
- */
-export async function post(ctx: Context, posting: Posting): Promise<void> {
-  const transfers = posting.transfers
-    .filter(({ coins }) => coins !== 0)
-    .map((transfer) => ({ ...transfer, id: newId() }));
-  try {
-    await callPosting(ctx, { posting: JSON.stringify({ ...posting, transfers }), now: ctx.now });
-  } catch (error) {
-    const { code, detail = '' } = faultOf(error);
-    if (code !== NOT_ENOUGH_COINS) throw error;
+const callPosting = defineWrite<Posting>(
+  (posting, now) => sql`select ledger_post(${posting}, ${now})`,
+  ({ code, detail = '' }) => {
+    if (code !== NOT_ENOUGH_COINS) return undefined;
     const [availableCoins = 0, neededCoins = 0] = detail.split(' ').map(Number);
-    throw conflict(
+    return conflict(
       'not_enough_coins',
       `That needs ${formatCoins(neededCoins)}, and you have ${formatCoins(availableCoins)} available.`,
     );
-  }
+  },
+);
+
+/**
+ * The one way that coins move. Put all of a transaction's transfers in one posting, which then cannot deadlock, and
+ * put it last, because its accounts stay locked until the commit. Refuses with `not_enough_coins` when a wallet is short.
+ */
+export function postingWrite({ opens, transfers, ends }: Posting): Write {
+  const numbered = transfers.filter(({ coins }) => coins !== 0).map((transfer) => ({ id: newId(), ...transfer }));
+  return callPosting({ opens, transfers: numbered, ends });
+}
+
+export function post(ctx: Context, posting: Posting): Promise<void> {
+  return runWrites(ctx, [postingWrite(posting)]);
 }

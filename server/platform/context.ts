@@ -47,5 +47,5 @@ export interface UserContext extends Context {
 }
 
 export function contextOf(services: Services): Context {
-  return { ...services, db: services.database.db, now: services.clock.now() };
+  return { db: services.database.db, now: services.clock.now(), ...services };
 }

@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
-import { preparedSql } from '../platform/database/queries';
+import { defineWrite, runWrites, type Write } from '../platform/database/writes';
 import { newId } from '../platform/ids';
 import { posts, postTopics } from './tables';
 import type { PostRow } from './visibility';
@@ -8,20 +8,33 @@ import type { PostRow } from './visibility';
 type NewPost = Pick<PostRow, 'authorId' | 'kind' | 'feed' | 'text' | 'topics'> &
   Partial<Pick<PostRow, 'media' | 'groupId'>>;
 
-const value = sql.placeholder;
+type Identified = NewPost & Pick<PostRow, 'id' | 'createdAt'>;
 
-const insertWithTopics = preparedSql(sql`
-  with post as (
+const insertPosts = defineWrite<Identified[]>(
+  (rows) => sql`
     insert into posts (id, author_id, kind, feed, text, topics, media, group_id, created_at)
-    values (${value('id')}, ${value('authorId')}, ${value('kind')}, ${value('feed')}, ${value('text')},
-      ${value('topics')}::text[], ${value('media')}::text::jsonb, ${value('groupId')}, ${value('now')})
-    returning id, feed, topics)
-  insert into post_topics (feed, topic, post_id) select feed, unnest(topics), id from post`);
+    select id, "authorId", kind, feed, text, topics, coalesce(media, '[]'), "groupId", "createdAt"
+    from jsonb_to_recordset(${rows}) as post (
+      id uuid, "authorId" uuid, kind text, feed text, text text, topics text[], media jsonb, "groupId" uuid, "createdAt" timestamptz)
+    returning 1`,
+);
 
-/** Publishes a post of any kind, and gives its id. The caller has checked what is in it. */
-export async function insertPost(ctx: Context, { media = [], groupId = null, ...post }: NewPost): Promise<string> {
+const insertTopics = defineWrite<(typeof postTopics.$inferInsert)[]>(
+  (rows) => sql`
+    insert into post_topics (feed, topic, post_id)
+    select * from jsonb_to_recordset(${rows}) as tagged (feed text, topic text, "postId" uuid) returning 1`,
+);
+
+/** Publishes posts of any kind. The caller has checked what is in them. */
+export function postWrites(newPosts: Identified[]): Write[] {
+  const topics = newPosts.flatMap(({ id, feed, topics }) => topics.map((topic) => ({ feed, topic, postId: id })));
+  return [insertPosts(newPosts), insertTopics(topics)];
+}
+
+/** Gives the post's id. */
+export async function insertPost(ctx: Context, post: NewPost): Promise<string> {
   const id = newId();
-  await insertWithTopics(ctx, { ...post, id, groupId, media: JSON.stringify(media), now: ctx.now });
+  await runWrites(ctx, postWrites([{ id, createdAt: ctx.now, ...post }]));
   return id;
 }
 

@@ -1,8 +1,9 @@
 import type { BodyOf } from '@vouch/contract/api';
 import { requireStatus } from '../accounts/people';
-import { type Notice, notify } from '../activity/notify';
-import { post } from '../ledger/post';
+import { activityWrite, type Notice } from '../activity/notify';
+import { postingWrite, type Transfer } from '../ledger/post';
 import type { Context, UserContext } from '../platform/context';
+import type { Write } from '../platform/database/writes';
 import { newId } from '../platform/ids';
 import { conflict, invalid } from '../platform/refusal';
 import { checkConfirmation, requireConfirmation } from './pin/confirmation';
@@ -15,12 +16,10 @@ interface Send {
   coins: number;
 }
 
-export async function planSend(
-  ctx: UserContext,
-  { toUserId, coins, ...proof }: BodyOf<'POST /wallet/send'>,
-): Promise<Send> {
+export async function planSend(ctx: UserContext, body: BodyOf<'POST /wallet/send'>): Promise<Send> {
+  const { toUserId, coins } = body;
   if (toUserId === ctx.user.id) throw invalid('own_account', 'You cannot send coins to yourself.', 'toUserId');
-  const [status, confirmation] = await Promise.all([requireStatus(ctx, toUserId), checkConfirmation(ctx, proof)]);
+  const [confirmation, status] = await Promise.all([checkConfirmation(ctx, body), requireStatus(ctx, toUserId)]);
   if (status === 'frozen')
     throw conflict('recipient_frozen', 'That account cannot receive coins just now.', 'toUserId');
   requireConfirmation(confirmation);
@@ -32,7 +31,7 @@ export function passCoinsOn(one: Send, other: Send): boolean {
   return one.to === other.from || one.from === other.to;
 }
 
-export async function sendCoins(ctx: Context, sends: Send[]): Promise<void> {
+export function sendWrites(ctx: Context, sends: Send[]): Write[] {
   const notices = sends.map(({ from, to, coins }): Notice => ({
     userId: to,
     actorId: from,
@@ -40,7 +39,6 @@ export async function sendCoins(ctx: Context, sends: Send[]): Promise<void> {
     subjectType: 'wallet',
     subjectId: to,
   }));
-  await notify(ctx, notices);
-  // Last, because the wallets stay locked from here to the commit.
-  await post(ctx, { transfers: sends.map(({ id, ...send }) => ({ ...send, reason: 'send', refId: id })) });
+  const transfers = sends.map(({ id, from, to, coins }): Transfer => ({ from, to, coins, reason: 'send', refId: id }));
+  return [activityWrite(notices), postingWrite({ transfers })];
 }

@@ -1,10 +1,12 @@
-import { type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from './database';
-import { preparedSql } from './queries';
 
-const MAX_BATCH_ITEMS = 100;
-/** A batch that waits on a lock holds up the next for no longer than this. */
+export const MAX_BATCH_ITEMS = 100;
+/** A trip to the database costs about as much as this many items in it, so a busy server lets a smaller batch fill. */
+const WORTHWHILE_ITEMS = 4;
+/** It fills until this many other batches have ended, at most. */
+const MAX_TURNS_SAT_OUT = 2;
+/** A batch that waits on a lock holds up others for no longer than this. */
 const OVERTAKE_AFTER_MS = 25;
 
 interface Waiter<Item, Result> {
@@ -14,82 +16,114 @@ interface Waiter<Item, Result> {
   reject(error: unknown): void;
 }
 
-interface Line<Item, Result> {
-  waiters: Waiter<Item, Result>[];
-  isMoving: boolean;
+/** What all the lines of one database handle share. */
+interface Traffic {
+  itemsUnderWay: number;
+  fillingLines: Set<{ sitOutTurn(): void }>;
 }
+
+type Run<Item, Result> = (ctx: Context, items: Item[]) => Promise<Result[]>;
+type Clashes<Item> = (one: Item, other: Item) => boolean;
+
+/** The calls of one kind that wait for the database. It sends one batch of them at a time. */
+class Line<Item, Result> {
+  private waiters: Waiter<Item, Result>[] = [];
+  private isMoving = false;
+  private turnsSatOut = 0;
+
+  constructor(
+    private readonly run: Run<Item, Result>,
+    private readonly clashes: Clashes<Item>,
+    private readonly traffic: Traffic,
+  ) {}
+
+  join(waiter: Waiter<Item, Result>): void {
+    this.waiters.push(waiter);
+    this.moveSoon();
+  }
+
+  sitOutTurn(): void {
+    this.turnsSatOut += 1;
+    this.moveSoon();
+  }
+
+  /** After this turn of the event loop, which may bring more calls. */
+  private moveSoon(): void {
+    if (this.isMoving || this.waiters.length === 0) return;
+    this.isMoving = true;
+    setImmediate(() => this.move());
+  }
+
+  private move(): void {
+    const { traffic } = this;
+    const isSmall = this.waiters.length < WORTHWHILE_ITEMS && traffic.itemsUnderWay >= WORTHWHILE_ITEMS;
+    if (isSmall && this.turnsSatOut < MAX_TURNS_SAT_OUT) {
+      this.isMoving = false;
+      traffic.fillingLines.add(this);
+    } else {
+      this.turnsSatOut = 0;
+      traffic.fillingLines.delete(this);
+      void this.serve(this.takeBatch());
+    }
+  }
+
+  private takeBatch(): Waiter<Item, Result>[] {
+    const batch: Waiter<Item, Result>[] = [];
+    this.waiters = this.waiters.filter((waiter) => {
+      const fits = batch.length < MAX_BATCH_ITEMS && !batch.some(({ item }) => this.clashes(item, waiter.item));
+      return !(fits && batch.push(waiter));
+    });
+    return batch;
+  }
+
+  private async serve(batch: Waiter<Item, Result>[]): Promise<void> {
+    const { traffic } = this;
+    let hasMovedOn = false;
+    const moveOn = (): void => {
+      if (hasMovedOn) return;
+      hasMovedOn = true;
+      this.isMoving = false;
+      traffic.itemsUnderWay -= batch.length;
+      this.moveSoon();
+      for (const line of traffic.fillingLines) line.sitOutTurn();
+    };
+    traffic.itemsUnderWay += batch.length;
+    const overtaking = setTimeout(moveOn, OVERTAKE_AFTER_MS);
+    try {
+      const newest = batch.at(-1) as Waiter<Item, Result>;
+      const results = await this.run(
+        newest.ctx,
+        batch.map(({ item }) => item),
+      );
+      batch.forEach(({ resolve }, index) => resolve(results[index] as Result));
+    } catch (error) {
+      batch.forEach(({ reject }) => reject(error));
+    }
+    clearTimeout(overtaking);
+    moveOn();
+  }
+}
+
+// A transaction has a handle of its own, so its calls never share a batch with anyone else's, or wait for one.
+const traffics = new WeakMap<Db, Traffic>();
 
 /**
  * Serves the calls that arrive together, or while an earlier batch is under way, with one trip to the database.
- * A call that arrives alone waits for nothing. `run` gives a result for each item, in their order.
+ * A call to a quiet server waits for nothing. `run` gives a result for each item, in their order.
  * An item that `clashes` with one in the batch is left for the next.
  */
 export function batched<Item, Result>(
-  run: (ctx: Context, items: Item[]) => Promise<Result[]>,
-  clashes: (one: Item, other: Item) => boolean = () => false,
+  run: Run<Item, Result>,
+  clashes: Clashes<Item> = () => false,
 ): (ctx: Context, item: Item) => Promise<Result> {
-  // A transaction has a handle of its own, so its calls never share a batch with anyone else's.
   const lines = new WeakMap<Db, Line<Item, Result>>();
-
-  function move(line: Line<Item, Result>): void {
-    const batch: Waiter<Item, Result>[] = [];
-    line.waiters = line.waiters.filter((waiter) => {
-      const fits = batch.length < MAX_BATCH_ITEMS && !batch.some(({ item }) => clashes(item, waiter.item));
-      return !(fits && batch.push(waiter));
-    });
-    const newest = batch.at(-1);
-    line.isMoving = newest !== undefined;
-    if (!newest) return;
-
-    let hasMovedOn = false;
-    function moveOn(): void {
-      clearTimeout(overtaking);
-      if (!hasMovedOn) setImmediate(move, line);
-      hasMovedOn = true;
-    }
-    const overtaking = setTimeout(moveOn, OVERTAKE_AFTER_MS);
-    const items = batch.map(({ item }) => item);
-    void run(newest.ctx, items)
-      .then(
-        (results) => batch.forEach(({ resolve }, index) => resolve(results[index] as Result)),
-        (error: unknown) => batch.forEach(({ reject }) => reject(error)),
-      )
-      .finally(moveOn);
+  function openLine(db: Db): Line<Item, Result> {
+    const traffic = traffics.get(db) ?? { itemsUnderWay: 0, fillingLines: new Set() };
+    const line = new Line(run, clashes, traffic);
+    traffics.set(db, traffic);
+    lines.set(db, line);
+    return line;
   }
-
   return (ctx, item) =>
-    new Promise((resolve, reject) => {
-      const line = lines.get(ctx.db) ?? { waiters: [], isMoving: false };
-      lines.set(ctx.db, line);
-      line.waiters.push({ ctx, item, resolve, reject });
-      if (!line.isMoving) setImmediate(move, line);
-      line.isMoving = true;
-    });
-}
-
-/** A batch's items as the table `asked`. `columns` gives the SQL types of their fields. */
-export function askedTable(columns: string): SQL {
-  return sql`jsonb_to_recordset(${sql.placeholder('asked')}::text::jsonb) as asked (position int, ${sql.raw(columns)})`;
-}
-
-/** A batched query that reads `askedTable` and gives at most one row for each item, with its `position`. */
-export function batchedSql<Item extends object, Row>(
-  query: SQL,
-  clashes?: (one: Item, other: Item) => boolean,
-): (ctx: Context, item: Item) => Promise<Row | undefined> {
-  const select = preparedSql<Row & { position: number }>(query);
-  return batched(async (ctx, items) => {
-    const rows: (Row | undefined)[] = [];
-    const asked = JSON.stringify(items.map((item, position) => ({ position, ...item })));
-    for (const row of await select(ctx, { asked })) rows[row.position] = row;
-    return rows;
-  }, clashes);
-}
-
-/** `batchedSql` for the common case: a query for one row, written as if for one item, which it knows as `asked`. */
-export function batchedLookup<Item extends object, Row>(
-  columns: string,
-  query: SQL,
-): (ctx: Context, item: Item) => Promise<Row | undefined> {
-  return batchedSql(sql`select position, found.* from ${askedTable(columns)}, lateral (${query} limit 1) as found`);
+    new Promise((resolve, reject) => (lines.get(ctx.db) ?? openLine(ctx.db)).join({ ctx, item, resolve, reject }));
 }

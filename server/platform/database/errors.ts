@@ -1,4 +1,4 @@
-interface DatabaseFault {
+export interface DatabaseFault {
   /** The SQLSTATE. */
   code?: string;
   constraint?: string;
@@ -12,6 +12,15 @@ export const NUL_IN_TEXT = '22021';
 export function faultOf(error: unknown): DatabaseFault {
   if (!(error instanceof Error)) return {};
   return 'severity' in error ? (error as DatabaseFault) : faultOf(error.cause);
+}
+
+/** The classes of SQLSTATE for trouble with the connection or the server, such as a shutdown, rather than with a statement. */
+const OUTAGE = /^(08|25P03|5[378]|XX)/;
+
+/** Whether the database turned a statement down. After any other failure, it may have committed. */
+export function wasRolledBack(error: unknown): boolean {
+  const { code } = faultOf(error);
+  return code !== undefined && !OUTAGE.test(code);
 }
 
 /** For `.catch`: turns the breach of one constraint into a refusal, and lets other errors through. */

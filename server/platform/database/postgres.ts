@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Log } from '../log';
 import { OperatorError } from '../operator-error';
 import { BIGINT_TYPE, type Database, type Db, DRIZZLE_OPTIONS, NUMERIC_TYPE } from './database';
+import { wasRolledBack } from './errors';
 
 pg.types.setTypeParser(BIGINT_TYPE, Number);
 pg.types.setTypeParser(NUMERIC_TYPE, Number);
@@ -34,8 +35,21 @@ export async function openPostgres(url: string, connections: number, log: Log): 
     return handle;
   }
 
+  // The pool's own `query` closes the connection after any error, and a refusal is one.
+  async function query(config: pg.QueryConfig, values?: unknown[]): Promise<pg.QueryResult> {
+    const client = await pool.connect();
+    try {
+      const result = await client.query(Object.create(config), values);
+      client.release();
+      return result;
+    } catch (error) {
+      client.release(!wasRolledBack(error));
+      throw error;
+    }
+  }
+
   return {
-    db: drizzle(pool, DRIZZLE_OPTIONS),
+    db: drizzle({ client: { query } as pg.Pool, ...DRIZZLE_OPTIONS }),
     async transaction(work) {
       const client = await pool.connect();
       let isBroken = false;

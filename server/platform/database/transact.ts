@@ -12,7 +12,7 @@ export async function transact<Ctx extends Context, Result>(
   for (let attempt = 1; ; attempt += 1) {
     const afterCommit: (() => void)[] = [];
     try {
-      const result = await ctx.database.transaction((db) => work({ ...ctx, db, afterCommit }));
+      const result = await ctx.database.transaction((db) => work(Object.assign({}, ctx, { db, afterCommit })));
       afterCommit.forEach((callback) => callback());
       return result;
     } catch (error) {

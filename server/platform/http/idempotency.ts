@@ -1,8 +1,9 @@
-import { DAY_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
+import { DAY_SECONDS } from '@vouch/contract/rules/time';
 import { and, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Context, UserContext } from '../context';
-import { prepared, preparedSql } from '../database/queries';
+import { prepared } from '../database/queries';
+import { defineWrite, type Write } from '../database/writes';
 import { invalid, Refusal } from '../refusal';
 import { idempotencyKeys } from '../tables';
 
@@ -52,16 +53,17 @@ export function isKeyUsed(userId: SQL, key: SQL): SQL {
 }
 
 // In the order of ids, so that two batches with the same keys cannot deadlock.
-const insertKeys = preparedSql(sql`
-  insert into idempotency_keys (id, fingerprint, result_id, expires_at)
-  select *, ${sql.placeholder('expiresAt')}
-  from jsonb_to_recordset(${sql.placeholder('results')}::text::jsonb) as result (id text, fingerprint text, "resultId" text)
-  order by id`);
+const insertKeys = defineWrite<(IdempotencyKey & { resultId: string })[]>(
+  (results, now) => sql`
+    insert into idempotency_keys (id, fingerprint, result_id, expires_at)
+    select *, ${now} + ${sql.raw(`interval '${KEY_LIFE_SECONDS} seconds'`)}
+    from jsonb_to_recordset(${results}) as result (id text collate "C", fingerprint text, "resultId" text)
+    order by id returning 1`,
+);
 
-/** Throws when a twin of a request got there first, which rolls the transaction back. */
-export async function storeResults(ctx: Context, results: (IdempotencyKey & { resultId: string })[]): Promise<void> {
-  if (results.length === 0) return;
-  await insertKeys(ctx, { results: JSON.stringify(results), expiresAt: secondsAfter(ctx.now, KEY_LIFE_SECONDS) });
+/** Fails when a twin of a request got there first, which undoes the request's effect. */
+export function keysWrite(results: { key?: IdempotencyKey; resultId: string }[]): Write {
+  return insertKeys(results.flatMap(({ key, resultId }) => (key ? { resultId, ...key } : [])));
 }
 
 /** Runs `act` unless the request's key has a result already, and gives the one result that the key ever has. */

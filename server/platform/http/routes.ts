@@ -4,8 +4,9 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods } from 
 import type { Readable } from 'node:stream';
 import { type Context, contextOf, type Services, type UserContext } from '../context';
 import { transact } from '../database/transact';
+import { runWrites } from '../database/writes';
 import { type FindCaller, identify, requireAccess } from './access';
-import { actOnce, storeResults } from './idempotency';
+import { actOnce, keysWrite } from './idempotency';
 import { schemaOfCall } from './schema-of-call';
 import { type SharedCommit, shareCommits } from './shared-commit';
 
@@ -20,10 +21,11 @@ export interface Write<Name extends CallName, Prepared> {
   reply(ctx: UserContext, input: Input<Name>, resultId: string): Promise<OutputOf<Name>>;
 }
 
-interface SharedWrite<Name extends CallName, Plan> extends SharedCommit<Plan>, Pick<Write<Name, never>, 'reply'> {
-  /** Checks one request, outside any transaction, and says what is to be done. The plan's id is the result's. */
-  plan(ctx: UserContext, input: Input<Name>): Promise<Plan>;
-}
+type SharedWrite<Name extends CallName, Plan> = SharedCommit<Plan> &
+  Pick<Write<Name, never>, 'reply'> & {
+    /** Checks one request, outside any transaction, and says what is to be done. The plan's id is the result's. */
+    plan(ctx: UserContext, input: Input<Name>): Plan | Promise<Plan>;
+  };
 
 export interface Download {
   fileName: string;
@@ -75,7 +77,7 @@ export class Routes {
         const prepared = (await write.prepare?.(ctx, input)) as Prepared;
         return transact(ctx, async (inside) => {
           const madeId = (await write.act(inside, input, prepared)) ?? '';
-          await storeResults(inside, key ? [{ ...key, resultId: madeId }] : []);
+          await runWrites(inside, [keysWrite([{ key, resultId: madeId }])]);
           return madeId;
         });
       });
@@ -105,6 +107,7 @@ export class Routes {
       method,
       url,
       schema: schemaOfCall(url, call),
+      config: { isCall: true },
       // Before the body is read, so that a stranger cannot make the server take one in.
       onRequest: async (request) => {
         if (isPublic) return;
@@ -114,9 +117,7 @@ export class Routes {
         request.setDecorator('caller', caller);
       },
       handler: (request, reply) => {
-        const ctx: UserContext = Object.assign(contextOf(this.services), {
-          user: request.getDecorator<UserContext['user']>('caller'),
-        });
+        const ctx: UserContext = { user: request.getDecorator('caller'), ...contextOf(this.services) };
         const { params, query, body } = request;
         return handle(ctx, { params, query, body, request } as Input<Name>, reply);
       },

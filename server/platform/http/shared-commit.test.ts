@@ -1,27 +1,31 @@
 import { expect, it } from 'vitest';
-import { postAsk, refer } from '../../asks/testing';
+import { activityOf, PLUMBER, postAsk, readAsk, refer } from '../../asks/testing';
 import { serverForFile } from '../../testing/server';
+import { POSTGRES_URL } from '../../testing/storage';
+import { uploadImage } from '../../posts/testing';
 import { balanceOf } from '../../wallet/testing';
 
 const vouch = await serverForFile();
 
 /** Hands the server all of the requests in one turn of its event loop, so that they are sure to share batches. */
-async function atOnce(requests: [user: any, url: string, payload: object][]) {
-  const replies = await Promise.all(
+function repliesTo(requests: [user: any, url: string, payload: object][]) {
+  return Promise.all(
     requests.map(([user, url, payload]) =>
       vouch.server.app.inject({ method: 'POST', url, payload, headers: { authorization: `Bearer ${user.token}` } }),
     ),
   );
-  return replies.map(({ statusCode }) => statusCode);
 }
+const atOnce = async (requests) => (await repliesTo(requests)).map(({ statusCode }) => statusCode);
+const signUpMany = (count, coins = 0) => Promise.all(Array.from({ length: count }, () => vouch.signUp({ coins })));
+const countTransactions = async (table, column, ids) =>
+  (await vouch.query(`select count(distinct xmin::text) from ${table} where ${column} in ('${ids.join("','")}')`))[0]
+    .count;
 const send = (from, to, coins): [any, string, object] => [from, '/wallet/send', { toUserId: to.id, coins }];
 
 it('gives sends that arrive together one transaction', async () => {
   const [payer, payee] = [await vouch.signUp({ coins: 100 }), await vouch.signUp()];
   expect(await atOnce([1, 2, 3, 4].map((coins) => send(payer, payee, coins)))).toEqual([200, 200, 200, 200]);
-  expect(
-    await vouch.query(`select count(distinct xmin::text) from ledger_transfers where to_id = '${payee.id}'`),
-  ).toEqual([{ count: 1 }]);
+  expect(await countTransactions('ledger_transfers', 'to_id', [payee.id])).toBe(1);
   expect(await balanceOf(payee)).toBe(10);
 });
 
@@ -39,6 +43,119 @@ it('refuses only the send that cannot be afforded, and tells nobody of it', asyn
 it('does not let two empty wallets pay each other', async () => {
   const [ana, bo] = [await vouch.signUp(), await vouch.signUp()];
   expect(await atOnce([send(ana, bo, 50), send(bo, ana, 50)])).toEqual([409, 409]);
+});
+
+it.runIf(POSTGRES_URL)('keeps its database connection through refusals', async () => {
+  const [payer, payee] = await signUpMany(2);
+  const connections = async () =>
+    (await vouch.query('select pid from pg_stat_activity where datname = current_database() and client_port > 0')).map(
+      ({ pid }) => pid,
+    );
+  const before = await connections();
+  for (const coins of [1, 2, 3]) expect(await atOnce([send(payer, payee, coins)])).toEqual([409]);
+  expect(await connections()).toEqual(expect.arrayContaining(before));
+});
+
+const ask = (owner, fields): [any, string, object] => [
+  owner,
+  '/asks',
+  { text: `Ask of ${owner.id}`, feed: 'social', category: 'Food', ...fields },
+];
+
+it('gives Asks that arrive together one transaction, and each its own owner, photo and escrow', async () => {
+  const owners = await signUpMany(4, 100);
+  const photos = await Promise.all(owners.map((owner) => uploadImage(owner)));
+  const replies = await repliesTo(
+    owners.map((owner, index) => ask(owner, { rewardCoins: index * 10, mediaUrls: [photos[index]] })),
+  );
+  const asks = replies.map((reply) => reply.json());
+  expect(asks).toMatchObject(
+    owners.map(({ id }, index) => ({ ownerId: id, text: `Ask of ${id}`, rewardCoins: index * 10 })),
+  );
+  expect(
+    await countTransactions(
+      'asks',
+      'id',
+      asks.map(({ id }) => id),
+    ),
+  ).toBe(1);
+  expect(await Promise.all(owners.map(balanceOf))).toEqual([100, 90, 80, 70]);
+  for (const [index, { id }] of asks.entries()) {
+    expect((await owners[0].call('GET /posts/:id', { params: { id } })).mediaUrls).toEqual([photos[index]]);
+  }
+});
+
+it('refuses only the Asks that cannot be afforded or that borrow a photo', async () => {
+  const [ana, bo, cy] = await signUpMany(3, 100);
+  const mediaUrls = [await uploadImage(cy)];
+  const requests = [
+    ask(ana, { rewardCoins: 60 }),
+    ask(ana, { rewardCoins: 60 }),
+    ask(bo, { rewardCoins: 1, mediaUrls }),
+    ask(bo, { rewardCoins: 101 }),
+    ask(cy, { rewardCoins: 100, mediaUrls }),
+  ];
+  const statuses = await atOnce(requests);
+  expect([statuses.slice(0, 2).sort(), ...statuses.slice(2)]).toEqual([[200, 409], 400, 409, 200]);
+  expect(await Promise.all([ana, bo, cy].map(balanceOf))).toEqual([40, 100, 0]);
+});
+
+const referral = (referrer, { id }, body: object = PLUMBER): [any, string, object] => [
+  referrer,
+  `/asks/${id}/referrals`,
+  body,
+];
+
+it('counts and groups referrals that arrive together as it would one by one', async () => {
+  const [owner, member, ...referrers] = await signUpMany(7);
+  const [first, second] = [await postAsk(owner, { rewardCoins: 0 }), await postAsk(owner, { rewardCoins: 0 })];
+  const replies = await repliesTo([
+    referral(referrers[0], first),
+    referral(referrers[1], first, { refereeUserId: member.id }),
+    referral(referrers[2], second),
+    referral(referrers[3], first),
+    referral(referrers[4], first, { refereeUserId: member.id }),
+  ]);
+  const made = replies.map((reply) => reply.json());
+  expect(made).toMatchObject(referrers.map(({ id }) => ({ referrerId: id, role: 'referrer' })));
+  expect(
+    await countTransactions(
+      'referrals',
+      'id',
+      made.map(({ id }) => id),
+    ),
+  ).toBe(2);
+
+  const [one, other] = await Promise.all([readAsk(owner, first), readAsk(owner, second)]);
+  expect([one.referralCount, other.referralCount]).toEqual([4, 1]);
+  expect(one.referrals.map(({ id, duplicate }) => [id, duplicate.groupId])).toEqual(
+    [
+      [0, 0],
+      [3, 0],
+      [1, 1],
+      [4, 1],
+    ].map((pair) => pair.map((index) => made[index].id)),
+  );
+  expect(other.referrals).toMatchObject([{ id: made[2].id, duplicate: null }]);
+  expect(await activityOf(owner)).toHaveLength(5);
+  expect(await activityOf(member)).toHaveLength(2);
+});
+
+it('judges each of the referrals that arrive together by its own referrer', async () => {
+  const [owner, blocked, welcome, shy, other] = await signUpMany(5);
+  const posted = await postAsk(owner, { rewardCoins: 0 });
+  await owner.call('PUT /users/:id/block', { params: { id: blocked.id } });
+  await shy.call('PUT /users/:id/block', { params: { id: other.id } });
+  const outsider = (name) => ({ ...PLUMBER, refereeContact: `${name}@example.com` });
+  const requests = [
+    referral(blocked, posted, outsider('a')),
+    referral(owner, posted, outsider('b')),
+    referral(other, posted, { refereeUserId: shy.id }),
+    referral(welcome, posted, outsider('c')),
+  ];
+  expect(await atOnce(requests)).toEqual([404, 403, 404, 200]);
+  expect(await readAsk(owner, posted)).toMatchObject({ referralCount: 1, referrals: [{ referrerId: welcome.id }] });
+  expect(await other.call('GET /me')).toMatchObject({ referralsMade: 0 });
 });
 
 it.each([false, true])(

@@ -1,14 +1,25 @@
 import type { Context } from '../context';
 import { batched } from '../database/batches';
+import { wasRolledBack } from '../database/errors';
 import { transact } from '../database/transact';
-import { type IdempotencyKey, storeResults } from './idempotency';
+import { runWrites, type Write } from '../database/writes';
+import { Refusal } from '../refusal';
+import { type IdempotencyKey, keysWrite } from './idempotency';
 
-export interface SharedCommit<Plan> {
-  /** Carries out several plans in one transaction. If it throws, each is tried again on its own. */
-  actOnAll(ctx: Context, plans: Plan[]): Promise<void>;
+/** How several plans are carried out, all or none. If one of them is refused, each is tried again on its own. */
+export type SharedCommit<Plan> = {
   /** Whether doing two plans at once could differ from doing one after the other. */
   clashes(one: Plan, other: Plan): boolean;
-}
+} & (
+  | {
+      /** For plans that need to read nothing more. Their writes are one statement, which commits by itself. */
+      writesOf(ctx: Context, plans: Plan[]): Write[];
+    }
+  | {
+      /** Runs in a transaction, and gives the writes that are still to be made. */
+      actOnAll(ctx: Context, plans: Plan[]): Promise<Write[]>;
+    }
+);
 
 interface Job<Plan> {
   plan: Plan;
@@ -16,41 +27,33 @@ interface Job<Plan> {
 }
 
 /** Gives the way to commit a plan with its key. Each still succeeds or fails by itself, and answers only once it is on the disk. */
-export function shareCommits<Plan extends { id: string }>({
-  actOnAll,
-  clashes,
-}: SharedCommit<Plan>): (ctx: Context, plan: Plan, key?: IdempotencyKey) => Promise<string> {
-  async function act(ctx: Context, jobs: Job<Plan>[]): Promise<void> {
-    await storeResults(
-      ctx,
-      jobs.flatMap(({ plan, key }) => (key ? { ...key, resultId: plan.id } : [])),
-    );
-    await actOnAll(
-      ctx,
-      jobs.map(({ plan }) => plan),
-    );
+export function shareCommits<Plan extends { id: string }>(
+  shared: SharedCommit<Plan>,
+): (ctx: Context, plan: Plan, key?: IdempotencyKey) => Promise<string> {
+  async function commit(ctx: Context, jobs: Job<Plan>[]): Promise<void> {
+    const plans = jobs.map(({ plan }) => plan);
+    const keys = keysWrite(jobs.map(({ plan, key }) => ({ key, resultId: plan.id })));
+    if ('writesOf' in shared) return runWrites(ctx, [keys, ...shared.writesOf(ctx, plans)]);
+    await transact(ctx, async (inside) => runWrites(inside, [keys, ...(await shared.actOnAll(inside, plans))]));
   }
 
   const tryTogether = batched<Job<Plan>, boolean>(
     async (ctx, jobs) => {
-      let isCommitting = false;
       try {
-        await transact(ctx, async (inside) => {
-          await act(inside, jobs);
-          isCommitting = true;
-        });
+        await commit(ctx, jobs);
+        return jobs.map(() => true);
       } catch (error) {
         // A commit whose answer was lost may have happened, so nothing of it may be tried again.
-        if (isCommitting || jobs.length === 1) throw error;
+        if (jobs.length === 1 || !(error instanceof Refusal || wasRolledBack(error))) throw error;
+        return jobs.map(() => false);
       }
-      return jobs.map(() => isCommitting);
     },
-    (one, other) => clashes(one.plan, other.plan),
+    (one, other) => shared.clashes(one.plan, other.plan),
   );
 
   return async (ctx, plan, key) => {
     const isDone = await tryTogether(ctx, { plan, key });
-    if (!isDone) await transact(ctx, (inside) => act(inside, [{ plan, key }]));
+    if (!isDone) await commit(ctx, [{ plan, key }]);
     return plan.id;
   };
 }

@@ -2,8 +2,9 @@ import { channelOf } from '@vouch/contract/rules/channels';
 import { DAY_SECONDS, HOUR_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { isAnyOf, isPickedBy, prepared, preparedSql } from '../database/queries';
+import { isAnyOf, isPickedBy, prepared } from '../database/queries';
 import { transact } from '../database/transact';
+import { defineWrite, runWrites, type Write } from '../database/writes';
 import { newId } from '../ids';
 import type { Sweep } from '../sweeps';
 import { outbox } from '../tables';
@@ -18,10 +19,12 @@ const DELIVERIES_AT_ONCE = 10;
 
 const value = sql.placeholder;
 
-const insertMessages = preparedSql(sql`
-  insert into outbox (id, contact_hash, sealed_message, next_attempt_at, expires_at)
-  select *, ${value('now')}, ${value('expiresAt')}
-  from jsonb_to_recordset(${value('rows')}::text::jsonb) as message (id uuid, hash text, sealed text)`);
+const insertMessages = defineWrite<{ id: string; hash: string; sealed: string; expiresAt: string }[]>(
+  (rows, now) => sql`
+    insert into outbox (id, contact_hash, sealed_message, expires_at, next_attempt_at)
+    select *, ${now} from jsonb_to_recordset(${rows}) as message (id uuid, hash text, sealed text, "expiresAt" timestamptz)
+    returning 1`,
+);
 
 const claimDue = prepared((db) => {
   const due = db
@@ -42,21 +45,22 @@ const claimDue = prepared((db) => {
 const deleteDelivered = prepared((db) => db.delete(outbox).where(isAnyOf(outbox.id, value('ids'))));
 
 /** Queues messages in the transaction of their cause. Delivery is tried until `lifeSeconds` have passed. */
-export async function sendMessages(
-  ctx: Context,
-  messages: Message[],
-  lifeSeconds = LONGEST_WAIT_SECONDS,
-): Promise<void> {
-  if (messages.length === 0) return;
-  await transact(ctx, async ({ db, secrets, now, afterCommit }) => {
-    const rows = messages.map((message) => ({
+export function messagesWrite(ctx: Context, messages: Message[], lifeSeconds = LONGEST_WAIT_SECONDS): Write {
+  const expiresAt = secondsAfter(ctx.now, lifeSeconds).toISOString();
+  if (messages.length > 0) ctx.afterCommit?.push(() => ctx.wake(deliverySweep.name));
+  return insertMessages(
+    messages.map((message) => ({
       id: newId(),
-      hash: secrets.digest('outbox', message.to),
-      sealed: secrets.seal(JSON.stringify(message)),
-    }));
-    await insertMessages({ db }, { rows: JSON.stringify(rows), now, expiresAt: secondsAfter(now, lifeSeconds) });
-    afterCommit?.push(() => ctx.wake(deliverySweep.name));
-  });
+      hash: ctx.secrets.digest('outbox', message.to),
+      sealed: ctx.secrets.seal(JSON.stringify(message)),
+      expiresAt,
+    })),
+  );
+}
+
+export async function sendMessages(ctx: Context, messages: Message[], lifeSeconds?: number): Promise<void> {
+  if (messages.length === 0) return;
+  await transact(ctx, (inside) => runWrites(inside, [messagesWrite(inside, messages, lifeSeconds)]));
 }
 
 export async function dropMessagesTo(ctx: Context, contact: string): Promise<void> {

@@ -2,7 +2,8 @@ import { countOf } from '@vouch/contract/rules/text';
 import { PIN_LIMITS } from '@vouch/contract/rules/wallet';
 import { sql } from 'drizzle-orm';
 import type { UserContext } from '../../platform/context';
-import { askedTable, batchedSql } from '../../platform/database/batches';
+import { askedTable, batchedRows } from '../../platform/database/lookups';
+import { preparedSql } from '../../platform/database/queries';
 import { transact } from '../../platform/database/transact';
 import { forbidden, type Refusal, tooSoon } from '../../platform/refusal';
 import { sendSecurityNotice } from './security-notice';
@@ -21,6 +22,7 @@ export interface Confirmation {
 }
 
 interface Attempt {
+  position: number;
   isRight: boolean | null;
   isEnrolled: boolean;
   hasJustLocked: boolean;
@@ -36,25 +38,25 @@ export function hashProof(ctx: UserContext, kind: keyof Proof, proof: string): s
 
 interface Guess {
   userId: string;
-  pinHash: string | null;
-  secretHash: string | null;
-  now: Date;
+  pinHash?: string;
+  secretHash?: string;
 }
+
+const now = sql`${sql.placeholder('now')}::timestamptz`;
 
 // A right guess queues for the row as wrong ones do, or guesses sent side by side would all see a count of 0.
 // Locks alone change no data, so a batch that counts nothing need not wait for the disk.
-const attemptProof = batchedSql<Guess, Attempt>(
-  sql`
-  with asked as (select * from ${askedTable('"userId" uuid, "pinHash" text, "secretHash" text, now timestamptz')}),
+const judgeGuesses = preparedSql<Attempt>(sql`
+  with asked as (select * from ${askedTable('"userId" uuid, "pinHash" text, "secretHash" text')}),
   attempt as (
-    select pin.*, first, now, hash = "pinHash" as is_right, coalesce(locked_until > now, false) as was_locked,
+    select pin.*, first, hash = "pinHash" as is_right, coalesce(locked_until > ${now}, false) as was_locked,
       wrong_in_a_row + tries as if_wrong, wrong_in_a_row + tries >= ${PIN_LIMITS.wrongTriesBeforeLock} as is_last_try
-    from (select "userId", "pinHash", count(*) as tries, min(position) as first, max(now) as now from asked group by 1, 2 order by 1) as guess,
+    from (select "userId", "pinHash", count(*) as tries, min(position) as first from asked group by 1, 2 order by 1) as guess,
       lateral (select * from wallet_pins where user_id = "userId" for no key update) as pin
   ), counted as (
     update wallet_pins set
       wrong_in_a_row = case when is_right or is_last_try then 0 else if_wrong end,
-      locked_until = case when is_last_try and not is_right then now + make_interval(secs => ${PIN_LIMITS.lockSeconds}) end
+      locked_until = case when is_last_try and not is_right then ${now} + make_interval(secs => ${PIN_LIMITS.lockSeconds}) end
     from attempt
     where wallet_pins.user_id = attempt.user_id and not was_locked
       and (not is_right or (is_right and attempt.wrong_in_a_row > 0))
@@ -67,9 +69,12 @@ const attemptProof = batchedSql<Guess, Attempt>(
     case when was_locked then attempt.locked_until else counted.locked_until end as "lockedUntil",
     (select true from wallet_devices where user_id = "userId" and secret_hash = "secretHash" limit 1) is not null as "isEnrolled",
     case when not exists (select from counted) then set_config('synchronous_commit', 'off', true) end
-  from asked join attempt on user_id = "userId" left join counted using (user_id)`,
-  // One person's different guesses are judged one after the other.
-  (one, other) => one.userId === other.userId && one.pinHash !== other.pinHash,
+  from asked join attempt on user_id = "userId" left join counted using (user_id)`);
+
+// One person's different guesses are judged one after the other.
+const attemptProof = batchedRows(
+  judgeGuesses,
+  (one: Guess, other: Guess) => one.userId === other.userId && one.pinHash !== other.pinHash,
 );
 
 function complaintAbout(ctx: UserContext, attempt: Attempt, { pin, deviceSecret }: Proof): Refusal | undefined {
@@ -77,8 +82,9 @@ function complaintAbout(ctx: UserContext, attempt: Attempt, { pin, deviceSecret 
     return tooSoon('pin_locked', 'Too many wrong PINs were entered.', ctx.now, new Date(attempt.lockedUntil));
   }
   if (pin) {
+    if (attempt.isRight) return undefined;
     const triesLeft = countOf(PIN_LIMITS.wrongTriesBeforeLock - attempt.wrongInARow, 'try', 'tries');
-    return attempt.isRight ? undefined : forbidden('wrong_pin', `That PIN is wrong. ${triesLeft} left.`, 'pin');
+    return forbidden('wrong_pin', `That PIN is wrong. ${triesLeft} left.`, 'pin');
   }
   if (!deviceSecret) return forbidden('pin_needed', 'Enter your PIN to confirm this.', 'pin');
   return attempt.isEnrolled
@@ -92,11 +98,10 @@ function complaintAbout(ctx: UserContext, attempt: Attempt, { pin, deviceSecret 
  */
 export async function checkConfirmation(ctx: UserContext, proof: Proof): Promise<Confirmation> {
   if (ctx.afterCommit) throw new Error('A PIN must be checked outside a transaction');
-  const attempt = await attemptProof(ctx, {
+  const [attempt] = await attemptProof(ctx, {
     userId: ctx.user.id,
-    pinHash: proof.pin ? hashProof(ctx, 'pin', proof.pin) : null,
-    secretHash: proof.deviceSecret ? hashProof(ctx, 'deviceSecret', proof.deviceSecret) : null,
-    now: ctx.now,
+    pinHash: proof.pin && hashProof(ctx, 'pin', proof.pin),
+    secretHash: proof.deviceSecret && hashProof(ctx, 'deviceSecret', proof.deviceSecret),
   });
   if (!attempt) return { hasPin: false };
 
