@@ -4,7 +4,6 @@ import type { Served } from '@vouch/contract/api/call';
 import type { Deletion } from '@vouch/contract/api/privacy';
 import type { DeletionView } from '@vouch/contract/rules/privacy';
 import { and, asc, eq, gt, isNotNull, lte, type SQL, sql } from 'drizzle-orm';
-import { users } from '../accounts/tables';
 import { ledgerAccounts } from '../ledger/tables';
 import type { Context } from '../platform/context';
 import { onlyRow } from '../platform/database/queries';
@@ -24,23 +23,25 @@ function conditionOf(view: DeletionView, now: Date): SQL | undefined {
     due: and(isWaiting, gt(deletions.purgeAt, now)),
     overdue: and(isWaiting, lte(deletions.purgeAt, now)),
     done: isNotNull(deletions.erasedAt),
-    owed: isOwed,
+    // `is true` keeps it a filter on the walk by id, which stops at the end of the page.
+    owed: sql`(${deletions.userId} in (select id from ${ledgerAccounts} where ${isOwed})) is true`,
   }[view];
 }
 
 async function selectDeletions(ctx: Context, where: SQL | undefined, order: SQL): Promise<ServedDeletion[]> {
+  // Looked up for the rows of the page alone. Joined, they are read for every deletion that the filter lets through.
+  const isFrozen = sql<boolean>`(select frozen_reason is not null from users where users.id = user_id)`;
+  const balance = sql<number>`(select balance from ledger_accounts where ledger_accounts.id = user_id)`;
   const rows = await ctx.db
-    .select({ deletion: deletions, frozenReason: users.frozenReason, balance: ledgerAccounts.balance })
+    .select({ deletion: deletions, isFrozen, balance })
     .from(deletions)
-    .innerJoin(users, eq(users.id, deletions.userId))
-    .innerJoin(ledgerAccounts, eq(ledgerAccounts.id, deletions.userId))
     .where(where)
     .orderBy(order)
     .limit(PAGE_FETCH);
-  return rows.map(({ deletion, frozenReason, balance }) => ({
+  return rows.map(({ deletion, isFrozen, balance }) => ({
     ...deletion,
     failedAttempts: deletion.erasedAt ? 0 : deletion.attempts,
-    isFrozen: frozenReason !== null,
+    isFrozen,
     owedCoins: deletion.erasedAt ? balance : 0,
   }));
 }
@@ -59,11 +60,12 @@ export async function listDeletions(
     receipt ? eq(deletions.receipt, receipt) : undefined,
     isPastCursor,
   );
-  return {
-    ...toPage(await selectDeletions(ctx, where, order)),
-    overdueCount: await ctx.db.$count(deletions, conditionOf('overdue', ctx.now)),
-    owedCount: await ctx.db.$count(ledgerAccounts, isOwed),
-  };
+  const [rows, overdueCount, owedCount] = await Promise.all([
+    selectDeletions(ctx, where, order),
+    ctx.db.$count(deletions, conditionOf('overdue', ctx.now)),
+    ctx.db.$count(ledgerAccounts, isOwed),
+  ]);
+  return { overdueCount, owedCount, ...toPage(rows) };
 }
 
 /** No cell is typed by a user, so none needs quoting. */
