@@ -30,19 +30,22 @@ const RELEVANCE = sql.raw(`
     + least(ts_rank(search, every_prefix), 1)) / 10`);
 
 // Each is divided by the hops of the person behind it. The poorest review at one hop outweighs the best at two.
-const REVIEW_WEIGHT = sql.raw('(0.5 + rating / 10.0)');
+const REVIEW_WEIGHT = sql.raw('(0.5 + rating::float8 / 10)');
 const LIKE_WEIGHT = sql.raw('0.3');
 const OWNER_WEIGHT = sql.raw('(0.15 + 0.02 * least(count(*), 10))');
 
+// Sorted once, with the review to quote first. An ordered aggregate would set up a sort for every target.
 const reviewSignals = sql`
-  select target_id as id, case when target_type = 'listing' then 'listing' else 'account' end as subject, count(*) as people, sum(${REVIEW_WEIGHT} / hops)::float8 as weight,
-    (array_agg(id order by hops, is_wordless, id desc))[1] as review_id
+  select target_id as id, case when is_listing then 'listing' else 'account' end as subject, count(*) as people, sum(${REVIEW_WEIGHT} / hops) as weight,
+    (array_agg(id))[1] as review_id
   from (
-    select hops, written.* from network, lateral (
-      select id, target_type, target_id, rating, text = '' as is_wordless from reviews where author_id = network.id
-      order by target_id desc limit ${LIMITS.reviewsByPerson}
-    ) as written limit ${LIMITS.fromNetwork}
-  ) as written group by target_id, subject`;
+    select * from (
+      select hops, written.* from network, lateral (
+        select id, target_type = 'listing' as is_listing, target_id, rating, text = '' as is_wordless from reviews where author_id = network.id
+        order by target_id desc limit ${LIMITS.reviewsByPerson}
+      ) as written limit ${LIMITS.fromNetwork}
+    ) as written order by target_id, is_listing, hops, is_wordless, id desc
+  ) as written group by target_id, is_listing`;
 
 const likeSignals = sql`
   select post_id as id, 'post' as subject, count(*) as people, sum(${LIKE_WEIGHT}::float8 / hops) as weight, null::uuid as review_id

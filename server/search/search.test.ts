@@ -51,6 +51,14 @@ test('acceptance check 11: a listing that a followed user reviewed ranks above i
   ]);
 });
 
+test('a business profile is not found once its owner is a member again', async () => {
+  const [ana, owner] = [await vouch.signUp(), await vouch.signUp({ type: 'business' })];
+  await owner.call('PUT /me/business', { body: { name: 'Quillfeather Gutters', category: 'Home & repairs' } });
+  expect(await found(ana, 'quillfeather')).toEqual([owner.id]);
+  await owner.call('PATCH /me', { body: { type: 'member' } });
+  expect(await found(ana, 'quillfeather')).toEqual([]);
+});
+
 test('one hop raises more than two, and three not at all', async () => {
   const [ana, first, second, third, seller] = await people(5);
   await Promise.all([follow(ana, first), follow(first, second), follow(second, third), follow(first, ana)]);

@@ -62,9 +62,7 @@ const posts: Source = {
 const businessProfiles: Source = {
   type: 'businesses',
   subject: 'account',
-  rows: sql`(
-    select user_id as id, user_id as owner_id, search from business_profiles
-    where (select type from users where users.id = user_id) = 'business')`,
+  rows: sql`(select user_id as id, user_id as owner_id, search from business_profiles)`,
   favoured: sql`select id from network`,
 };
 
@@ -77,9 +75,10 @@ export const SOURCES: Source[] = [
   listings('services', 'service'),
 ];
 
-/** Whether the viewer may see a row of `ranked`. A frozen seller's listings are off sale. */
+/** Whether the viewer may see a row of `ranked`. A profile outlives a switch to member, and a frozen seller's listings are off sale. */
 export const isRankedVisible = sql`case
   when ranked.type = 'posts' then exists (select from posts where posts.id = ranked.id and ${isPostVisibleTo(viewer)} offset 0)
   else ${isVisibleTo(viewer, sql`ranked.owner_id`)} and (
-    ranked.type in ('people', 'businesses') or (select status from users where users.id = ranked.owner_id) = 'active')
+    select case ranked.type when 'people' then true when 'businesses' then users.type = 'business' else status = 'active' end
+    from users where users.id = ranked.owner_id)
   end`;
