@@ -14,9 +14,11 @@ type Card = Served<typeof FeedPost>;
 async function viewCards(ctx: UserContext, ids: string[]): Promise<Card[]> {
   const posts = await viewPosts(ctx, ids);
   const idsOf = (kind: PostKind): string[] => posts.filter((post) => post.kind === kind).map((post) => post.id);
-  const asks = await loadAskSummaries(ctx, idsOf('ask'));
-  const collabs = await loadCollabSummaries(ctx, idsOf('collab'));
-  return posts.map((post) => ({ ...post, ask: asks.get(post.id) ?? null, collab: collabs.get(post.id) ?? null }));
+  const [asks, collabs] = await Promise.all([
+    loadAskSummaries(ctx, idsOf('ask')),
+    loadCollabSummaries(ctx, idsOf('collab')),
+  ]);
+  return posts.map((post) => ({ ask: asks.get(post.id) ?? null, collab: collabs.get(post.id) ?? null, ...post }));
 }
 
 export async function viewCard(ctx: UserContext, id: string): Promise<Card> {

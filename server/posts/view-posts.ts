@@ -39,10 +39,10 @@ export async function viewPosts(ctx: UserContext, ids: string[]): Promise<Served
   return rows
     .sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id))
     .map((row) => ({
-      ...row,
       author: row.authorId ? person(row.authorId) : null,
       isStarter: row.authorId === null,
       mediaUrls: row.media.map(({ url }) => url),
+      ...row,
     }));
 }
 

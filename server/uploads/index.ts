@@ -10,8 +10,10 @@ import { storeUpload } from './store-upload';
 export const uploads: Feature = {
   name: 'uploads',
   routes(routes) {
-    routes.app.register(multipart, { limits: MULTIPART_LIMITS });
-    routes.write('POST /uploads', storeUpload);
+    routes.apart((scoped) => {
+      scoped.app.register(multipart, { limits: MULTIPART_LIMITS });
+      scoped.write('POST /uploads', storeUpload);
+    });
     serveMedia(routes);
   },
   sweeps: [discardSweep, scratchSweep],

@@ -46,6 +46,11 @@ export class Routes {
     private readonly findCaller: FindCaller,
   ) {}
 
+  /** For calls that need a plugin, whose hooks would otherwise run on every request. */
+  apart(bind: (routes: Routes) => void): void {
+    void this.app.register(async (scope) => bind(new Routes(scope, this.services, this.findCaller)));
+  }
+
   /** A call that needs no token. It opens its own transaction if it writes. */
   open<Name extends CallName>(name: Name, handle: (ctx: Context, input: Input<Name>) => Promise<OutputOf<Name>>): void {
     this.add(name, true, (ctx, input) => handle(ctx, input));
