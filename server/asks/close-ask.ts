@@ -40,7 +40,12 @@ function requireAllowed(
   if (ask.rewardCoins > 0) requireConfirmation(confirmation);
 }
 
-/** Closes different Asks, all or none. */
+/** Asks end together only if they are different Asks that end in the same way. */
+export function endApart(one: Close, other: Close): boolean {
+  return one.id === other.id || !one.referralId !== !other.referralId;
+}
+
+/** Closes Asks that can end together, all or none. */
 export async function closeAsks(ctx: Context, closes: Close[]): Promise<Write[]> {
   const locked = await lockAsksById(ctx, { ids: closes.map(({ id }) => id) });
   const chosen = await findReferrals(ctx, { ids: closes.flatMap(({ referralId }) => referralId ?? []) });
@@ -55,7 +60,5 @@ export async function closeAsks(ctx: Context, closes: Close[]): Promise<Write[]>
     requireAllowed(asCloser, ask, close, winner);
     if (winner) winners.set(ask.id, winner);
   }
-  const awarded = locked.filter(({ id }) => winners.has(id));
-  const refunded = locked.filter(({ id }) => !winners.has(id));
-  return [...(await beginEnding(ctx, awarded, 'award', winners)), ...(await beginEnding(ctx, refunded, 'close'))];
+  return beginEnding(ctx, locked, winners.size > 0 ? 'award' : 'close', winners);
 }

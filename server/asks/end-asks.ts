@@ -8,7 +8,7 @@ import { preparedSql } from '../platform/database/queries';
 import { runWrites, type Write } from '../platform/database/writes';
 import { endingOf, type Winners } from './escrow';
 import { chosenNotices, endedNotice, lapsedNotices, type Parties } from './notices';
-import { rescore } from './scores';
+import { scoresWrite } from './scores';
 import type { AskRow } from './tables';
 
 const value = sql.placeholder;
@@ -41,7 +41,7 @@ const markEnded = preparedSql<Parties & { askId: string }>(sql`
 /**
  * The one way that Asks end, however many: their referrals settle and their escrows empty in one posting.
  * The caller has locked them, and they are open. Only awards have winners.
- * It gives the last writes, the notices and the posting, for the caller to run.
+ * It gives the last writes, of scores, notices and coins, for the caller to run.
  */
 export async function beginEnding(
   ctx: Context,
@@ -58,18 +58,15 @@ export async function beginEnding(
     const winner = winners.get(ask.id);
     return winner ? { ask, winner } : [];
   });
-  await rescore(
-    ctx,
-    settled.map(({ referrerId }) => referrerId),
-    awards.map(({ ask, winner }) => ({ referrerId: winner.referrerId, askerId: ask.ownerId })),
-  );
+  const askerOf = new Map(awards.map(({ ask, winner }) => [winner.id, ask.ownerId]));
+  const scores = scoresWrite(settled.map(({ id, referrerId }) => ({ referrerId, askerId: askerOf.get(id) })));
 
   const notices = await noticeWrites(ctx, [
     ...open.map((ask) => endedNotice(ctx, ask, ending)),
     ...lapsedNotices(settled, [...winners.values()], rejection),
     ...awards.flatMap(({ ask, winner }) => chosenNotices(ctx, ask, winner)),
   ]);
-  return [...notices, postingWrite(endingOf(open, ending, winners))];
+  return [scores, ...notices, postingWrite(endingOf(open, ending, winners))];
 }
 
 export async function endAsks(ctx: Context, open: AskRow[], ending: Exclude<AskEnding, 'award'>): Promise<void> {

@@ -100,9 +100,9 @@ export function chosenNotices(ctx: Context, ask: AskRow, winner: Parties): Notic
   );
   return [
     ...toReferrer.map((notice) => ({
-      ...notice,
       messageSubject: isPaid ? `You earned ${rewardOf(ctx, ask)}` : undefined,
       messagePath: `/app/referrals/${winner.id}`,
+      ...notice,
     })),
     ...about(
       winner,

@@ -1,9 +1,10 @@
 import { REFERRAL_TRANSITIONS } from '@vouch/contract/rules/asks-states';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
-import { notify } from '../activity/notify';
+import { noticeWrites } from '../activity/notify';
 import type { Context } from '../platform/context';
+import { runWrites } from '../platform/database/writes';
 import { rejectedNotices } from './notices';
-import { rescore } from './scores';
+import { scoresWrite } from './scores';
 import { asks, referrals } from './tables';
 
 type Rejecting = 'reject' | 'withdraw' | 'decline' | 'removeDetails' | 'windDown';
@@ -33,13 +34,9 @@ export async function rejectReferrals(
     .where(and(which, eq(asks.id, referrals.askId), inArray(referrals.status, from)))
     .returning({ id, referrerId, refereeUserId, answer, ownerId: asks.ownerId });
 
-  await rescore(
-    ctx,
-    rejected.map((referral) => referral.referrerId),
-  );
-  const notices = rejected.flatMap((referral) => rejectedNotices(referral, rejection, referral.ownerId));
-  await notify(
-    ctx,
-    notices.filter(({ userId }) => userId !== ctx.user?.id),
-  );
+  const scores = scoresWrite(rejected.map((referral) => ({ referrerId: referral.referrerId })));
+  const notices = rejected
+    .flatMap((referral) => rejectedNotices(referral, rejection, referral.ownerId))
+    .filter(({ userId }) => userId !== ctx.user?.id);
+  await runWrites(ctx, [scores, ...(await noticeWrites(ctx, notices))]);
 }

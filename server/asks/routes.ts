@@ -3,7 +3,7 @@ import { done, type Routes } from '../platform/http/routes';
 import { declineReferral, showInterest } from './answer-referral';
 import { listMyAsks, listOpenAsks } from './ask-cards';
 import { changeAsk } from './change-ask';
-import { closeAsks, planClose } from './close-ask';
+import { closeAsks, endApart, planClose } from './close-ask';
 import { acceptReferral, rejectReferral, withdrawReferral } from './decide-referral';
 import { listMyReferrals, listReferralsOnAsk, viewReferral, viewReferralOnAsk } from './list-referrals';
 import { planReferral } from './plan-referral';
@@ -30,7 +30,7 @@ export function askRoutes(routes: Routes): void {
   routes.writeTogether('POST /asks/:id/close', {
     plan: (ctx, { params, body }) => planClose(ctx, params.id, body),
     actOnAll: closeAsks,
-    clashes: (one, other) => one.id === other.id,
+    clashes: endApart,
     reply: (ctx, { params }) => viewOwnAsk(ctx, params.id),
   });
   routes.write('DELETE /asks/:id', { act: (ctx, { params }) => deleteOwnAsk(ctx, params.id), reply: done });

@@ -5,7 +5,7 @@ import { preparedSql } from './queries';
 
 interface Statement {
   id: number;
-  build(input: SQL, now: SQL): SQL;
+  build(input: SQL, now: SQL): SQL | { parts: SQL; last: SQL };
   explain?(fault: DatabaseFault): Error | undefined;
 }
 
@@ -18,7 +18,8 @@ export interface Write {
 let statementCount = 0;
 
 /**
- * `build` gets the input as `jsonb`, and gives a `select`, or a change with `returning`.
+ * `build` gets the input as `jsonb`, and gives a `select`, or a change with `returning`. Where that needs a `with`,
+ * the named `parts` are given apart from the `last` query, because they must stand at the top of the statement.
  * `explain` can turn a fault of this statement into a refusal.
  */
 export function defineWrite<Input extends object>(
@@ -33,9 +34,11 @@ function combine(writes: Write[]): ReturnType<typeof preparedSql> {
   const now = sql`${sql.placeholder('now')}::timestamptz`;
   const steps = writes.map(({ statement }, index) => ({
     name: sql.raw(`step_${index}`),
-    query: statement.build(sql`${sql.placeholder(String(index))}::text::jsonb`, now),
+    built: statement.build(sql`${sql.placeholder(String(index))}::text::jsonb`, now),
   }));
-  const definitions = steps.map(({ name, query }) => sql`${name} as (${query})`);
+  const definitions = steps.map(({ name, built }) =>
+    'parts' in built ? sql`${built.parts}, ${name} as (${built.last})` : sql`${name} as (${built})`,
+  );
   // Counting the rows of each step is what makes them run, and in this order.
   const counts = steps.map(({ name }) => sql`(select count(*) from ${name})`);
   return preparedSql(sql`with ${sql.join(definitions, sql`, `)} select ${sql.join(counts, sql` + `)}`);
