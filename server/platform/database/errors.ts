@@ -15,7 +15,7 @@ export function faultOf(error: unknown): DatabaseFault {
 }
 
 /** The classes of SQLSTATE for trouble with the connection or the server, such as a shutdown, rather than with a statement. */
-const OUTAGE = /^(08|25P03|5[378]|XX)/;
+const OUTAGE = /^(08|25P03|5[38]|57P|XX)/;
 
 /** Whether the database turned a statement down. After any other failure, it may have committed. */
 export function wasRolledBack(error: unknown): boolean {

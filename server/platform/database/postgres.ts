@@ -39,7 +39,7 @@ export async function openPostgres(url: string, connections: number, log: Log): 
   async function query(config: pg.QueryConfig, values?: unknown[]): Promise<pg.QueryResult> {
     const client = await pool.connect();
     try {
-      const result = await client.query(Object.create(config), values);
+      const result = await client.query(config, values);
       client.release();
       return result;
     } catch (error) {

@@ -1,7 +1,7 @@
 import type { Context } from '../context';
 import { batched } from '../database/batches';
 import { wasRolledBack } from '../database/errors';
-import { transact } from '../database/transact';
+import { retryDeadlocks, transact } from '../database/transact';
 import { runWrites, type Write } from '../database/writes';
 import { Refusal } from '../refusal';
 import { type IdempotencyKey, keysWrite } from './idempotency';
@@ -30,21 +30,27 @@ interface Job<Plan> {
 export function shareCommits<Plan extends { id: string }>(
   shared: SharedCommit<Plan>,
 ): (ctx: Context, plan: Plan, key?: IdempotencyKey) => Promise<string> {
-  async function commit(ctx: Context, jobs: Job<Plan>[]): Promise<void> {
+  async function commit(ctx: Context, jobs: Job<Plan>[], onLastStatement?: () => void): Promise<void> {
     const plans = jobs.map(({ plan }) => plan);
-    const keys = keysWrite(jobs.map(({ plan, key }) => ({ key, resultId: plan.id })));
-    if ('writesOf' in shared) return runWrites(ctx, [keys, ...shared.writesOf(ctx, plans)]);
-    await transact(ctx, async (inside) => runWrites(inside, [keys, ...(await shared.actOnAll(inside, plans))]));
+    function finish(last: Context, writes: Write[]): Promise<void> {
+      onLastStatement?.();
+      return runWrites(last, [keysWrite(jobs.map(({ plan, key }) => ({ key, resultId: plan.id }))), ...writes]);
+    }
+    return 'writesOf' in shared
+      ? retryDeadlocks(() => finish(ctx, shared.writesOf(ctx, plans)))
+      : transact(ctx, async (inside) => finish(inside, await shared.actOnAll(inside, plans)));
   }
 
   const tryTogether = batched<Job<Plan>, boolean>(
     async (ctx, jobs) => {
+      let isCommitting = false;
       try {
-        await commit(ctx, jobs);
+        await commit(ctx, jobs, () => (isCommitting = true));
         return jobs.map(() => true);
       } catch (error) {
         // A commit whose answer was lost may have happened, so nothing of it may be tried again.
-        if (jobs.length === 1 || !(error instanceof Refusal || wasRolledBack(error))) throw error;
+        const isUndone = !isCommitting || error instanceof Refusal || wasRolledBack(error);
+        if (!isUndone || jobs.length === 1) throw error;
         return jobs.map(() => false);
       }
     },
