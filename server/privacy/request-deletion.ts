@@ -2,7 +2,7 @@ import { formatReceipt, RECEIPT_ALPHABET, RECEIPT_CHARACTERS } from '@vouch/cont
 import { hideAccount } from '../accounts/deletion-state';
 import { revokeAllTokens } from '../accounts/tokens';
 import type { Context } from '../platform/context';
-import { onlyRow } from '../platform/database/queries';
+import { onlyRow, takeTurn } from '../platform/database/queries';
 import { newId } from '../platform/ids';
 import type { PersonalData } from '../platform/personal-data';
 import { randomCharacters } from '../platform/secrets';
@@ -26,6 +26,8 @@ export async function requestDeletion(
   userId: string,
   { receipt = makeReceipt(), purgeAt = purgeDateFrom(ctx.now) }: { receipt?: string; purgeAt?: Date } = {},
 ): Promise<DeletionRow> {
+  // A wind-down locks its own account and then other people's, so two at once could each wait for the other.
+  await takeTurn(ctx, 'deletion requests');
   const earlier = await lockDeletion(ctx, userId);
   await revokeAllTokens(ctx, userId);
   if (earlier) return earlier;
