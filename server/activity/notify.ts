@@ -36,10 +36,16 @@ const insertItems = defineWrite<(Notice & { id: string })[]>(
     where (select contact is not null from users where users.id = notice."userId") returning 1`,
 );
 
-/** Activity items, which are also the push queue. Erased users get none. For notices with a message, use `noticeWrites`. */
-export function activityWrite(notices: Notice[]): Write {
+/** A notice that goes to Activity alone. */
+export type QuietNotice = Notice & { messageSubject?: never };
+
+/** Activity items, which are also the push queue. Erased users get none. */
+function activityWrite(notices: Notice[]): Write {
   return insertItems(notices.map((notice) => ({ id: newId(), ...notice })));
 }
+
+/** `noticeWrites` with nothing to read, since there is no message to address. */
+export const quietNoticesWrite: (notices: QuietNotice[]) => Write = activityWrite;
 
 async function messagesFor(ctx: Context, notices: Notice[]): Promise<Message[]> {
   const mailed = notices.filter(({ messageSubject }) => messageSubject);

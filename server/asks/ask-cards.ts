@@ -5,7 +5,8 @@ import { and, desc, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { isVisibleTo, toUser } from '../accounts/people';
 import { users } from '../accounts/tables';
 import type { Context, UserContext } from '../platform/context';
-import { batched, MAX_BATCH_ITEMS } from '../platform/database/batches';
+import { MAX_BATCH_ITEMS } from '../platform/database/batches';
+import { batchedById } from '../platform/database/lookups';
 import { isAnyOf, prepared } from '../platform/database/queries';
 import { LAST_ID } from '../platform/ids';
 import { type Page, PAGE_FETCH, toPage } from '../platform/paging';
@@ -82,12 +83,10 @@ export async function readAsk(ctx: UserContext, id: string): Promise<ReadAsk> {
   return row;
 }
 
-const selectAsOwners = selectorOf(asks.ownerId, [isAnyOf(asks.id, value('ids'))], MAX_BATCH_ITEMS);
-
-const readAsOwner = batched<string, ReadAsk | undefined>(async (ctx, ids) => {
-  const rows = await selectAsOwners(ctx, { ids });
-  return ids.map((id) => rows.find(({ ask }) => ask.id === id));
-});
+const readAsOwner = batchedById(
+  selectorOf(asks.ownerId, [isAnyOf(asks.id, value('ids'))], MAX_BATCH_ITEMS),
+  ({ ask }) => ask.id,
+);
 
 /** Also one that is no longer available. */
 export async function readOwnAsk(ctx: UserContext, id: string): Promise<ReadAsk> {

@@ -1,9 +1,9 @@
 import type { BodyOf } from '@vouch/contract/api';
 import type { Caller, Context, UserContext } from '../platform/context';
-import type { Write } from '../platform/database/writes';
+import type { Outcome } from '../platform/http/shared-commit';
 import { conflict, invalid, notFound } from '../platform/refusal';
 import { checkConfirmation, type Confirmation, requireConfirmation } from '../wallet/pin/confirmation';
-import { beginEnding } from './end-asks';
+import { settleAsks } from './end-asks';
 import type { Winners } from './escrow';
 import { findReferrals, lockAsk, lockAsksById } from './locks';
 import type { AskRow, ReferralRow } from './tables';
@@ -41,12 +41,12 @@ function requireAllowed(
 }
 
 /** Asks end together only if they are different Asks that end in the same way. */
-export function endApart(one: Close, other: Close): boolean {
+export function mustEndApart(one: Close, other: Close): boolean {
   return one.id === other.id || !one.referralId !== !other.referralId;
 }
 
 /** Closes Asks that can end together, all or none. */
-export async function closeAsks(ctx: Context, closes: Close[]): Promise<Write[]> {
+export async function closeAsks(ctx: Context, closes: Close[]): Promise<Outcome> {
   const locked = await lockAsksById(ctx, { ids: closes.map(({ id }) => id) });
   const chosen = await findReferrals(ctx, { ids: closes.flatMap(({ referralId }) => referralId ?? []) });
   const winners: Winners = new Map();
@@ -60,5 +60,6 @@ export async function closeAsks(ctx: Context, closes: Close[]): Promise<Write[]>
     requireAllowed(asCloser, ask, close, winner);
     if (winner) winners.set(ask.id, winner);
   }
-  return beginEnding(ctx, locked, winners.size > 0 ? 'award' : 'close', winners);
+  const writes = await settleAsks(ctx, locked, winners.size > 0 ? 'award' : 'close', winners);
+  return { resultIds: closes.map(({ id }) => id), writes };
 }

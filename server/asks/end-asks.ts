@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import { noticeWrites } from '../activity/notify';
 import { postingWrite } from '../ledger/post';
 import type { Context } from '../platform/context';
-import { preparedSql } from '../platform/database/queries';
+import { isPickedBy, preparedSql } from '../platform/database/queries';
 import { runWrites, type Write } from '../platform/database/writes';
 import { endingOf, type Winners } from './escrow';
 import { chosenNotices, endedNotice, lapsedNotices, type Parties } from './notices';
@@ -15,6 +15,10 @@ const value = sql.placeholder;
 const { choose, lapse } = REFERRAL_TRANSITIONS;
 // In hours, which no time zone stretches.
 const keptFor = `${ASK_LIMITS.keepDetailsDays * 24} hours`;
+
+// Posting locks these rows in the same order, so the two cannot deadlock.
+const recordsInOrder = sql`(
+  select user_id from asker_records where user_id = any(array(select owner_id from ended)) order by user_id for no key update)`;
 
 const markEnded = preparedSql<Parties & { askId: string }>(sql`
   with ended as (
@@ -30,7 +34,7 @@ const markEnded = preparedSql<Parties & { askId: string }>(sql`
       select owner_id, count(*) as contacts, count(closed_referral_id) as payments from ended
       where reward_coins > 0 and (first_accept_at is not null or closed_referral_id is not null) group by owner_id
     ) as added
-    where user_id = owner_id
+    where user_id = owner_id and ${isPickedBy(sql`user_id`, recordsInOrder)}
   )
   update referrals set settled_at = ${value('now')},
     status = case when id = any(${value('winnerIds')}::uuid[]) then ${choose.to} else ${lapse.to} end,
@@ -43,7 +47,7 @@ const markEnded = preparedSql<Parties & { askId: string }>(sql`
  * The caller has locked them, and they are open. Only awards have winners.
  * It gives the last writes, of scores, notices and coins, for the caller to run.
  */
-export async function beginEnding(
+export async function settleAsks(
   ctx: Context,
   open: AskRow[],
   ending: AskEnding,
@@ -70,5 +74,5 @@ export async function beginEnding(
 }
 
 export async function endAsks(ctx: Context, open: AskRow[], ending: Exclude<AskEnding, 'award'>): Promise<void> {
-  await runWrites(ctx, await beginEnding(ctx, open, ending));
+  await runWrites(ctx, await settleAsks(ctx, open, ending));
 }

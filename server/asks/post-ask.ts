@@ -3,11 +3,13 @@ import { defaultOpenDays } from '@vouch/contract/rules/asks';
 import { ASK_TRANSITIONS } from '@vouch/contract/rules/asks-states';
 import { daysAfter } from '@vouch/contract/rules/time';
 import { sql } from 'drizzle-orm';
+import { lockActors } from '../accounts/lock-actors';
 import { postingWrite } from '../ledger/post';
 import type { Caller, Context, UserContext } from '../platform/context';
-import { defineWrite, type Write } from '../platform/database/writes';
+import { defineWrite } from '../platform/database/writes';
+import type { Outcome } from '../platform/http/shared-commit';
 import { newId } from '../platform/ids';
-import { postWrites } from '../posts/insert-post';
+import { type IdentifiedPost, postWrites } from '../posts/insert-post';
 import { requireOwnUploads } from '../uploads/own-uploads';
 import { countNewAsks } from './daily-limits';
 import { openingOf } from './escrow';
@@ -17,9 +19,8 @@ import { readCategory, readDeadline, toCents } from './terms';
 type NewAsk = typeof asks.$inferInsert;
 
 interface PlannedAsk {
-  id: string;
   owner: Caller;
-  ask: NewAsk;
+  terms: Omit<NewAsk, 'id'>;
   text: string;
   mediaUrls: string[];
 }
@@ -35,9 +36,7 @@ const insertAsks = defineWrite<NewAsk[]>(
 
 export function planAsk(ctx: UserContext, body: BodyOf<'POST /asks'>): PlannedAsk {
   const { feed, text, area, mediaUrls = [], isJob, rewardCoins, openDays = defaultOpenDays(isJob) } = body;
-  const id = newId();
-  const ask: NewAsk = {
-    id,
+  const terms: PlannedAsk['terms'] = {
     ownerId: ctx.user.id,
     feed,
     category: readCategory(feed, body.category),
@@ -49,22 +48,28 @@ export function planAsk(ctx: UserContext, body: BodyOf<'POST /asks'>): PlannedAs
     createdAt: ctx.now,
     ...readDeadline(ctx, body.expiresAt ?? daysAfter(ctx.now, openDays)),
   };
-  return { id, owner: ctx.user, ask, text, mediaUrls };
+  return { owner: ctx.user, terms, text, mediaUrls };
 }
 
 /** Posts the Asks of different people, all or none. */
-export async function postAsks(ctx: Context, plans: PlannedAsk[]): Promise<Write[]> {
-  const newAsks = plans.map(({ ask }) => ask);
-  await countNewAsks(
-    ctx,
-    plans.map(({ owner }) => owner.id),
-  );
-  const posts = [];
-  for (const { id, owner, ask, text, mediaUrls } of plans) {
+export async function postAsks(ctx: Context, plans: PlannedAsk[]): Promise<Outcome> {
+  const ownerIds = plans.map(({ owner }) => owner.id);
+  // In this order, which is also the one in which ending an Ask takes these locks.
+  await countNewAsks(ctx, ownerIds);
+  await lockActors(ctx, ownerIds);
+
+  const newAsks: NewAsk[] = [];
+  const posts: IdentifiedPost[] = [];
+  for (const { owner, terms, text, mediaUrls } of plans) {
     const photos = await requireOwnUploads({ ...ctx, user: owner }, mediaUrls, 'image', 'mediaUrls');
     const media = photos.map(({ url, width, height }) => ({ url, width, height }));
-    const { feed, category, createdAt } = ask;
-    posts.push({ id, authorId: owner.id, kind: 'ask' as const, feed, text, topics: [category], media, createdAt });
+    const { feed, category, createdAt } = terms;
+    const id = newId();
+    newAsks.push({ id, ...terms });
+    posts.push({ id, authorId: owner.id, kind: 'ask', feed, text, topics: [category], media, createdAt });
   }
-  return [...postWrites(posts), insertAsks(newAsks), postingWrite(openingOf(newAsks))];
+  return {
+    resultIds: newAsks.map(({ id }) => id),
+    writes: [...postWrites(posts), insertAsks(newAsks), postingWrite(openingOf(newAsks))],
+  };
 }

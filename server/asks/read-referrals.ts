@@ -3,8 +3,8 @@ import { LIVE_REFERRAL_STATUSES } from '@vouch/contract/rules/asks-states';
 import { and, asc, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { NIL } from 'uuid';
 import type { Context, UserContext } from '../platform/context';
-import { batched, MAX_BATCH_ITEMS } from '../platform/database/batches';
-import { askedTable, batchedRows } from '../platform/database/lookups';
+import { MAX_BATCH_ITEMS } from '../platform/database/batches';
+import { askedTable, batchedById, batchedRows } from '../platform/database/lookups';
 import { isAnyOf, prepared } from '../platform/database/queries';
 import { LAST_ID } from '../platform/ids';
 import { type Page, PAGE_FETCH, PAGE_SIZE } from '../platform/paging';
@@ -42,12 +42,10 @@ function cut(rows: ReadReferral[]): Page<ReadReferral> {
   return { items, nextCursor: rows.length > PAGE_SIZE ? (items.at(-1)?.referral.id ?? null) : null };
 }
 
-const selectByIds = selectWhere(isAnyOf(referrals.id, value('ids')), asc(referrals.id), MAX_BATCH_ITEMS);
-
-const readById = batched<string, ReadReferral | undefined>(async (ctx, ids) => {
-  const rows = await selectByIds(ctx, { ids });
-  return ids.map((id) => rows.find(({ referral }) => referral.id === id));
-});
+const readById = batchedById(
+  selectWhere(isAnyOf(referrals.id, value('ids')), asc(referrals.id), MAX_BATCH_ITEMS),
+  ({ referral }) => referral.id,
+);
 
 export async function readReferral(ctx: UserContext, id: string): Promise<ReadReferral> {
   const row = await readById(ctx, id);

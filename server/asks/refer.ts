@@ -1,22 +1,32 @@
+import type { BodyOf } from '@vouch/contract/api';
 import { ASK_LIMITS } from '@vouch/contract/rules/asks';
 import { sql } from 'drizzle-orm';
+import { lockActors } from '../accounts/lock-actors';
 import { isVisibleTo } from '../accounts/people';
 import { noticeWrites } from '../activity/notify';
-import type { Context, UserContext } from '../platform/context';
+import type { Caller, Context, UserContext } from '../platform/context';
 import { batchedLookup } from '../platform/database/lookups';
-import { isPickedBy, preparedSql } from '../platform/database/queries';
-import type { Write } from '../platform/database/writes';
-import { conflict, invalid, notFound } from '../platform/refusal';
+import { preparedSql } from '../platform/database/queries';
+import type { Outcome } from '../platform/http/shared-commit';
+import { newId } from '../platform/ids';
+import { conflict, notFound } from '../platform/refusal';
 import { requireDayPassed } from './daily-limits';
 import { lockAsksById } from './locks';
 import { referredNotices } from './notices';
-import type { NewReferral, PlannedReferral } from './plan-referral';
-import type { AskRow } from './tables';
+import { readMember, readOutsider, type Referee } from './read-referee';
+import type { AskRow, ReferralRow } from './tables';
 import { requireAskAction } from './transitions';
+
+interface PlannedReferral {
+  referrer: Caller;
+  askId: string;
+  body: BodyOf<'POST /asks/:id/referrals'>;
+}
+
+type NewReferral = Referee & Pick<ReferralRow, 'id' | 'askId' | 'referrerId' | 'note' | 'answer'>;
 
 interface Standing {
   isOwnerFrozen: boolean;
-  /** Null unless the referee is a member whom the referrer can see. */
   isReferable: boolean | null;
 }
 
@@ -30,7 +40,7 @@ interface Insertion {
 const value = sql.placeholder;
 
 // No row for an owner who is hidden from the referrer. A frozen member could neither give a contact nor decline.
-const selectStanding = batchedLookup<Pick<NewReferral, 'askId' | 'referrerId' | 'refereeUserId'>, Standing>(
+const selectStanding = batchedLookup<{ askId: string; referrerId: string; refereeUserId?: string | null }, Standing>(
   '"askId" uuid, "referrerId" uuid, "refereeUserId" uuid',
   sql`
   select (select status = 'frozen' from users where users.id = owner_id) as "isOwnerFrozen",
@@ -39,30 +49,31 @@ const selectStanding = batchedLookup<Pick<NewReferral, 'askId' | 'referrerId' | 
   from asks where asks.id = "askId" and ${isVisibleTo(sql`"referrerId"`, sql`owner_id`)}`,
 );
 
-async function requireReferable(ctx: UserContext, locked: AskRow[], referral: NewReferral): Promise<AskRow> {
-  const { askId, referrerId, refereeUserId } = referral;
+async function readReferral(
+  ctx: UserContext,
+  locked: AskRow[],
+  { askId, body }: PlannedReferral,
+): Promise<{ ask: AskRow; referral: NewReferral }> {
+  const { refereeUserId, note } = body;
   const ask = locked.find(({ id }) => id === askId);
-  const [standing] = await selectStanding(ctx, { askId, referrerId, refereeUserId });
+  const [standing] = await selectStanding(ctx, { askId, referrerId: ctx.user.id, refereeUserId });
   if (!ask || !standing) throw notFound('Ask');
   requireAskAction(ctx, ask, 'refer');
   if (standing.isOwnerFrozen) throw conflict('owner_frozen', 'This Ask is not taking referrals at the moment.');
-  if (!refereeUserId) return ask;
-  if (refereeUserId === ask.ownerId)
-    throw invalid('owner_referral', 'You cannot refer the person who posted this Ask.', 'refereeUserId');
-  if (standing.isReferable === null) throw notFound('person');
-  if (!standing.isReferable)
-    throw conflict('not_referable', 'That person cannot be referred to this Ask.', 'refereeUserId');
-  return ask;
+  // Made under the Ask's lock, so that the order of ids is the order in which its referrals came.
+  const id = newId();
+  const referee = refereeUserId
+    ? readMember(ctx, ask, refereeUserId, standing.isReferable)
+    : readOutsider(ctx, id, body);
+  return { ask, referral: { id, askId, referrerId: ctx.user.id, note, answer: null, ...referee } };
 }
 
-// The lock on a referrer's row makes their referrals take turns, so the next statement's counts are exact.
 const countReferrals = preparedSql(sql`
   with counted as (
     update asks set referral_count = referral_count + cardinality(array_positions(${value('askIds')}::uuid[], id)),
       first_referral_at = coalesce(first_referral_at, ${value('now')})
     where id = any(${value('askIds')}))
-  update users set referrals_made = referrals_made + 1
-  where ${isPickedBy(sql`id`, sql`(select id from users where id = any(${value('referrerIds')}) order by id for no key update)`)}`);
+  update users set referrals_made = referrals_made + 1 where id = any(${value('referrerIds')})`);
 
 // Inserts nothing for a duplicate. Its counts are of the referrals before these.
 const insertReferrals = preparedSql<Insertion>(sql`
@@ -78,7 +89,7 @@ const insertReferrals = preparedSql<Insertion>(sql`
         (select group_id from referrals where referee_user_id = "refereeUserId" and ask_id = "askId" order by referrer_id limit 1),
         (select group_id from referrals where contact_hash = "contactHash" and referee_user_id is null and ask_id = "askId"
           order by referrer_id limit 1),
-        id),
+        first_value(id) over (partition by "askId", "refereeUserId", "contactHash" order by id)),
       'pending', ${value('now')}
     from made on conflict do nothing returning id)
   select id in (select id from inserted) as "isNew", "refereeUserId" is not null as "isOfMember",
@@ -98,24 +109,22 @@ function requireWithinLimits(ctx: Context, { isNew, isOfMember, onAskCount, nthB
   requireDayPassed(ctx, nthBeforeAt, `You can make ${ASK_LIMITS.referralsPerDay} referrals in 24 hours.`);
 }
 
-/** A referral counts its referrer's earlier ones, and joins those of the same person on its Ask. */
-export function countEachOther({ referral: one }: PlannedReferral, { referral: other }: PlannedReferral): boolean {
-  const isSameReferee = one.refereeUserId === other.refereeUserId && one.contactHash === other.contactHash;
-  return one.referrerId === other.referrerId || (one.askId === other.askId && isSameReferee);
-}
-
-/** Makes referrals that do not count each other, all or none. */
-export async function referAll(ctx: Context, plans: PlannedReferral[]): Promise<Write[]> {
-  const referrals = plans.map(({ referral }) => referral);
-  const askIds = referrals.map(({ askId }) => askId);
+/** Makes referrals by different people, all or none. */
+export async function referAll(ctx: Context, plans: PlannedReferral[]): Promise<Outcome> {
+  const askIds = plans.map(({ askId }) => askId);
+  const referrerIds = plans.map(({ referrer }) => referrer.id);
   const locked = await lockAsksById(ctx, { ids: askIds });
-  const notices = await Promise.all(
-    plans.map(async ({ referrer, referral }) =>
-      referredNotices(await requireReferable({ ...ctx, user: referrer }, locked, referral), referral),
-    ),
+  // This also makes each person's referrals take turns, so their counts are exact.
+  await lockActors(
+    ctx,
+    referrerIds,
+    plans.flatMap(({ body }) => body.refereeUserId ?? []),
   );
-  await countReferrals(ctx, { askIds, referrerIds: referrals.map(({ referrerId }) => referrerId), now: ctx.now });
-  const insertions = await insertReferrals(ctx, { rows: JSON.stringify(referrals), now: ctx.now });
-  for (const insertion of insertions) requireWithinLimits(ctx, insertion);
-  return noticeWrites(ctx, notices.flat());
+  const made = await Promise.all(plans.map((plan) => readReferral({ ...ctx, user: plan.referrer }, locked, plan)));
+
+  await countReferrals(ctx, { askIds, referrerIds, now: ctx.now });
+  const rows = JSON.stringify(made.map(({ referral }) => referral));
+  for (const insertion of await insertReferrals(ctx, { rows, now: ctx.now })) requireWithinLimits(ctx, insertion);
+  const notices = made.flatMap(({ ask, referral }) => referredNotices(ask, referral));
+  return { resultIds: made.map(({ referral }) => referral.id), writes: await noticeWrites(ctx, notices) };
 }

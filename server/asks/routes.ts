@@ -3,12 +3,11 @@ import { done, type Routes } from '../platform/http/routes';
 import { declineReferral, showInterest } from './answer-referral';
 import { listMyAsks, listOpenAsks } from './ask-cards';
 import { changeAsk } from './change-ask';
-import { closeAsks, endApart, planClose } from './close-ask';
+import { closeAsks, mustEndApart, planClose } from './close-ask';
 import { acceptReferral, rejectReferral, withdrawReferral } from './decide-referral';
 import { listMyReferrals, listReferralsOnAsk, viewReferral, viewReferralOnAsk } from './list-referrals';
-import { planReferral } from './plan-referral';
 import { planAsk, postAsks } from './post-ask';
-import { countEachOther, referAll } from './refer';
+import { referAll } from './refer';
 import { deleteOwnAsk } from './remove-ask';
 import { viewAsk, viewOwnAsk } from './view-ask';
 import type { ServedReferral } from './view-referrals';
@@ -30,7 +29,7 @@ export function askRoutes(routes: Routes): void {
   routes.writeTogether('POST /asks/:id/close', {
     plan: (ctx, { params, body }) => planClose(ctx, params.id, body),
     actOnAll: closeAsks,
-    clashes: endApart,
+    clashes: mustEndApart,
     reply: (ctx, { params }) => viewOwnAsk(ctx, params.id),
   });
   routes.write('DELETE /asks/:id', { act: (ctx, { params }) => deleteOwnAsk(ctx, params.id), reply: done });
@@ -44,9 +43,9 @@ export function referralRoutes(routes: Routes): void {
   routes.read('GET /me/referrals', listMyReferrals);
   routes.read('GET /referrals/:id', (ctx, { params }) => viewReferralOnAsk(ctx, params.id));
   routes.writeTogether('POST /asks/:id/referrals', {
-    plan: (ctx, { params, body }) => planReferral(ctx, params.id, body),
+    plan: (ctx, { params, body }) => ({ referrer: ctx.user, askId: params.id, body }),
     actOnAll: referAll,
-    clashes: countEachOther,
+    clashes: (one, other) => one.referrer.id === other.referrer.id,
     reply: (ctx, _input, id) => viewReferral(ctx, id),
   });
   routes.write('POST /referrals/:id/accept', { act: (ctx, { params }) => acceptReferral(ctx, params.id), reply });

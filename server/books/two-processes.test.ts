@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { closeAsk, postAsk, refer } from '../asks/testing';
 import { Client, TEST_PIN } from '../testing/client';
 import { startVouch, type VouchProcess } from '../testing/process';
 import { makeStorage, POSTGRES_URL } from '../testing/storage';
@@ -34,6 +35,7 @@ describe.runIf(POSTGRES_URL)('two server processes on one PostgreSQL', () => {
   // Each demo process keeps the codes that it delivers to itself, so everyone signs up before the second one starts.
   const people: Client[] = [];
   const withBank: Client[] = [];
+  const askers: Client[] = [];
   beforeAll(async () => {
     storage = await makeStorage();
     await start();
@@ -41,6 +43,7 @@ describe.runIf(POSTGRES_URL)('two server processes on one PostgreSQL', () => {
     admins = [await first.admin(), await first.signUp({ contact: 'second@demo.test' })];
     people.push(...(await atOnce(6, () => first.signUp())));
     withBank.push(...(await atOnce(3, () => signUpWithBank(first, 200_000))));
+    askers.push(...(await atOnce(30, () => first.signUp({ coins: 1_000 }))));
     await start();
   });
 
@@ -82,6 +85,17 @@ describe.runIf(POSTGRES_URL)('two server processes on one PostgreSQL', () => {
     );
     expect(tally(replies)).toEqual({ ok: 200 });
     expect([(await walletOf(ana)).balance, (await walletOf(bo)).balance]).toEqual([900, 1_100]);
+  });
+
+  it('does not deadlock while many people post Asks and close their last ones', async () => {
+    const post = (turn: number) => postAsk(via(askers[turn]!, 0), { rewardCoins: 10 });
+    let open = await atOnce(askers.length, post);
+    for (let round = 0; round < 10; round += 1) {
+      const chosen = await atOnce(askers.length, (turn) => refer(askers.at(turn - 1)!, open[turn]));
+      const close = (turn: number) => closeAsk(via(askers[turn]!, 1), open[turn], { referralId: chosen[turn].id });
+      [open] = await Promise.all([atOnce(askers.length, post), atOnce(askers.length, close)]);
+    }
+    for (const asker of askers) expect(await walletOf(asker)).toMatchObject({ balance: 990, escrow: 10 });
   });
 
   it('moves coins once for one key sent 100 times', async () => {

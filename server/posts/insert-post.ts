@@ -8,9 +8,9 @@ import type { PostRow } from './visibility';
 type NewPost = Pick<PostRow, 'authorId' | 'kind' | 'feed' | 'text' | 'topics'> &
   Partial<Pick<PostRow, 'media' | 'groupId'>>;
 
-type Identified = NewPost & Pick<PostRow, 'id' | 'createdAt'>;
+export type IdentifiedPost = NewPost & Pick<PostRow, 'id' | 'createdAt'>;
 
-const insertPosts = defineWrite<Identified[]>(
+const insertPosts = defineWrite<IdentifiedPost[]>(
   (rows) => sql`
     insert into posts (id, author_id, kind, feed, text, topics, media, group_id, created_at)
     select id, "authorId", kind, feed, text, topics, coalesce(media, '[]'), "groupId", "createdAt"
@@ -26,7 +26,7 @@ const insertTopics = defineWrite<(typeof postTopics.$inferInsert)[]>(
 );
 
 /** Publishes posts of any kind. The caller has checked what is in them. */
-export function postWrites(newPosts: Identified[]): Write[] {
+export function postWrites(newPosts: IdentifiedPost[]): Write[] {
   const topics = newPosts.flatMap(({ id, feed, topics }) => topics.map((topic) => ({ feed, topic, postId: id })));
   return [insertPosts(newPosts), insertTopics(topics)];
 }

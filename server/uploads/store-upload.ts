@@ -8,7 +8,7 @@ import { DAILY_UPLOADS } from '@vouch/contract/rules/uploads';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { UserContext } from '../platform/context';
-import type { Write } from '../platform/http/routes';
+import type { WriteSteps } from '../platform/http/routes';
 import { newId } from '../platform/ids';
 import { notFound, Refusal, tooSoon } from '../platform/refusal';
 import { addToTally } from '../platform/tallies';
@@ -82,7 +82,7 @@ async function describeUpload(
   return { ...upload, url: urlOf(upload.name) };
 }
 
-export const storeUpload: Write<'POST /uploads', string> = {
+export const storeUpload: WriteSteps<'POST /uploads', string> = {
   prepare: (ctx, { request }) => inScratchFolder((folder) => storeFile(ctx, request, folder)),
   async act(ctx, _input, id) {
     await ctx.db

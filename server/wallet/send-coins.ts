@@ -1,16 +1,15 @@
 import type { BodyOf } from '@vouch/contract/api';
 import { requireStatus } from '../accounts/people';
-import { activityWrite, type Notice } from '../activity/notify';
+import { type QuietNotice, quietNoticesWrite } from '../activity/notify';
 import { postingWrite, type Transfer } from '../ledger/post';
 import type { Context, UserContext } from '../platform/context';
-import type { Write } from '../platform/database/writes';
+import type { Outcome } from '../platform/http/shared-commit';
 import { newId } from '../platform/ids';
 import { conflict, invalid } from '../platform/refusal';
 import { checkConfirmation, requireConfirmation } from './pin/confirmation';
 import { worthOf } from './worth';
 
 interface Send {
-  id: string;
   from: string;
   to: string;
   coins: number;
@@ -23,7 +22,7 @@ export async function planSend(ctx: UserContext, body: BodyOf<'POST /wallet/send
   if (status === 'frozen')
     throw conflict('recipient_frozen', 'That account cannot receive coins just now.', 'toUserId');
   requireConfirmation(confirmation);
-  return { id: newId(), from: ctx.user.id, to: toUserId, coins };
+  return { from: ctx.user.id, to: toUserId, coins };
 }
 
 /** A posting nets each wallet, so within one, two empty wallets could pay each other. */
@@ -31,14 +30,17 @@ export function passCoinsOn(one: Send, other: Send): boolean {
   return one.to === other.from || one.from === other.to;
 }
 
-export function sendWrites(ctx: Context, sends: Send[]): Write[] {
-  const notices = sends.map(({ from, to, coins }): Notice => ({
+export function outcomeOfSends(ctx: Context, sends: Send[]): Outcome {
+  const notices = sends.map(({ from, to, coins }): QuietNotice => ({
     userId: to,
     actorId: from,
     text: `{actor} sent you ${worthOf(ctx, coins)}.`,
     subjectType: 'wallet',
     subjectId: to,
   }));
-  const transfers = sends.map(({ id, from, to, coins }): Transfer => ({ from, to, coins, reason: 'send', refId: id }));
-  return [activityWrite(notices), postingWrite({ transfers })];
+  const transfers = sends.map(({ from, to, coins }): Transfer => ({ from, to, coins, reason: 'send', refId: newId() }));
+  return {
+    resultIds: transfers.map(({ refId }) => refId),
+    writes: [quietNoticesWrite(notices), postingWrite({ transfers })],
+  };
 }

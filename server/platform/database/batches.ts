@@ -56,8 +56,9 @@ class Line<Item, Result> {
 
   private move(): void {
     const { traffic } = this;
-    const isSmall = this.waiters.length < WORTHWHILE_ITEMS && traffic.itemsUnderWay >= WORTHWHILE_ITEMS;
-    if (isSmall && this.turnsSatOut < MAX_TURNS_SAT_OUT) {
+    const isSmall = this.waiters.length < WORTHWHILE_ITEMS;
+    const isServerBusy = traffic.itemsUnderWay >= WORTHWHILE_ITEMS;
+    if (isSmall && isServerBusy && this.turnsSatOut < MAX_TURNS_SAT_OUT) {
       this.isMoving = false;
       traffic.fillingLines.add(this);
     } else {
@@ -69,10 +70,12 @@ class Line<Item, Result> {
 
   private takeBatch(): Waiter<Item, Result>[] {
     const batch: Waiter<Item, Result>[] = [];
-    this.waiters = this.waiters.filter((waiter) => {
+    const left: Waiter<Item, Result>[] = [];
+    for (const waiter of this.waiters) {
       const fits = batch.length < MAX_BATCH_ITEMS && !batch.some(({ item }) => this.clashes(item, waiter.item));
-      return !(fits && batch.push(waiter));
-    });
+      (fits ? batch : left).push(waiter);
+    }
+    this.waiters = left;
     return batch;
   }
 

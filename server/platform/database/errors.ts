@@ -23,6 +23,11 @@ export function wasRolledBack(error: unknown): boolean {
   return code !== undefined && !OUTAGE.test(code);
 }
 
+/** Bad data, a constraint, a deadlock or a refusal of the ledger's, none of which casts doubt on the connection. */
+export function isEveryday(error: unknown): boolean {
+  return /^(22|23|40|VC)/.test(faultOf(error).code ?? '');
+}
+
 /** For `.catch`: turns the breach of one constraint into a refusal, and lets other errors through. */
 export function onConstraint(name: string, refusal: Error): (error: unknown) => never {
   return (error) => {

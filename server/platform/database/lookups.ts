@@ -33,3 +33,14 @@ export function batchedLookup<Item extends object, Row>(
     ),
   );
 }
+
+/** Batches a query for the rows of some `ids`, which must allow for `MAX_BATCH_ITEMS` of them. */
+export function batchedById<Row>(
+  select: (ctx: Context, values: Record<string, unknown>) => Promise<Row[]>,
+  idOf: (row: Row) => string,
+): (ctx: Context, id: string) => Promise<Row | undefined> {
+  return batched(async (ctx, ids) => {
+    const rows = new Map((await select(ctx, { ids })).map((row) => [idOf(row), row]));
+    return ids.map((id) => rows.get(id));
+  });
+}

@@ -4,7 +4,7 @@ import pg from 'pg';
 import type { Log } from '../log';
 import { OperatorError } from '../operator-error';
 import { BIGINT_TYPE, type Database, type Db, DRIZZLE_OPTIONS, NUMERIC_TYPE } from './database';
-import { wasRolledBack } from './errors';
+import { isEveryday } from './errors';
 
 pg.types.setTypeParser(BIGINT_TYPE, Number);
 pg.types.setTypeParser(NUMERIC_TYPE, Number);
@@ -43,18 +43,18 @@ export async function openPostgres(url: string, connections: number, log: Log): 
       client.release();
       return result;
     } catch (error) {
-      client.release(!wasRolledBack(error));
+      client.release(!isEveryday(error));
       throw error;
     }
   }
 
   return {
     db: drizzle({ client: { query } as pg.Pool, ...DRIZZLE_OPTIONS }),
-    async transaction(work) {
+    async transaction(work, lockWaitMs) {
       const client = await pool.connect();
       let isBroken = false;
       try {
-        await client.query('begin');
+        await client.query(lockWaitMs ? `begin; set local lock_timeout = ${lockWaitMs}` : 'begin');
         const result = await work(handleOf(client));
         // PostgreSQL answers COMMIT with ROLLBACK, and no error, when a statement has failed before it.
         const { command } = await client.query('commit');

@@ -18,11 +18,15 @@ export async function retryDeadlocks<Result>(work: () => Promise<Result>): Promi
 export async function transact<Ctx extends Context, Result>(
   ctx: Ctx,
   work: (ctx: Ctx) => Promise<Result>,
+  lockWaitMs?: number,
 ): Promise<Result> {
   if (ctx.afterCommit) return work(ctx);
   return retryDeadlocks(async () => {
     const afterCommit: (() => void)[] = [];
-    const result = await ctx.database.transaction((db) => work(Object.assign({}, ctx, { db, afterCommit })));
+    const result = await ctx.database.transaction(
+      (db) => work(Object.assign({}, ctx, { db, afterCommit })),
+      lockWaitMs,
+    );
     afterCommit.forEach((callback) => callback());
     return result;
   });

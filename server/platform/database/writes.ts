@@ -20,6 +20,7 @@ let statementCount = 0;
 /**
  * `build` gets the input as `jsonb`, and gives a `select`, or a change with `returning`. Where that needs a `with`,
  * the named `parts` are given apart from the `last` query, because they must stand at the top of the statement.
+ * Their names are fixed, so such a write can be in a statement only once.
  * `explain` can turn a fault of this statement into a refusal.
  */
 export function defineWrite<Input extends object>(

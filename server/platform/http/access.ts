@@ -13,16 +13,21 @@ export async function identify(ctx: Context, headers: IncomingHttpHeaders, findC
   return caller;
 }
 
-export function requireAccess(caller: Caller, call: Call, isWrite: boolean): void {
-  if (call.access === 'signedIn') return;
-  if (caller.status === 'deleted') {
+export function requireActive(status: Caller['status']): void {
+  if (status === 'deleted') {
     throw forbidden('account_deleted', 'This account is waiting to be erased. Restore it to go on.');
   }
-  if (call.access === 'admin' && caller.type !== 'admin') throw forbidden('not_admin', 'Only an admin can do that.');
-  if (!isWrite) return;
-  if (caller.status === 'frozen' && call.alsoFor !== 'frozen') {
+  if (status === 'frozen') {
     throw forbidden('account_frozen', 'Your account is frozen, so you can browse but not make changes.');
   }
+}
+
+export function requireAccess(caller: Caller, call: Call, isWrite: boolean): void {
+  if (call.access === 'signedIn') return;
+  if (caller.status === 'deleted') requireActive(caller.status);
+  if (call.access === 'admin' && caller.type !== 'admin') throw forbidden('not_admin', 'Only an admin can do that.');
+  if (!isWrite) return;
+  if (call.alsoFor !== 'frozen') requireActive(caller.status);
   if (call.access === 'member' && !caller.onboarded && call.alsoFor !== 'onboarding') {
     throw forbidden('onboarding_needed', 'Finish setting up your account first: a name, your interests and the terms.');
   }

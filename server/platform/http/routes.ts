@@ -12,7 +12,7 @@ import { type SharedCommit, shareCommits } from './shared-commit';
 
 export type Input<Name extends CallName> = InputOf<Name> & { request: FastifyRequest };
 
-export interface Write<Name extends CallName, Prepared> {
+export interface WriteSteps<Name extends CallName, Prepared> {
   /** Runs before the transaction, for what is slow or must outlast a refusal: counting a wrong PIN, calling a hook. */
   prepare?(ctx: UserContext, input: Input<Name>): Promise<Prepared>;
   /** Runs in a transaction that also stores the idempotency key. Gives the id of what it made, if anything. */
@@ -21,9 +21,9 @@ export interface Write<Name extends CallName, Prepared> {
   reply(ctx: UserContext, input: Input<Name>, resultId: string): Promise<OutputOf<Name>>;
 }
 
-type SharedWrite<Name extends CallName, Plan> = SharedCommit<Plan> &
-  Pick<Write<Name, never>, 'reply'> & {
-    /** Checks one request, outside any transaction, and says what is to be done. The plan's id is the result's. */
+type SharedWriteSteps<Name extends CallName, Plan> = SharedCommit<Plan> &
+  Pick<WriteSteps<Name, never>, 'reply'> & {
+    /** Checks one request, outside any transaction, and says what is to be done. */
     plan(ctx: UserContext, input: Input<Name>): Plan | Promise<Plan>;
   };
 
@@ -76,7 +76,7 @@ export class Routes {
     });
   }
 
-  write<Name extends CallName, Prepared = undefined>(name: Name, write: Write<Name, Prepared>): void {
+  write<Name extends CallName, Prepared = undefined>(name: Name, write: WriteSteps<Name, Prepared>): void {
     this.add(name, false, async (ctx, input) => {
       const resultId = await actOnce(ctx, input.request, async (key) => {
         const prepared = (await write.prepare?.(ctx, input)) as Prepared;
@@ -90,8 +90,8 @@ export class Routes {
     });
   }
 
-  /** A write for a busy call: the requests that arrive together share one transaction. */
-  writeTogether<Name extends CallName, Plan extends { id: string }>(name: Name, write: SharedWrite<Name, Plan>): void {
+  /** A write for a busy call: the requests that arrive together share one commit. */
+  writeTogether<Name extends CallName, Plan>(name: Name, write: SharedWriteSteps<Name, Plan>): void {
     const commit = shareCommits(write);
     this.add(name, false, async (ctx, input) => {
       const resultId = await actOnce(ctx, input.request, async (key) => commit(ctx, await write.plan(ctx, input), key));

@@ -1,10 +1,21 @@
 import type { Context } from '../context';
 import { batched } from '../database/batches';
 import { wasRolledBack } from '../database/errors';
+import { onlyRow } from '../database/queries';
 import { retryDeadlocks, transact } from '../database/transact';
 import { runWrites, type Write } from '../database/writes';
 import { Refusal } from '../refusal';
 import { type IdempotencyKey, keysWrite } from './idempotency';
+
+/** After this, a shared transaction gives up on a lock, so that only the request which needs it goes on waiting. */
+const SHARED_LOCK_WAIT_MS = 100;
+
+export interface Outcome {
+  /** For each plan, the id of what it made or changed. */
+  resultIds: string[];
+  /** What is still to be written. It goes in one statement with the idempotency keys. */
+  writes: Write[];
+}
 
 /** How several plans are carried out, all or none. If one of them is refused, each is tried again on its own. */
 export type SharedCommit<Plan> = {
@@ -12,12 +23,12 @@ export type SharedCommit<Plan> = {
   clashes(one: Plan, other: Plan): boolean;
 } & (
   | {
-      /** For plans that need to read nothing more. Their writes are one statement, which commits by itself. */
-      writesOf(ctx: Context, plans: Plan[]): Write[];
+      /** For plans that need to read nothing more. With no transaction around it, the statement commits by itself. */
+      outcomeOf(ctx: Context, plans: Plan[]): Outcome;
     }
   | {
-      /** Runs in a transaction, and gives the writes that are still to be made. */
-      actOnAll(ctx: Context, plans: Plan[]): Promise<Write[]>;
+      /** Runs in a transaction. */
+      actOnAll(ctx: Context, plans: Plan[]): Promise<Outcome>;
     }
 );
 
@@ -27,39 +38,37 @@ interface Job<Plan> {
 }
 
 /** Gives the way to commit a plan with its key. Each still succeeds or fails by itself, and answers only once it is on the disk. */
-export function shareCommits<Plan extends { id: string }>(
+export function shareCommits<Plan>(
   shared: SharedCommit<Plan>,
 ): (ctx: Context, plan: Plan, key?: IdempotencyKey) => Promise<string> {
-  async function commit(ctx: Context, jobs: Job<Plan>[], onLastStatement?: () => void): Promise<void> {
+  function commit(ctx: Context, jobs: Job<Plan>[], onLastStatement?: () => void): Promise<string[]> {
     const plans = jobs.map(({ plan }) => plan);
-    function finish(last: Context, writes: Write[]): Promise<void> {
+    async function finish(last: Context, { resultIds, writes }: Outcome): Promise<string[]> {
+      const keys = keysWrite(resultIds.map((resultId, index) => ({ resultId, key: jobs[index]?.key })));
       onLastStatement?.();
-      return runWrites(last, [keysWrite(jobs.map(({ plan, key }) => ({ key, resultId: plan.id }))), ...writes]);
+      await runWrites(last, [keys, ...writes]);
+      return resultIds;
     }
-    return 'writesOf' in shared
-      ? retryDeadlocks(() => finish(ctx, shared.writesOf(ctx, plans)))
-      : transact(ctx, async (inside) => finish(inside, await shared.actOnAll(inside, plans)));
+    if ('outcomeOf' in shared) return retryDeadlocks(() => finish(ctx, shared.outcomeOf(ctx, plans)));
+    const lockWaitMs = jobs.length > 1 ? SHARED_LOCK_WAIT_MS : undefined;
+    return transact(ctx, async (inside) => finish(inside, await shared.actOnAll(inside, plans)), lockWaitMs);
   }
 
-  const tryTogether = batched<Job<Plan>, boolean>(
+  const tryTogether = batched<Job<Plan>, string | undefined>(
     async (ctx, jobs) => {
       let isCommitting = false;
       try {
-        await commit(ctx, jobs, () => (isCommitting = true));
-        return jobs.map(() => true);
+        return await commit(ctx, jobs, () => (isCommitting = true));
       } catch (error) {
         // A commit whose answer was lost may have happened, so nothing of it may be tried again.
         const isUndone = !isCommitting || error instanceof Refusal || wasRolledBack(error);
         if (!isUndone || jobs.length === 1) throw error;
-        return jobs.map(() => false);
+        return jobs.map(() => undefined);
       }
     },
     (one, other) => shared.clashes(one.plan, other.plan),
   );
 
-  return async (ctx, plan, key) => {
-    const isDone = await tryTogether(ctx, { plan, key });
-    if (!isDone) await commit(ctx, [{ plan, key }]);
-    return plan.id;
-  };
+  return async (ctx, plan, key) =>
+    (await tryTogether(ctx, { plan, key })) ?? onlyRow(await commit(ctx, [{ plan, key }]));
 }

@@ -44,7 +44,7 @@ const claimDue = prepared((db) => {
 
 const deleteDelivered = prepared((db) => db.delete(outbox).where(isAnyOf(outbox.id, value('ids'))));
 
-/** Queues messages in the transaction of their cause. Delivery is tried until `lifeSeconds` have passed. */
+/** For the transaction of their cause, whose commit wakes the delivery. It is tried until `lifeSeconds` have passed. */
 export function messagesWrite(ctx: Context, messages: Message[], lifeSeconds = LONGEST_WAIT_SECONDS): Write {
   const expiresAt = secondsAfter(ctx.now, lifeSeconds).toISOString();
   if (messages.length > 0) ctx.afterCommit?.push(() => ctx.wake(deliverySweep.name));

@@ -1,0 +1,24 @@
+import { sql } from 'drizzle-orm';
+import type { Context } from '../platform/context';
+import { isAnyOf, prepared } from '../platform/database/queries';
+import { requireActive } from '../platform/http/access';
+import { users } from './tables';
+
+const lockUsers = prepared((db) =>
+  db
+    .select({ id: users.id, status: users.status })
+    .from(users)
+    .where(isAnyOf(users.id, sql.placeholder('ids')))
+    .orderBy(users.id)
+    .for('no key update'),
+);
+
+/**
+ * Makes a deletion or freeze of these people, or of the `others`, wait for this transaction. Refuses if an actor's came
+ * first, while their request waited, since what it opened now would miss the wind-down.
+ */
+export async function lockActors(ctx: Context, actorIds: string[], otherIds: string[] = []): Promise<void> {
+  for (const { id, status } of await lockUsers(ctx, { ids: [...actorIds, ...otherIds] })) {
+    if (actorIds.includes(id)) requireActive(status);
+  }
+}

@@ -1,0 +1,49 @@
+import { expect, it } from 'vitest';
+import { PLUMBER, postAsk, readAsk, refer } from '../asks/testing';
+import { about } from '../testing/client';
+import { serverForFile } from '../testing/server';
+
+const ROUNDS = 5;
+const vouch = await serverForFile();
+const times = (count, make) => Promise.all(Array.from({ length: count }, (_, index) => make(index)));
+
+/** Sends the deletion request beside four others. */
+async function deleteDuring(leaver, request) {
+  const code = await leaver.freshCode('delete');
+  await Promise.all([times(4, request), leaver.call('DELETE /me', { body: { code } })]);
+}
+
+const liveOn = async (owner, ask) =>
+  (await readAsk(owner, ask)).referrals.filter(({ status }) => status !== 'rejected');
+
+it('leaves no Ask open that was posted beside its owner’s deletion request', async () => {
+  for (let round = 0; round < ROUNDS; round += 1) {
+    const leaver = await vouch.signUp({ coins: 100 });
+    const body = { text: 'Who can help?', feed: 'social', category: 'Food', rewardCoins: 10 };
+    await deleteDuring(leaver, () => leaver.attempt('POST /asks', { body }));
+    await (await leaver.signIn()).call('POST /me/restore');
+    expect(await leaver.call('GET /wallet')).toMatchObject({ balance: 100, escrow: 0 });
+  }
+});
+
+it('leaves no referral live that was made beside the request of its referrer, or of the member it names', async () => {
+  for (let round = 0; round < ROUNDS; round += 1) {
+    const [owner, referrer, member, ...others] = await times(7, () => vouch.signUp());
+    const ask = await postAsk(owner, { rewardCoins: 0 });
+    const attempt = (user, body) => user.attempt('POST /asks/:id/referrals', about(ask, body));
+    await deleteDuring(referrer, (index) => attempt(referrer, { ...PLUMBER, refereeContact: `p${index}@example.com` }));
+    await deleteDuring(member, (index) => attempt(others[index], { refereeUserId: member.id }));
+    expect(await liveOn(owner, ask)).toEqual([]);
+  }
+});
+
+it('takes the requests of many people at once who have all referred on each other’s Asks', async () => {
+  const leavers = await times(8, () => vouch.signUp({ coins: 100 }));
+  for (const owner of leavers) {
+    const ask = await postAsk(owner, { rewardCoins: 10 });
+    for (const referrer of leavers.filter((leaver) => leaver !== owner)) await refer(referrer, ask);
+  }
+  const codes = await times(8, (index) => leavers[index].freshCode('delete'));
+  const replies = await times(8, (index) => leavers[index].attempt('DELETE /me', { body: { code: codes[index] } }));
+  expect(replies.map(({ status }) => status)).toEqual(Array(8).fill(200));
+});
