@@ -19,6 +19,19 @@ describe.runIf(POSTGRES_URL)('a connection to PostgreSQL', () => {
     expect(await connections()).toEqual(expect.arrayContaining(before));
   });
 
+  it('does not go on scanning a table that was nearly empty when a query was planned', async () => {
+    const { query } = await start();
+    await query('create table growing (id int primary key) with (autovacuum_enabled = off)');
+    await query('analyze growing');
+    await query('prepare lookup as select from growing where id = 7');
+    const plan = async () => JSON.stringify(await query('explain execute lookup'));
+    expect(await plan()).toContain('Seq Scan');
+    for (let step = 0; step < 500; step += 1) {
+      await query(`insert into growing select ${step} * 10 + generate_series(1, 10)`);
+    }
+    expect(await plan()).toContain('Index');
+  });
+
   it('is replaced once a change to a table has spoilt its prepared queries', async () => {
     const vouch = await start();
     const user = await vouch.signUp();
