@@ -1,7 +1,7 @@
 import type { Me, Person, User } from '@vouch/contract/api/accounts';
 import type { Served } from '@vouch/contract/api/call';
 import { DELETED_USER_NAME } from '@vouch/contract/rules/accounts';
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Context, UserContext } from '../platform/context';
 import { batched } from '../platform/database/batches';
 import { batchedLookup } from '../platform/database/lookups';
@@ -11,6 +11,28 @@ import { users } from './tables';
 
 export type UserRow = typeof users.$inferSelect;
 export type ServedUser = Served<typeof User>;
+
+/** What `toUser` reads. Decoding a column costs more than finding its row, so lists of people select only these. */
+export const profileColumns = {
+  id: users.id,
+  contact: users.contact,
+  type: users.type,
+  status: users.status,
+  displayName: users.displayName,
+  handle: users.handle,
+  bio: users.bio,
+  avatarUrl: users.avatarUrl,
+  isSample: users.isSample,
+  interestsSocial: users.interestsSocial,
+  interestsPro: users.interestsPro,
+  createdAt: users.createdAt,
+  conversionScore: users.conversionScore,
+  referralsMade: users.referralsMade,
+  referralsConverted: users.referralsConverted,
+  convertedAskers: users.convertedAskers,
+};
+
+type ProfileRow = Pick<UserRow, keyof typeof profileColumns>;
 
 export function typeOf(ctx: Context, { contact, type }: Pick<UserRow, 'contact' | 'type'>): Person['type'] {
   return contact !== null && ctx.settings.ADMIN_CONTACTS.includes(contact) ? 'admin' : type;
@@ -29,7 +51,7 @@ const BLANK_PROFILE = {
   convertedAskers: 0,
 } as const;
 
-function toOwnProfile(ctx: Context, row: UserRow): ServedUser {
+function toOwnProfile(ctx: Context, row: ProfileRow): ServedUser {
   const { id, status, displayName, bio, avatarUrl, isSample, interestsSocial, interestsPro, createdAt } = row;
   const { conversionScore, referralsMade, referralsConverted, convertedAskers } = row;
   const score = { conversionScore, referralsMade, referralsConverted, convertedAskers };
@@ -50,13 +72,20 @@ function toOwnProfile(ctx: Context, row: UserRow): ServedUser {
 }
 
 /** A user as others see them: never with a contact, and blank from the deletion request on. */
-export function toUser(ctx: Context, row: UserRow): ServedUser {
+export function toUser(ctx: Context, row: ProfileRow): ServedUser {
   const profile = toOwnProfile(ctx, row);
   return row.status === 'deleted' ? { ...profile, ...BLANK_PROFILE, interestsSocial: [], interestsPro: [] } : profile;
 }
 
+const selectMe = prepared((db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('id'))),
+);
+
 export async function viewMe(ctx: Context, userId: string): Promise<Served<typeof Me>> {
-  const row = onlyRow(await selectUsers(ctx, { ids: [userId] }));
+  const row = onlyRow(await selectMe(ctx, { id: userId }));
   const { contact, onboardedAt, termsAcceptedAt, frozenReason, purgeAt } = row;
   return {
     ...toOwnProfile(ctx, row),
@@ -70,7 +99,7 @@ export async function viewMe(ctx: Context, userId: string): Promise<Served<typeo
 
 const selectUsers = prepared((db) =>
   db
-    .select()
+    .select(profileColumns)
     .from(users)
     .where(isAnyOf(users.id, sql.placeholder('ids'))),
 );

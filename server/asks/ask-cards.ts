@@ -2,7 +2,7 @@ import type { InputOf } from '@vouch/contract/api';
 import type { AskCard } from '@vouch/contract/api/ask-summary';
 import type { Served } from '@vouch/contract/api/call';
 import { and, desc, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import { isVisibleTo, toUser } from '../accounts/people';
+import { isVisibleTo, profileColumns, toUser } from '../accounts/people';
 import { users } from '../accounts/tables';
 import type { Context, UserContext } from '../platform/context';
 import { MAX_BATCH_ITEMS } from '../platform/database/batches';
@@ -42,7 +42,7 @@ function selectorOf(
     db
       .select({
         ask: asks,
-        owner: users,
+        owner: profileColumns,
         text: posts.text,
         isAvailable: isAvailableTo(viewer),
         payRecord: { contactAsks, paidAsks },

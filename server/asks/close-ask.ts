@@ -1,12 +1,14 @@
 import type { BodyOf } from '@vouch/contract/api';
+import { sql } from 'drizzle-orm';
 import type { Caller, Context, UserContext } from '../platform/context';
+import { isAnyOf, prepared } from '../platform/database/queries';
 import type { Outcome } from '../platform/http/shared-commit';
 import { conflict, invalid, notFound } from '../platform/refusal';
 import { checkConfirmation, type Confirmation, requireConfirmation } from '../wallet/pin/confirmation';
 import { settleAsks } from './end-asks';
-import type { Winners } from './escrow';
-import { findReferrals, lockAsk, lockAsksById } from './locks';
-import type { AskRow, ReferralRow } from './tables';
+import type { Winner, Winners } from './escrow';
+import { lockAsk, lockAsksById } from './locks';
+import { type AskRow, referrals } from './tables';
 import { requireAskAction, requireReferralAction } from './transitions';
 
 type Choice = BodyOf<'POST /asks/:id/close'>;
@@ -26,7 +28,7 @@ function requireAllowed(
   ctx: UserContext,
   ask: AskRow,
   { referralId, hired, confirmation }: Close,
-  winner?: ReferralRow,
+  winner?: Winner,
 ): void {
   requireAskAction(ctx, ask, referralId ? 'award' : 'close');
   if (!referralId) {
@@ -40,6 +42,14 @@ function requireAllowed(
   if (ask.rewardCoins > 0) requireConfirmation(confirmation);
 }
 
+const selectChosen = prepared((db) => {
+  const { id, askId, referrerId, refereeUserId, answer, status } = referrals;
+  return db
+    .select({ id, askId, referrerId, refereeUserId, answer, status })
+    .from(referrals)
+    .where(isAnyOf(id, sql.placeholder('ids')));
+});
+
 /** Asks end together only if they are different Asks that end in the same way. */
 export function mustEndApart(one: Close, other: Close): boolean {
   return one.id === other.id || !one.referralId !== !other.referralId;
@@ -48,7 +58,7 @@ export function mustEndApart(one: Close, other: Close): boolean {
 /** Closes Asks that can end together, all or none. */
 export async function closeAsks(ctx: Context, closes: Close[]): Promise<Outcome> {
   const locked = await lockAsksById(ctx, { ids: closes.map(({ id }) => id) });
-  const chosen = await findReferrals(ctx, { ids: closes.flatMap(({ referralId }) => referralId ?? []) });
+  const chosen = await selectChosen(ctx, { ids: closes.flatMap(({ referralId }) => referralId ?? []) });
   const winners: Winners = new Map();
   for (const close of closes) {
     const asCloser = { ...ctx, user: close.user };

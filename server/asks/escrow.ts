@@ -3,8 +3,10 @@ import { sql } from 'drizzle-orm';
 import type { Posting, Transfer } from '../ledger/post';
 import type { AskRow, ReferralRow } from './tables';
 
+export type Winner = Pick<ReferralRow, 'id' | 'askId' | 'referrerId' | 'refereeUserId' | 'answer' | 'status'>;
+
 /** The chosen referral of each Ask that has one, by the Ask's id. */
-export type Winners = Map<string, ReferralRow>;
+export type Winners = Map<string, Winner>;
 
 type Parties = Pick<AskRow, 'id' | 'ownerId'> & { referrerId?: string };
 

@@ -45,17 +45,10 @@ export const lockAsksById = prepared((db) =>
     .for('no key update'),
 );
 
-export const findReferrals = prepared((db) =>
-  db
-    .select()
-    .from(referrals)
-    .where(isAnyOf(referrals.id, sql.placeholder('ids'))),
-);
-
 /** Reads the referral after its Ask is locked, so that what is read is current. */
 export async function lockReferral(ctx: Context, id: string): Promise<ReferralOnAsk> {
   const [ask] = await lockAsksOfReferrals(ctx, eq(referrals.id, id));
-  const [referral] = await findReferrals(ctx, { ids: [id] });
+  const [referral] = await ctx.db.select().from(referrals).where(eq(referrals.id, id));
   if (!ask || !referral) throw notFound('referral');
   return { ask, referral };
 }

@@ -73,7 +73,7 @@ export function referralActionsOf(ctx: Context, ask: AskRow, referral: ReferralR
 export function requireReferralAction(
   ctx: Context,
   ask: AskRow,
-  referral: ReferralRow,
+  referral: Pick<ReferralRow, 'status'>,
   role: Role,
   action: ReferralAction,
 ): void {

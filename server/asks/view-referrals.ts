@@ -1,6 +1,6 @@
 import type { Served } from '@vouch/contract/api/call';
 import type { Referral } from '@vouch/contract/api/referrals';
-import { describeConnection } from '@vouch/contract/rules/people';
+import { type Connection, describeConnection } from '@vouch/contract/rules/people';
 import { loadConnections } from '../accounts/network';
 import { loadPeople, type ServedUser } from '../accounts/people';
 import type { UserContext } from '../platform/context';
@@ -52,6 +52,7 @@ function toReferral(
   ctx: UserContext,
   { ask, referral, hasDuplicates }: ReadReferral,
   person: (id: string) => ServedUser,
+  connectionTo: (id: string) => Connection,
 ): ServedReferral {
   const role = roleIn(ctx.user.id, ask, referral);
   if (!role) throw new Error('A referral was read for someone with no part in it');
@@ -92,7 +93,8 @@ function toReferral(
     ...details,
     contactLabel: details.refereeContact ? labelContact(details.refereeContact) : '',
     ...(person(ask.ownerId).status === 'deleted' && { rejectionReason: null }),
-    connection: null,
+    connection:
+      role === 'owner' && referrer.status !== 'deleted' ? (describeConnection(connectionTo(referrerId)) ?? null) : null,
     duplicate: role === 'owner' && hasDuplicates ? { groupId, isEarliest: groupId === id } : null,
     actions: ctx.user.status === 'active' ? referralActionsOf(ctx, ask, referral, role) : [],
   };
@@ -101,13 +103,13 @@ function toReferral(
 /** Referrals as the caller, who has a part in each, may see them. */
 export async function viewReferrals(ctx: UserContext, rows: ReadReferral[]): Promise<ServedReferral[]> {
   const userIds = rows.flatMap(({ ask, referral }) => [ask.ownerId, referral.referrerId, referral.refereeUserId]);
-  const person = await loadPeople(ctx, userIds);
-  const served = rows.map((row) => toReferral(ctx, row, person));
-  const received = served.filter(({ role, referrer }) => role === 'owner' && referrer.status !== 'deleted');
-  const connectionTo = await loadConnections(
-    ctx,
-    received.map(({ referrerId }) => referrerId),
-  );
-  for (const referral of received) referral.connection = describeConnection(connectionTo(referral.referrerId)) ?? null;
-  return served;
+  const received = rows.filter(({ ask }) => ask.ownerId === ctx.user.id);
+  const [person, connectionTo] = await Promise.all([
+    loadPeople(ctx, userIds),
+    loadConnections(
+      ctx,
+      received.map(({ referral }) => referral.referrerId),
+    ),
+  ]);
+  return rows.map((row) => toReferral(ctx, row, person, connectionTo));
 }

@@ -8,7 +8,7 @@ import { transact } from './database/transact';
 /** Timed work over a deadline column. Several processes may run it at once, so it locks and rechecks what it takes. */
 export interface Sweep {
   name: string;
-  /** Handles one bounded batch and gives its size. It is called again until that is 0. */
+  /** Handles one bounded batch and gives its size, or 0 if it knows that no more is due. It is called again until then. */
   run(ctx: Context): Promise<number>;
 }
 

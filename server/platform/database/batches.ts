@@ -25,15 +25,16 @@ interface Traffic {
 type Run<Item, Result> = (ctx: Context, items: Item[]) => Promise<Result[]>;
 type Clashes<Item> = (one: Item, other: Item) => boolean;
 
-/** The calls of one kind that wait for the database. It sends one batch of them at a time. */
+/** The calls of one kind that wait for the database. It has as many batches under way as it has lanes. */
 class Line<Item, Result> {
   private waiters: Waiter<Item, Result>[] = [];
-  private isMoving = false;
+  private isAboutToMove = false;
   private turnsSatOut = 0;
 
   constructor(
     private readonly run: Run<Item, Result>,
     private readonly clashes: Clashes<Item>,
+    private freeLanes: number,
     private readonly traffic: Traffic,
   ) {}
 
@@ -49,22 +50,23 @@ class Line<Item, Result> {
 
   /** After this turn of the event loop, which may bring more calls. */
   private moveSoon(): void {
-    if (this.isMoving || this.waiters.length === 0) return;
-    this.isMoving = true;
+    if (this.isAboutToMove || this.freeLanes === 0 || this.waiters.length === 0) return;
+    this.isAboutToMove = true;
     setImmediate(() => this.move());
   }
 
   private move(): void {
     const { traffic } = this;
+    this.isAboutToMove = false;
     const isSmall = this.waiters.length < WORTHWHILE_ITEMS;
     const isServerBusy = traffic.itemsUnderWay >= WORTHWHILE_ITEMS;
     if (isSmall && isServerBusy && this.turnsSatOut < MAX_TURNS_SAT_OUT) {
-      this.isMoving = false;
       traffic.fillingLines.add(this);
     } else {
       this.turnsSatOut = 0;
       traffic.fillingLines.delete(this);
       void this.serve(this.takeBatch());
+      this.moveSoon();
     }
   }
 
@@ -85,11 +87,12 @@ class Line<Item, Result> {
     const moveOn = (): void => {
       if (hasMovedOn) return;
       hasMovedOn = true;
-      this.isMoving = false;
+      this.freeLanes += 1;
       traffic.itemsUnderWay -= batch.length;
       this.moveSoon();
       for (const line of traffic.fillingLines) line.sitOutTurn();
     };
+    this.freeLanes -= 1;
     traffic.itemsUnderWay += batch.length;
     const overtaking = setTimeout(moveOn, OVERTAKE_AFTER_MS);
     try {
@@ -113,16 +116,17 @@ const traffics = new WeakMap<Db, Traffic>();
 /**
  * Serves the calls that arrive together, or while an earlier batch is under way, with one trip to the database.
  * A call to a quiet server waits for nothing. `run` gives a result for each item, in their order.
- * An item that `clashes` with one in the batch is left for the next.
+ * An item that `clashes` with one in the batch is left for the next. Up to `lanes` batches run side by side.
  */
 export function batched<Item, Result>(
   run: Run<Item, Result>,
   clashes: Clashes<Item> = () => false,
+  lanes = 1,
 ): (ctx: Context, item: Item) => Promise<Result> {
   const lines = new WeakMap<Db, Line<Item, Result>>();
   function openLine(db: Db): Line<Item, Result> {
     const traffic = traffics.get(db) ?? { itemsUnderWay: 0, fillingLines: new Set() };
-    const line = new Line(run, clashes, traffic);
+    const line = new Line(run, clashes, lanes, traffic);
     traffics.set(db, traffic);
     lines.set(db, line);
     return line;

@@ -67,6 +67,8 @@ export function shareCommits<Plan>(
       }
     },
     (one, other) => shared.clashes(one.plan, other.plan),
+    // A transaction spends much of its time between statements, which a second one can use.
+    'actOnAll' in shared ? 2 : 1,
   );
 
   return async (ctx, plan, key) =>

@@ -98,6 +98,7 @@ export const deliverySweep: Sweep = {
       }),
     );
     if (deliveredIds.length > 0) await deleteDelivered(ctx, { ids: deliveredIds });
-    return claimed.length;
+    // Fewer than were asked for means that none is left, and whoever queues the next wakes this sweep.
+    return claimed.length < DELIVERIES_AT_ONCE ? 0 : claimed.length;
   },
 };
