@@ -3,9 +3,9 @@ import type { Db } from './database';
 
 export const MAX_BATCH_ITEMS = 100;
 /** A trip to the database costs about as much as this many items in it, so a busy server lets a smaller batch fill. */
-const WORTHWHILE_ITEMS = 4;
+const WORTHWHILE_ITEMS = 5;
 /** It fills until this many other batches have ended, at most. */
-const MAX_TURNS_SAT_OUT = 2;
+const MAX_TURNS_SAT_OUT = 4;
 /** A batch that waits on a lock holds up others for no longer than this. */
 const OVERTAKE_AFTER_MS = 25;
 

@@ -67,8 +67,8 @@ export function shareCommits<Plan>(
       }
     },
     (one, other) => shared.clashes(one.plan, other.plan),
-    // A transaction spends much of its time between statements, which a second one can use.
-    'actOnAll' in shared ? 2 : 1,
+    // A commit spends much of its time waiting for the disk or between statements, which a second one can use.
+    2,
   );
 
   return async (ctx, plan, key) =>
