@@ -124,25 +124,13 @@ export async function loadPeople(
   };
 }
 
-const selectAddressees = prepared((db) =>
-  db
-    .select({ id: users.id, contact: users.contact, displayName: users.displayName, status: users.status })
-    .from(users)
-    .where(isAnyOf(users.id, sql.placeholder('ids'))),
-);
-
 /** What a message needs of the people that it goes to or names. An erased user has no contact. */
 export async function loadAddressees(
   ctx: Context,
   ids: string[],
 ): Promise<Map<string, Pick<UserRow, 'contact' | 'displayName'>>> {
-  const rows = await selectAddressees(ctx, { ids });
-  return new Map(
-    rows.map(({ id, contact, displayName, status }) => [
-      id,
-      { contact, displayName: status === 'deleted' ? DELETED_USER_NAME : displayName },
-    ]),
-  );
+  const rows = await selectUsers(ctx, { ids });
+  return new Map(rows.map((row) => [row.id, { contact: row.contact, displayName: toUser(ctx, row).displayName }]));
 }
 
 /** A condition on a column of user ids: not deleted, and no block between them and the viewer, either way. */

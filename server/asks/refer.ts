@@ -49,7 +49,7 @@ const selectStanding = batchedLookup<{ askId: string; referrerId: string; refere
   from asks where asks.id = "askId" and ${isVisibleTo(sql`"referrerId"`, sql`owner_id`)}`,
 );
 
-async function readReferral(
+async function checkReferral(
   ctx: UserContext,
   locked: AskRow[],
   { askId, body }: PlannedReferral,
@@ -120,7 +120,7 @@ export async function referAll(ctx: Context, plans: PlannedReferral[]): Promise<
     referrerIds,
     plans.flatMap(({ body }) => body.refereeUserId ?? []),
   );
-  const made = await Promise.all(plans.map((plan) => readReferral({ ...ctx, user: plan.referrer }, locked, plan)));
+  const made = await Promise.all(plans.map((plan) => checkReferral({ ...ctx, user: plan.referrer }, locked, plan)));
 
   await countReferrals(ctx, { askIds, referrerIds, now: ctx.now });
   const rows = JSON.stringify(made.map(({ referral }) => referral));
