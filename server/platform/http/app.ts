@@ -1,11 +1,10 @@
-import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import { secondsAfter } from '@vouch/contract/rules/time';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Services } from '../context';
-import { notFound, type Refusal, tooSoon } from '../refusal';
+import { notFound, type Refusal } from '../refusal';
 import { asRefusal } from './errors';
+import { limitRequests } from './rate-limit';
 import { DATA_HEADERS, PAGE_HEADERS } from './security-headers';
 import { serializerFor, validatorFor } from './validation';
 
@@ -19,7 +18,8 @@ declare module 'fastify' {
 const MAX_JSON_BYTES = 256 * 1024;
 
 /** Fastify with everything that all routes share. Its own logger is off, because it would log query strings. */
-export async function createApp({ settings, clock, log }: Services): Promise<FastifyInstance> {
+export async function createApp(services: Services): Promise<FastifyInstance> {
+  const { settings, clock, log } = services;
   function answerError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
     const refusal = asRefusal(error);
     if (!refusal) log.error({ error, method: request.method, route: request.routeOptions.url }, 'A request failed');
@@ -61,22 +61,7 @@ export async function createApp({ settings, clock, log }: Services): Promise<Fas
     });
   }
 
-  if (settings.mode === 'live') {
-    await app.register(rateLimit, {
-      global: false,
-      allowList: ({ routeOptions }) => routeOptions.config.rateLimit === false,
-      max: settings.REQUESTS_PER_MINUTE,
-      errorResponseBuilder: (_request, { ttl }) =>
-        tooSoon(
-          'too_many_requests',
-          'Too many requests came from your network.',
-          clock.now(),
-          secondsAfter(clock.now(), ttl / 1000),
-        ),
-    });
-    // As a hook of the whole app it runs before a route's own, so requests with a bad token count too.
-    app.addHook('onRequest', app.rateLimit());
-  }
+  if (settings.mode === 'live') await limitRequests(app, services);
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
