@@ -66,7 +66,7 @@ async function assemble(options: ServerOptions, database: Database, log: Log): P
     secrets: createSecrets(settings.SECRET),
     media: await openMediaStore(settings, dataFolder),
     publicUrl: () => settings.PUBLIC_URL ?? localUrl,
-    wake: (sweepName) => void sweeper.run(sweepName),
+    wake: (sweepName) => sweeper.wake(sweepName),
   };
   const sweeper = new Sweeper(
     services,

@@ -17,7 +17,7 @@ export interface Services {
   courier: Courier;
   /** Where people reach this server, with no slash at the end. */
   publicUrl(): string;
-  /** Runs a sweep now, without waiting for it or for its turn. */
+  /** Has a sweep run in a moment, ahead of its turn. */
   wake(sweepName: string): void;
 }
 

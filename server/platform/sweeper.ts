@@ -3,10 +3,13 @@ import { contextOf, type Services } from './context';
 import type { Sweep } from './sweeps';
 
 const SWEEP_INTERVAL_MS = 15_000;
+/** Causes that come in a burst share a few full runs, instead of each having a nearly empty one. */
+const WAKE_DELAY_MS = 25;
 
 export class Sweeper {
   private readonly lastRuns = new Map<Sweep, Promise<number>>();
   private readonly waitingRuns = new Map<Sweep, Promise<number>>();
+  private readonly wakingNames = new Set<string>();
   private timer?: NodeJS.Timeout;
   private isStopped = false;
 
@@ -20,6 +23,15 @@ export class Sweeper {
     const queueAll = (): void => this.sweeps.forEach((sweep) => void this.queue(sweep));
     queueAll();
     this.timer = setInterval(queueAll, SWEEP_INTERVAL_MS);
+  }
+
+  wake(name: string): void {
+    if (this.wakingNames.has(name)) return;
+    this.wakingNames.add(name);
+    setTimeout(() => {
+      this.wakingNames.delete(name);
+      void this.run(name);
+    }, WAKE_DELAY_MS);
   }
 
   async run(name: string): Promise<void> {

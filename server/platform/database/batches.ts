@@ -2,10 +2,8 @@ import type { Context } from '../context';
 import type { Db } from './database';
 
 export const MAX_BATCH_ITEMS = 100;
-/** A trip to the database costs about as much as this many items in it, so a busy server lets a smaller batch fill. */
-const WORTHWHILE_ITEMS = 5;
-/** It fills until this many other batches have ended, at most. */
-const MAX_TURNS_SAT_OUT = 4;
+/** A trip to the database costs about as much as this many items in it, so fewer do not open another lane. */
+const WORTHWHILE_ITEMS = 3;
 /** A batch that waits on a lock holds up others for no longer than this. */
 const OVERTAKE_AFTER_MS = 25;
 
@@ -16,12 +14,6 @@ interface Waiter<Item, Result> {
   reject(error: unknown): void;
 }
 
-/** What all the lines of one database handle share. */
-interface Traffic {
-  itemsUnderWay: number;
-  fillingLines: Set<{ sitOutTurn(): void }>;
-}
-
 type Run<Item, Result> = (ctx: Context, items: Item[]) => Promise<Result[]>;
 type Clashes<Item> = (one: Item, other: Item) => boolean;
 
@@ -29,13 +21,12 @@ type Clashes<Item> = (one: Item, other: Item) => boolean;
 class Line<Item, Result> {
   private waiters: Waiter<Item, Result>[] = [];
   private isAboutToMove = false;
-  private turnsSatOut = 0;
+  private busyLanes = 0;
 
   constructor(
     private readonly run: Run<Item, Result>,
     private readonly clashes: Clashes<Item>,
-    private freeLanes: number,
-    private readonly traffic: Traffic,
+    private readonly lanes: number,
   ) {}
 
   join(waiter: Waiter<Item, Result>): void {
@@ -43,31 +34,19 @@ class Line<Item, Result> {
     this.moveSoon();
   }
 
-  sitOutTurn(): void {
-    this.turnsSatOut += 1;
-    this.moveSoon();
+  private get canMove(): boolean {
+    return this.busyLanes < this.lanes && this.waiters.length >= (this.busyLanes === 0 ? 1 : WORTHWHILE_ITEMS);
   }
 
   /** After this turn of the event loop, which may bring more calls. */
   private moveSoon(): void {
-    if (this.isAboutToMove || this.freeLanes === 0 || this.waiters.length === 0) return;
+    if (this.isAboutToMove || !this.canMove) return;
     this.isAboutToMove = true;
-    setImmediate(() => this.move());
-  }
-
-  private move(): void {
-    const { traffic } = this;
-    this.isAboutToMove = false;
-    const isSmall = this.waiters.length < WORTHWHILE_ITEMS;
-    const isServerBusy = traffic.itemsUnderWay >= WORTHWHILE_ITEMS;
-    if (isSmall && isServerBusy && this.turnsSatOut < MAX_TURNS_SAT_OUT) {
-      traffic.fillingLines.add(this);
-    } else {
-      this.turnsSatOut = 0;
-      traffic.fillingLines.delete(this);
+    setImmediate(() => {
+      this.isAboutToMove = false;
       void this.serve(this.takeBatch());
       this.moveSoon();
-    }
+    });
   }
 
   private takeBatch(): Waiter<Item, Result>[] {
@@ -82,18 +61,14 @@ class Line<Item, Result> {
   }
 
   private async serve(batch: Waiter<Item, Result>[]): Promise<void> {
-    const { traffic } = this;
     let hasMovedOn = false;
     const moveOn = (): void => {
       if (hasMovedOn) return;
       hasMovedOn = true;
-      this.freeLanes += 1;
-      traffic.itemsUnderWay -= batch.length;
+      this.busyLanes -= 1;
       this.moveSoon();
-      for (const line of traffic.fillingLines) line.sitOutTurn();
     };
-    this.freeLanes -= 1;
-    traffic.itemsUnderWay += batch.length;
+    this.busyLanes += 1;
     const overtaking = setTimeout(moveOn, OVERTAKE_AFTER_MS);
     try {
       const newest = batch.at(-1) as Waiter<Item, Result>;
@@ -110,9 +85,6 @@ class Line<Item, Result> {
   }
 }
 
-// A transaction has a handle of its own, so its calls never share a batch with anyone else's, or wait for one.
-const traffics = new WeakMap<Db, Traffic>();
-
 /**
  * Serves the calls that arrive together, or while an earlier batch is under way, with one trip to the database.
  * A call to a quiet server waits for nothing. `run` gives a result for each item, in their order.
@@ -123,11 +95,10 @@ export function batched<Item, Result>(
   clashes: Clashes<Item> = () => false,
   lanes = 1,
 ): (ctx: Context, item: Item) => Promise<Result> {
+  // A transaction has a handle of its own, so its calls never share a batch with anyone else's, or wait for one.
   const lines = new WeakMap<Db, Line<Item, Result>>();
   function openLine(db: Db): Line<Item, Result> {
-    const traffic = traffics.get(db) ?? { itemsUnderWay: 0, fillingLines: new Set() };
-    const line = new Line(run, clashes, lanes, traffic);
-    traffics.set(db, traffic);
+    const line = new Line(run, clashes, lanes);
     lines.set(db, line);
     return line;
   }
