@@ -4,9 +4,10 @@ import { DELETED_USER_NAME } from '@vouch/contract/rules/accounts';
 import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Context, UserContext } from '../platform/context';
 import { batched } from '../platform/database/batches';
-import { batchedLookup } from '../platform/database/lookups';
+import { type Check, defineCheck } from '../platform/database/checks';
+import { askedTable } from '../platform/database/lookups';
 import { isAnyOf, onlyRow, prepared } from '../platform/database/queries';
-import { notFound } from '../platform/refusal';
+import { notFound, type Refusal } from '../platform/refusal';
 import { users } from './tables';
 
 export type UserRow = typeof users.$inferSelect;
@@ -160,14 +161,14 @@ export async function requireUser(ctx: UserContext, id: string): Promise<UserRow
   return row;
 }
 
-const selectStatus = batchedLookup<{ id: string; viewerId: string }, Pick<UserRow, 'status'>>(
-  'id uuid, "viewerId" uuid',
-  sql`select status from users where ${isCounterpart(sql`asked."viewerId"`, sql`asked.id`)}`,
+const findInactive = defineCheck<{ id: string; viewerId: string }, { status: UserRow['status'] | null }>(
+  (items) => sql`
+    select position, status from ${askedTable('id uuid, "viewerId" uuid', items)}
+      left join lateral (select status from users where ${isCounterpart(sql`asked."viewerId"`, sql`asked.id`)} offset 0) as found on true
+    where status is distinct from 'active'`,
 );
 
-/** `requireUser` for busy calls that need no more than this. */
-export async function requireStatus(ctx: UserContext, id: string): Promise<UserRow['status']> {
-  const [row] = await selectStatus(ctx, { id, viewerId: ctx.user.id });
-  if (!row) throw notFound('person');
-  return row.status;
+/** `requireUser` as a check, which also refuses someone who is frozen. */
+export function activeUserCheck(ctx: UserContext, id: string, refuseFrozen: () => Refusal): Check {
+  return findInactive({ id, viewerId: ctx.user.id }, ({ status }) => (status ? refuseFrozen() : notFound('person')));
 }

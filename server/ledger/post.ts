@@ -49,6 +49,6 @@ export function postingWrite({ opens, transfers, ends }: Posting): Write {
   return callPosting({ opens, transfers: numbered, ends });
 }
 
-export function post(ctx: Context, posting: Posting): Promise<void> {
-  return runWrites(ctx, [postingWrite(posting)]);
+export async function post(ctx: Context, posting: Posting): Promise<void> {
+  await runWrites(ctx, [postingWrite(posting)]);
 }

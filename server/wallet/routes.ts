@@ -6,13 +6,14 @@ import { toBankDetails } from './bank/payee';
 import { checkConfirmation } from './pin/confirmation';
 import { enrolDevice, revokeDevice } from './pin/devices';
 import { setPin } from './pin/set-pin';
-import { outcomeOfSends, passCoinsOn, planSend } from './send-coins';
+import { checksOfSend, outcomeOfSends, passCoinsOn, planSend } from './send-coins';
 import { viewSecurity, viewWallet } from './view-wallet';
 
 export function walletRoutes(routes: Routes): void {
   routes.read('GET /wallet', (ctx, { query }) => viewWallet(ctx, ctx.user.id, query.cursor));
   routes.writeTogether('POST /wallet/send', {
     plan: (ctx, { body }) => planSend(ctx, body),
+    checksOf: checksOfSend,
     outcomeOf: outcomeOfSends,
     clashes: passCoinsOn,
     reply: async (_ctx, { body }, id) => ({ id, toUserId: body.toUserId, coins: body.coins }),

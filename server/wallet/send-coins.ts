@@ -1,28 +1,35 @@
 import type { BodyOf } from '@vouch/contract/api';
-import { requireStatus } from '../accounts/people';
+import { activeUserCheck } from '../accounts/people';
 import { type QuietNotice, quietNoticesWrite } from '../activity/notify';
 import { postingWrite, type Transfer } from '../ledger/post';
 import type { Context, UserContext } from '../platform/context';
+import type { Check } from '../platform/database/checks';
 import type { Outcome } from '../platform/http/shared-commit';
 import { newId } from '../platform/ids';
 import { conflict, invalid } from '../platform/refusal';
-import { checkConfirmation, requireConfirmation } from './pin/confirmation';
+import { confirmationCheck, type Proof } from './pin/confirmation';
 import { worthOf } from './worth';
 
 interface Send {
   from: string;
   to: string;
   coins: number;
+  proof: Proof;
 }
 
-export async function planSend(ctx: UserContext, body: BodyOf<'POST /wallet/send'>): Promise<Send> {
+export function planSend(ctx: UserContext, body: BodyOf<'POST /wallet/send'>): Send {
   const { toUserId, coins } = body;
   if (toUserId === ctx.user.id) throw invalid('own_account', 'You cannot send coins to yourself.', 'toUserId');
-  const [confirmation, status] = await Promise.all([checkConfirmation(ctx, body), requireStatus(ctx, toUserId)]);
-  if (status === 'frozen')
-    throw conflict('recipient_frozen', 'That account cannot receive coins just now.', 'toUserId');
-  requireConfirmation(confirmation);
-  return { from: ctx.user.id, to: toUserId, coins };
+  return { from: ctx.user.id, to: toUserId, coins, proof: body };
+}
+
+export function checksOfSend(ctx: UserContext, { to, proof }: Send): Check[] {
+  return [
+    activeUserCheck(ctx, to, () =>
+      conflict('recipient_frozen', 'That account cannot receive coins just now.', 'toUserId'),
+    ),
+    confirmationCheck(ctx, proof),
+  ];
 }
 
 /** A posting nets each wallet, so within one, two empty wallets could pay each other. */

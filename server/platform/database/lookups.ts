@@ -4,8 +4,8 @@ import { batched } from './batches';
 import { preparedSql } from './queries';
 
 /** A batch's items as the table `asked`. `columns` gives the SQL types of their fields. */
-export function askedTable(columns: string): SQL {
-  return sql`jsonb_to_recordset(${sql.placeholder('asked')}::text::jsonb) as asked (position int, ${sql.raw(columns)})`;
+export function askedTable(columns: string, items = sql`${sql.placeholder('asked')}::text::jsonb`): SQL {
+  return sql`jsonb_to_recordset(${items}) as asked (position int, ${sql.raw(columns)})`;
 }
 
 /** Batches a prepared query that reads `askedTable`, and may read `now`. Each item gets the rows with its `position`. */

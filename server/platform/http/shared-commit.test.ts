@@ -4,7 +4,8 @@ import { activityOf, PLUMBER, postAsk, readAsk, refer } from '../../asks/testing
 import { serverForFile } from '../../testing/server';
 import { POSTGRES_URL } from '../../testing/storage';
 import { uploadImage } from '../../posts/testing';
-import { balanceOf } from '../../wallet/testing';
+import { TEST_PIN } from '../../testing/client';
+import { balanceOf, setPin } from '../../wallet/testing';
 
 const vouch = await serverForFile();
 
@@ -21,7 +22,7 @@ const signUpMany = (count, coins = 0) => Promise.all(Array.from({ length: count 
 const countTransactions = async (table, column, ids) =>
   (await vouch.query(`select count(distinct xmin::text) from ${table} where ${column} in ('${ids.join("','")}')`))[0]
     .count;
-const send = (from, to, coins): [any, string, object] => [from, '/wallet/send', { toUserId: to.id, coins }];
+const send = (from, to, coins, pin?): [any, string, object] => [from, '/wallet/send', { toUserId: to.id, coins, pin }];
 
 it('gives sends that arrive together one transaction', async () => {
   const [payer, payee] = [await vouch.signUp({ coins: 100 }), await vouch.signUp()];
@@ -44,6 +45,30 @@ it('refuses only the send that cannot be afforded, and tells nobody of it', asyn
 it('does not let two empty wallets pay each other', async () => {
   const [ana, bo] = [await vouch.signUp(), await vouch.signUp()];
   expect(await atOnce([send(ana, bo, 50), send(bo, ana, 50)])).toEqual([409, 409]);
+});
+
+it('judges the PIN and the recipient of each of the sends that arrive together, and moves only what passes', async () => {
+  const [right, wrong, forgetful, poor, misled, unguarded, payee, blocking] = await signUpMany(8, 100);
+  for (const user of [right, wrong, forgetful, poor, misled]) await setPin(user);
+  await blocking.call('PUT /users/:id/block', { params: misled });
+  const replies = await repliesTo([
+    send(right, payee, 1, TEST_PIN),
+    send(wrong, payee, 2, '000000'),
+    send(forgetful, payee, 4),
+    send(poor, payee, 101, TEST_PIN),
+    send(misled, blocking, 8, '000000'),
+    send(unguarded, payee, 16),
+  ]);
+  expect(replies.map((reply) => reply.json().code ?? 'sent').join(' ')).toBe(
+    'sent wrong_pin pin_needed not_enough_coins not_found sent',
+  );
+  expect(await Promise.all([payee, blocking].map(balanceOf))).toEqual([117, 100]);
+  const notices = (await payee.call('GET /me/activity')).items.filter(({ text }) => text.includes('sent you'));
+  expect(notices).toHaveLength(2);
+
+  // Each wrong PIN was counted once, also the one whose send was refused for its recipient.
+  const again = await repliesTo([wrong, misled].map((user) => send(user, payee, 1, '000000')));
+  expect(again.map((reply) => reply.json().message)).toEqual(Array(2).fill('That PIN is wrong. 3 tries left.'));
 });
 
 const ask = (owner, fields): [any, string, object] => [

@@ -1,9 +1,10 @@
-import type { Context } from '../context';
+import type { Context, UserContext } from '../context';
 import { batched } from '../database/batches';
+import { type Check, checksClash, requireReviews, type Reviews, runCheckedWrites } from '../database/checks';
 import { wasRolledBack } from '../database/errors';
 import { onlyRow } from '../database/queries';
 import { retryDeadlocks, transact } from '../database/transact';
-import { runWrites, type Write } from '../database/writes';
+import type { Write } from '../database/writes';
 import { Refusal } from '../refusal';
 import { type IdempotencyKey, keysWrite } from './idempotency';
 
@@ -25,6 +26,8 @@ export type SharedCommit<Plan> = {
   | {
       /** For plans that need to read nothing more. With no transaction around it, the statement commits by itself. */
       outcomeOf(ctx: Context, plans: Plan[]): Outcome;
+      /** What that statement makes sure of first, in the order in which refusals are named. */
+      checksOf(ctx: UserContext, plan: Plan): Check[];
     }
   | {
       /** Runs in a transaction. */
@@ -35,26 +38,35 @@ export type SharedCommit<Plan> = {
 interface Job<Plan> {
   plan: Plan;
   key?: IdempotencyKey;
+  checks: Check[];
 }
+
+/** The result's id, or why nothing was written. */
+type Attempt = string | Reviews;
 
 /** Gives the way to commit a plan with its key. Each still succeeds or fails by itself, and answers only once it is on the disk. */
 export function shareCommits<Plan>(
   shared: SharedCommit<Plan>,
-): (ctx: Context, plan: Plan, key?: IdempotencyKey) => Promise<string> {
-  function commit(ctx: Context, jobs: Job<Plan>[], onLastStatement?: () => void): Promise<string[]> {
+): (ctx: UserContext, plan: Plan, key?: IdempotencyKey) => Promise<string> {
+  function commit(ctx: Context, jobs: Job<Plan>[], onLastStatement?: () => void): Promise<Attempt[]> {
     const plans = jobs.map(({ plan }) => plan);
-    async function finish(last: Context, { resultIds, writes }: Outcome): Promise<string[]> {
+    async function finish(last: Context, { resultIds, writes }: Outcome): Promise<Attempt[]> {
       const keys = keysWrite(resultIds.map((resultId, index) => ({ resultId, key: jobs[index]?.key })));
       onLastStatement?.();
-      await runWrites(last, [keys, ...writes]);
-      return resultIds;
+      return (
+        (await runCheckedWrites(
+          last,
+          [keys, ...writes],
+          jobs.map(({ checks }) => checks),
+        )) ?? resultIds
+      );
     }
     if ('outcomeOf' in shared) return retryDeadlocks(() => finish(ctx, shared.outcomeOf(ctx, plans)));
     const lockWaitMs = jobs.length > 1 ? SHARED_LOCK_WAIT_MS : undefined;
     return transact(ctx, async (inside) => finish(inside, await shared.actOnAll(inside, plans)), lockWaitMs);
   }
 
-  const tryTogether = batched<Job<Plan>, string | undefined>(
+  const tryTogether = batched<Job<Plan>, Attempt | undefined>(
     async (ctx, jobs) => {
       let isCommitting = false;
       try {
@@ -66,11 +78,17 @@ export function shareCommits<Plan>(
         return jobs.map(() => undefined);
       }
     },
-    (one, other) => shared.clashes(one.plan, other.plan),
+    (one, other) => shared.clashes(one.plan, other.plan) || checksClash(one.checks, other.checks),
     // A commit spends much of its time waiting for the disk or between statements, which a second one can use.
     2,
   );
 
-  return async (ctx, plan, key) =>
-    (await tryTogether(ctx, { plan, key })) ?? onlyRow(await commit(ctx, [{ plan, key }]));
+  async function settle(ctx: Context, job: Job<Plan>): Promise<string> {
+    const attempt = (await tryTogether(ctx, job)) ?? onlyRow(await commit(ctx, [job]));
+    if (typeof attempt === 'string') return attempt;
+    await requireReviews(attempt);
+    return settle(ctx, { ...job, checks: [] });
+  }
+
+  return (ctx, plan, key) => settle(ctx, { plan, key, checks: 'checksOf' in shared ? shared.checksOf(ctx, plan) : [] });
 }

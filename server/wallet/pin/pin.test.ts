@@ -59,6 +59,12 @@ test('a wrong PIN counts even when the call is refused for something else', asyn
   expect(await send(RIGHT)).toBe('pin_locked');
 });
 
+test('a right PIN ends a run of wrong ones even when its send cannot be afforded', async () => {
+  const { attempt, send } = await guardedUser();
+  expect([await send(WRONG), await send({ ...RIGHT, coins: 5001 })]).toEqual(['wrong_pin', 'not_enough_coins']);
+  expect((await attempt(WRONG)).body.message).toBe('That PIN is wrong. 4 tries left.');
+});
+
 test('guesses sent side by side get five answers between them', async () => {
   const { send } = await guardedUser();
   const outcomes = await Promise.all(Array.from({ length: 40 }, (_, guess) => send({ pin: String(100_000 + guess) })));

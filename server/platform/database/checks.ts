@@ -1,0 +1,70 @@
+import type { Context } from '../context';
+import type { Refusal } from '../refusal';
+import { defineWrite, runWrites, type Statement, type Write } from './writes';
+
+interface Question {
+  guardOf(items: object[]): Write;
+  clashes(one: object, other: object): boolean;
+}
+
+/** A question about one request that goes to the database with its writes, which saves a trip when all is well. */
+export interface Check {
+  question: Question;
+  item: object;
+  /** Runs when the check gave a row, outside any transaction. With no refusal, the request goes on. */
+  review(finding: unknown): Refusal | Promise<Refusal | undefined>;
+}
+
+/** What is to be done about a request whose writes were held back. It is empty if only another request was the cause. */
+export type Reviews = (() => ReturnType<Check['review']>)[];
+
+/**
+ * `build` is as for a write, and gets the items with their `position`. Its query gives a row, with that position, only
+ * for an item that needs a review. Items that `clash` are never in one statement.
+ */
+export function defineCheck<Item extends object, Finding>(
+  build: Statement['build'],
+  clashes: (one: Item, other: Item) => boolean = () => false,
+): (item: Item, review: (finding: Finding) => ReturnType<Check['review']>) => Check {
+  const question: Question = { guardOf: defineWrite<object[]>(build), clashes };
+  return (item, review) => ({ question, item, review });
+}
+
+/** Requests share a statement only if they ask the same questions. So those that ask none are never held back. */
+export function checksClash(ones: Check[], others: Check[]): boolean {
+  return (
+    ones.length !== others.length ||
+    ones.some(({ question, item }, index) => {
+      const other = others[index];
+      return question !== other?.question || question.clashes(item, other.item);
+    })
+  );
+}
+
+/**
+ * Runs the checks of some requests and then their writes, as one statement. If any check gives a row, only what the
+ * checks themselves changed is kept, and each request gets its reviews.
+ */
+export async function runCheckedWrites(
+  ctx: Context,
+  writes: Write[],
+  requests: Check[][],
+): Promise<Reviews[] | undefined> {
+  const guards = (requests[0] ?? []).map(({ question }, index) =>
+    question.guardOf(requests.map((checks, position) => ({ position, ...checks[index]?.item }))),
+  );
+  const rows = await runWrites(ctx, writes, guards);
+  if (rows.length === 0) return undefined;
+  return requests.map((checks, position) =>
+    checks.flatMap(({ review }, index) => {
+      const found = rows.find(({ guardIndex, row }) => guardIndex === index && row.position === position);
+      return found ? () => review(found.row) : [];
+    }),
+  );
+}
+
+/** Every review runs, since one may have news to send. The first refusal is thrown. */
+export async function requireReviews(reviews: Reviews): Promise<void> {
+  const refusal = (await Promise.all(reviews.map(async (review) => review()))).find(Boolean);
+  if (refusal) throw refusal;
+}
