@@ -1,6 +1,5 @@
-import { sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
-import { isAnyOf, prepared } from '../platform/database/queries';
+import { isAnyOfIds, prepared } from '../platform/database/queries';
 import { requireActive } from '../platform/http/access';
 import { users } from './tables';
 
@@ -8,7 +7,7 @@ const lockUsers = prepared((db) =>
   db
     .select({ id: users.id, status: users.status })
     .from(users)
-    .where(isAnyOf(users.id, sql.placeholder('ids')))
+    .where(isAnyOfIds(users.id))
     .orderBy(users.id)
     .for('no key update'),
 );

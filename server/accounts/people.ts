@@ -6,7 +6,7 @@ import type { Context, UserContext } from '../platform/context';
 import { batched } from '../platform/database/batches';
 import { type Check, defineCheck } from '../platform/database/checks';
 import { askedTable } from '../platform/database/lookups';
-import { isAnyOf, onlyRow, prepared } from '../platform/database/queries';
+import { isAnyOfIds, onlyRow, prepared } from '../platform/database/queries';
 import { notFound, type Refusal } from '../platform/refusal';
 import { users } from './tables';
 
@@ -98,12 +98,7 @@ export async function viewMe(ctx: Context, userId: string): Promise<Served<typeo
   };
 }
 
-const selectUsers = prepared((db) =>
-  db
-    .select(profileColumns)
-    .from(users)
-    .where(isAnyOf(users.id, sql.placeholder('ids'))),
-);
+const selectUsers = prepared((db) => db.select(profileColumns).from(users).where(isAnyOfIds(users.id)));
 
 const readUsers = batched<string[], Map<string, ServedUser>>(async (ctx, idLists) => {
   const rows = await selectUsers(ctx, { ids: idLists.flat() });
@@ -125,13 +120,20 @@ export async function loadPeople(
   };
 }
 
+const selectAddressees = prepared((db) => {
+  const { id, contact, displayName, status } = users;
+  return db.select({ id, contact, displayName, status }).from(users).where(isAnyOfIds(id));
+});
+
 /** What a message needs of the people that it goes to or names. An erased user has no contact. */
 export async function loadAddressees(
   ctx: Context,
   ids: string[],
 ): Promise<Map<string, Pick<UserRow, 'contact' | 'displayName'>>> {
-  const rows = await selectUsers(ctx, { ids });
-  return new Map(rows.map((row) => [row.id, { contact: row.contact, displayName: toUser(ctx, row).displayName }]));
+  const rows = await selectAddressees(ctx, { ids });
+  return new Map(
+    rows.map((row) => [row.id, row.status === 'deleted' ? { ...row, displayName: DELETED_USER_NAME } : row]),
+  );
 }
 
 /** A condition on a column of user ids: not deleted, and no block between them and the viewer, either way. */

@@ -7,7 +7,7 @@ import { users } from '../accounts/tables';
 import type { Context, UserContext } from '../platform/context';
 import { MAX_BATCH_ITEMS } from '../platform/database/batches';
 import { batchedById } from '../platform/database/lookups';
-import { isAnyOf, prepared } from '../platform/database/queries';
+import { isAnyOfIds, prepared } from '../platform/database/queries';
 import { LAST_ID } from '../platform/ids';
 import { type Page, PAGE_FETCH, toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
@@ -83,10 +83,7 @@ export async function readAsk(ctx: UserContext, id: string): Promise<ReadAsk> {
   return row;
 }
 
-const readAsOwner = batchedById(
-  selectorOf(asks.ownerId, [isAnyOf(asks.id, value('ids'))], MAX_BATCH_ITEMS),
-  ({ ask }) => ask.id,
-);
+const readAsOwner = batchedById(selectorOf(asks.ownerId, [isAnyOfIds(asks.id)], MAX_BATCH_ITEMS), ({ ask }) => ask.id);
 
 /** Also one that is no longer available. */
 export async function readOwnAsk(ctx: UserContext, id: string): Promise<ReadAsk> {
@@ -95,7 +92,7 @@ export async function readOwnAsk(ctx: UserContext, id: string): Promise<ReadAsk>
   return row;
 }
 
-const readMany = readerOf(isAnyOf(asks.id, value('ids')));
+const readMany = readerOf(isAnyOfIds(asks.id));
 
 /** The Asks of a page of referrals, also those that are no longer available. */
 export async function loadAskCards(ctx: UserContext, ids: string[]): Promise<Map<string, ServedAskCard>> {

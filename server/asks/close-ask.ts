@@ -1,7 +1,6 @@
 import type { BodyOf } from '@vouch/contract/api';
-import { sql } from 'drizzle-orm';
 import type { Caller, Context, UserContext } from '../platform/context';
-import { isAnyOf, prepared } from '../platform/database/queries';
+import { isAnyOfIds, prepared } from '../platform/database/queries';
 import type { Outcome } from '../platform/http/shared-commit';
 import { conflict, invalid, notFound } from '../platform/refusal';
 import { checkConfirmation, type Confirmation, requireConfirmation } from '../wallet/pin/confirmation';
@@ -44,10 +43,7 @@ function requireAllowed(
 
 const selectChosen = prepared((db) => {
   const { id, askId, referrerId, refereeUserId, answer, status } = referrals;
-  return db
-    .select({ id, askId, referrerId, refereeUserId, answer, status })
-    .from(referrals)
-    .where(isAnyOf(id, sql.placeholder('ids')));
+  return db.select({ id, askId, referrerId, refereeUserId, answer, status }).from(referrals).where(isAnyOfIds(id));
 });
 
 /** Asks end together only if they are different Asks that end in the same way. */

@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import { noticeWrites } from '../activity/notify';
 import { postingWrite } from '../ledger/post';
 import type { Context } from '../platform/context';
-import { isPickedBy, preparedSql } from '../platform/database/queries';
+import { isAnyOfIds, isPickedBy, preparedSql } from '../platform/database/queries';
 import { runWrites, type Write } from '../platform/database/writes';
 import { endingOf, type Winners } from './escrow';
 import { chosenNotices, endedNotice, lapsedNotices, type Parties } from './notices';
@@ -26,7 +26,7 @@ const markEnded = preparedSql<Parties & { askId: string }>(sql`
       remind_at = null,
       -- An Ask ends at its deadline, however late the sweep comes.
       ended_at = least(expires_at, ${value('now')}), erase_at = least(expires_at, ${value('now')}) + ${keptFor}::interval
-    where id = any(${value('ids')})
+    where ${isAnyOfIds(sql`id`)}
     returning owner_id, reward_coins, first_accept_at, closed_referral_id
   ), recorded as (
     update asker_records set contact_asks = contact_asks + added.contacts, paid_asks = paid_asks + added.payments
@@ -39,7 +39,7 @@ const markEnded = preparedSql<Parties & { askId: string }>(sql`
   update referrals set settled_at = ${value('now')},
     status = case when id = any(${value('winnerIds')}::uuid[]) then ${choose.to} else ${lapse.to} end,
     rejection = case when id = any(${value('winnerIds')}::uuid[]) then null else ${value('rejection')} end
-  where ask_id = any(${value('ids')}) and status = any(${sql.param(lapse.from)})
+  where ${isAnyOfIds(sql`ask_id`)} and status = any(${sql.param(lapse.from)})
   returning id, ask_id as "askId", referrer_id as "referrerId", referee_user_id as "refereeUserId", answer`);
 
 /**

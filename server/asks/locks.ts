@@ -2,7 +2,7 @@ import type { ReferralAction } from '@vouch/contract/rules/asks-states';
 import { eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { isVisibleTo } from '../accounts/people';
 import type { Context, UserContext } from '../platform/context';
-import { isAnyOf, prepared } from '../platform/database/queries';
+import { isAnyOfIds, prepared } from '../platform/database/queries';
 import { notFound } from '../platform/refusal';
 import { type AskRow, asks, type ReferralRow, referrals } from './tables';
 import { requireReferralAction, roleIn } from './transitions';
@@ -37,12 +37,7 @@ export function lockAsksOfReferrals(ctx: Context, which: SQL): Promise<AskRow[]>
 }
 
 export const lockAsksById = prepared((db) =>
-  db
-    .select()
-    .from(asks)
-    .where(isAnyOf(asks.id, sql.placeholder('ids')))
-    .orderBy(asks.id)
-    .for('no key update'),
+  db.select().from(asks).where(isAnyOfIds(asks.id)).orderBy(asks.id).for('no key update'),
 );
 
 /** Reads the referral after its Ask is locked, so that what is read is current. */

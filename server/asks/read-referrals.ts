@@ -5,7 +5,7 @@ import { NIL } from 'uuid';
 import type { Context, UserContext } from '../platform/context';
 import { MAX_BATCH_ITEMS } from '../platform/database/batches';
 import { askedTable, batchedById, batchedRows } from '../platform/database/lookups';
-import { isAnyOf, prepared } from '../platform/database/queries';
+import { isAnyOfIds, prepared } from '../platform/database/queries';
 import { LAST_ID } from '../platform/ids';
 import { type Page, PAGE_FETCH, PAGE_SIZE } from '../platform/paging';
 import { notFound } from '../platform/refusal';
@@ -43,7 +43,7 @@ function cut(rows: ReadReferral[]): Page<ReadReferral> {
 }
 
 const readById = batchedById(
-  selectWhere(isAnyOf(referrals.id, value('ids')), asc(referrals.id), MAX_BATCH_ITEMS),
+  selectWhere(isAnyOfIds(referrals.id), asc(referrals.id), MAX_BATCH_ITEMS),
   ({ referral }) => referral.id,
 );
 

@@ -6,7 +6,7 @@ import { isVisibleTo } from '../accounts/people';
 import { noticeWrites } from '../activity/notify';
 import type { Caller, Context, UserContext } from '../platform/context';
 import { batchedLookup } from '../platform/database/lookups';
-import { preparedSql } from '../platform/database/queries';
+import { isAnyOfIds, preparedSql } from '../platform/database/queries';
 import type { Outcome } from '../platform/http/shared-commit';
 import { newId } from '../platform/ids';
 import { conflict, notFound } from '../platform/refusal';
@@ -72,8 +72,8 @@ const countReferrals = preparedSql(sql`
   with counted as (
     update asks set referral_count = referral_count + cardinality(array_positions(${value('askIds')}::uuid[], id)),
       first_referral_at = coalesce(first_referral_at, ${value('now')})
-    where id = any(${value('askIds')}))
-  update users set referrals_made = referrals_made + 1 where id = any(${value('referrerIds')})`);
+    where ${isAnyOfIds(sql`id`, 'askIds')})
+  update users set referrals_made = referrals_made + 1 where ${isAnyOfIds(sql`id`, 'referrerIds')}`);
 
 // Inserts nothing for a duplicate. Its counts are of the referrals before these.
 const insertReferrals = preparedSql<Insertion>(sql`

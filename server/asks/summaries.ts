@@ -1,8 +1,7 @@
 import type { AskSummary } from '@vouch/contract/api/ask-summary';
 import type { Served } from '@vouch/contract/api/call';
-import { sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
-import { isAnyOf, prepared } from '../platform/database/queries';
+import { isAnyOfIds, prepared } from '../platform/database/queries';
 import { type AskRow, asks } from './tables';
 
 type ServedAskSummary = Served<typeof AskSummary>;
@@ -26,12 +25,7 @@ export function toAskSummary(ask: AskRow): ServedAskSummary {
   };
 }
 
-const selectAsks = prepared((db) =>
-  db
-    .select()
-    .from(asks)
-    .where(isAnyOf(asks.id, sql.placeholder('ids'))),
-);
+const selectAsks = prepared((db) => db.select().from(asks).where(isAnyOfIds(asks.id)));
 
 /** By post id. An id that is no Ask's is left out. */
 export async function loadAskSummaries(ctx: Context, ids: string[]): Promise<Map<string, ServedAskSummary>> {

@@ -4,7 +4,7 @@ import { and, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import { loadPeople } from '../accounts/people';
 import { groups } from '../groups/tables';
 import type { UserContext } from '../platform/context';
-import { isAnyOf, prepared } from '../platform/database/queries';
+import { isAnyOfIds, prepared } from '../platform/database/queries';
 import { notFound } from '../platform/refusal';
 import { postLikes, postReactions, posts } from './tables';
 import { isPostVisibleTo } from './visibility';
@@ -26,7 +26,7 @@ const selectPosts = prepared((db) =>
     .leftJoin(groups, eq(groups.id, posts.groupId))
     .leftJoin(postLikes, and(eq(postLikes.postId, posts.id), eq(postLikes.userId, viewerId)))
     .leftJoin(postReactions, and(eq(postReactions.postId, posts.id), eq(postReactions.userId, viewerId)))
-    .where(and(isAnyOf(posts.id, sql.placeholder('ids')), isPostVisibleTo(viewerId))),
+    .where(and(isAnyOfIds(posts.id), isPostVisibleTo(viewerId))),
 );
 
 /** Gives posts in the order of their ids, leaving out those that the caller may not see. */

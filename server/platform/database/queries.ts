@@ -16,8 +16,13 @@ export function onlyRow<Row>(rows: Row[]): Row {
 }
 
 /** Like `inArray`, with one parameter however long the list. */
-export function isAnyOf(column: SQLWrapper, values: readonly string[] | SQLWrapper): SQL {
-  return sql`${column} = any(${Array.isArray(values) ? sql.param(values) : values})`;
+export function isAnyOf(column: SQLWrapper, values: readonly string[]): SQL {
+  return sql`${column} = any(${sql.param(values)})`;
+}
+
+/** `isAnyOf` for a prepared query. The subquery hides the list's length, or a short one would be planned at every call. */
+export function isAnyOfIds(column: SQLWrapper, placeholder = 'ids'): SQL {
+  return sql`${column} = any((select ${sql.placeholder(placeholder)}::uuid[])::uuid[])`;
 }
 
 /** For a limited, locking subquery. With `in`, the planner may run it again for each row, and pass its limit. */

@@ -2,7 +2,7 @@ import { channelOf } from '@vouch/contract/rules/channels';
 import { DAY_SECONDS, HOUR_SECONDS, secondsAfter } from '@vouch/contract/rules/time';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { isAnyOf, isPickedBy, prepared } from '../database/queries';
+import { isAnyOfIds, isPickedBy, prepared } from '../database/queries';
 import { transact } from '../database/transact';
 import { defineWrite, runWrites, type Write } from '../database/writes';
 import { newId } from '../ids';
@@ -42,7 +42,7 @@ const claimDue = prepared((db) => {
     .returning();
 });
 
-const deleteDelivered = prepared((db) => db.delete(outbox).where(isAnyOf(outbox.id, value('ids'))));
+const deleteDelivered = prepared((db) => db.delete(outbox).where(isAnyOfIds(outbox.id)));
 
 /** For the transaction of their cause, whose commit wakes the delivery. It is tried until `lifeSeconds` have passed. */
 export function messagesWrite(ctx: Context, messages: Message[], lifeSeconds = LONGEST_WAIT_SECONDS): Write {
