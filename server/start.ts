@@ -1,6 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
-import { findCaller } from './accounts/tokens';
+import { callers } from './accounts/callers';
 import { features } from './features';
 import { MIGRATIONS_FOLDER, WEB_APP_FOLDER } from './paths';
 import { type Clock, systemClock } from './platform/clock';
@@ -78,7 +78,7 @@ async function assemble(options: ServerOptions, database: Database, log: Log): P
 
   const app = await createApp(services);
   await serveWebApp(app, WEB_APP_FOLDER);
-  const routes = new Routes(app, services, findCaller);
+  const routes = new Routes(app, services, callers);
   for (const feature of allFeatures) feature.routes?.(routes);
 
   return {

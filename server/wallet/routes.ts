@@ -11,7 +11,7 @@ import { viewSecurity, viewWallet } from './view-wallet';
 
 export function walletRoutes(routes: Routes): void {
   routes.read('GET /wallet', (ctx, { query }) => viewWallet(ctx, ctx.user.id, query.cursor));
-  routes.writeTogether('POST /wallet/send', {
+  routes.writeInOneTrip('POST /wallet/send', {
     plan: (ctx, { body }) => planSend(ctx, body),
     checksOf: checksOfSend,
     outcomeOf: outcomeOfSends,

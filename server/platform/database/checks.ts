@@ -15,8 +15,13 @@ export interface Check {
   review(finding: unknown): Refusal | Promise<Refusal | undefined>;
 }
 
-/** What is to be done about a request whose writes were held back. It is empty if only another request was the cause. */
-export type Reviews = (() => ReturnType<Check['review']>)[];
+/** Why a request's writes did not run. */
+export interface Holdup {
+  /** Absent if another request was the cause. */
+  review?(): ReturnType<Check['review']>;
+  /** Those that did not run either. */
+  checksLeft: Check[];
+}
 
 /**
  * `build` is as for a write, and gets the items with their `position`. Its query gives a row, with that position, only
@@ -42,29 +47,22 @@ export function checksClash(ones: Check[], others: Check[]): boolean {
 }
 
 /**
- * Runs the checks of some requests and then their writes, as one statement. If any check gives a row, only what the
- * checks themselves changed is kept, and each request gets its reviews.
+ * Runs the checks of some requests and then their writes, as one statement. The first check to give a row stops the
+ * rest for all of them, and what it changed itself is kept. Then each request gets its holdup.
  */
 export async function runCheckedWrites(
   ctx: Context,
   writes: Write[],
   requests: Check[][],
-): Promise<Reviews[] | undefined> {
+): Promise<Holdup[] | undefined> {
   const guards = (requests[0] ?? []).map(({ question }, index) =>
     question.guardOf(requests.map((checks, position) => ({ position, ...checks[index]?.item }))),
   );
-  const rows = await runWrites(ctx, writes, guards);
-  if (rows.length === 0) return undefined;
-  return requests.map((checks, position) =>
-    checks.flatMap(({ review }, index) => {
-      const found = rows.find(({ guardIndex, row }) => guardIndex === index && row.position === position);
-      return found ? () => review(found.row) : [];
-    }),
-  );
-}
-
-/** Every review runs, since one may have news to send. The first refusal is thrown. */
-export async function requireReviews(reviews: Reviews): Promise<void> {
-  const refusal = (await Promise.all(reviews.map(async (review) => review()))).find(Boolean);
-  if (refusal) throw refusal;
+  const objection = await runWrites(ctx, writes, guards);
+  if (!objection) return undefined;
+  return requests.map((checks, position) => {
+    const [check, ...checksLeft] = checks.slice(objection.guardIndex);
+    const finding = objection.rows.find((row) => row.position === position);
+    return { review: check && finding && (() => check.review(finding)), checksLeft };
+  });
 }

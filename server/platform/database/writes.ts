@@ -15,10 +15,10 @@ export interface Write {
   input: object;
 }
 
-/** A row that a guard gave. */
-interface GuardRow {
+/** The rows of the first guard that gave any. */
+interface Objection {
   guardIndex: number;
-  row: Record<string, unknown>;
+  rows: Record<string, unknown>[];
 }
 
 let statementCount = 0;
@@ -39,26 +39,27 @@ export function defineWrite<Input extends object>(
 
 const now = sql`${sql.placeholder('now')}::timestamptz`;
 
-function defineStep({ statement }: Write, index: number, isGuarded: boolean): SQL {
+/** The step gets null as its input if any of the first `guardCount` steps gave a row. */
+function defineStep({ statement }: Write, index: number, guardCount: number): SQL {
   const name = sql.raw(`step_${index}`);
-  const input = sql`${sql.placeholder(String(index))}::text::jsonb`;
-  const built = statement.build(isGuarded ? sql`(select ${input} where not exists (select from guarded))` : input, now);
+  const given = sql`${sql.placeholder(String(index))}::text::jsonb`;
+  const areSilent = Array.from({ length: guardCount }, (_, guard) => `not exists (select from step_${guard})`);
+  const input = guardCount > 0 ? sql`case when ${sql.raw(areSilent.join(' and '))} then ${given} end` : given;
+  const built = statement.build(input, now);
   return 'parts' in built ? sql`${built.parts}, ${name} as (${built.last})` : sql`${name} as (${built})`;
 }
 
-function combine(guards: Write[], writes: Write[]): ReturnType<typeof preparedSql<{ guardRows?: GuardRow[] | null }>> {
-  const isGuarded = guards.length > 0;
-  const guardRows = guards.map(
-    (_, index) => `select ${index} as "guardIndex", to_jsonb(step) as row from step_${index} as step`,
-  );
-  const definitions = [
-    ...guards.map((guard, index) => defineStep(guard, index, false)),
-    ...(isGuarded ? [sql.raw(`guarded as (${guardRows.join(' union all ')})`)] : []),
-    ...writes.map((write, index) => defineStep(write, guards.length + index, isGuarded)),
-  ];
-  // Counting the rows of each step is what makes them run, and in this order.
-  const counts = writes.map((_, index) => `(select count(*) from step_${guards.length + index})`).join(' + ');
-  const columns = isGuarded ? `(select jsonb_agg(guarded) from guarded) as "guardRows", ${counts}` : counts;
+function combine(steps: Write[], guardCount: number): ReturnType<typeof preparedSql<{ objection: Objection | null }>> {
+  const definitions = steps.map((step, index) => defineStep(step, index, Math.min(index, guardCount)));
+  const objections = steps
+    .slice(0, guardCount)
+    .map(
+      (_, index) =>
+        `(select jsonb_build_object('guardIndex', ${index}, 'rows', jsonb_agg(step)) from step_${index} as step having count(*) > 0)`,
+    );
+  // Counting the rows of each write is what makes them run, and in this order.
+  const counts = steps.slice(guardCount).map((_, index) => `(select count(*) from step_${guardCount + index})`);
+  const columns = `coalesce(${[...objections, 'null'].join(', ')}) as objection, ${counts.join(' + ')}`;
   return preparedSql(sql`with ${sql.join(definitions, sql`, `)} select ${sql.raw(columns)}`);
 }
 
@@ -67,19 +68,19 @@ const combinations = new Map<string, ReturnType<typeof combine>>();
 /**
  * Runs writes in their order as one statement, so they are all or nothing with no transaction around them.
  * They do not see each other's rows, and no two may change the same row. A write of an empty list is left out.
- * `guards` run first. If they give any rows, each write gets null as its input and must do nothing. Gives those rows.
+ * `guards` run first. Once one gives a row, every later guard and write gets null as its input, and must do nothing.
  */
-export async function runWrites(ctx: Context, allWrites: Write[], guards: Write[] = []): Promise<GuardRow[]> {
+export async function runWrites(ctx: Context, allWrites: Write[], guards: Write[] = []): Promise<Objection | null> {
   const writes = allWrites.filter(({ input }) => !Array.isArray(input) || input.length > 0);
-  if (writes.length === 0) return [];
+  if (writes.length === 0) return null;
   const steps = [...guards, ...writes];
   const shape = `${guards.length}:${steps.map(({ statement }) => statement.id).join()}`;
-  const run = combinations.get(shape) ?? combine(guards, writes);
+  const run = combinations.get(shape) ?? combine(steps, guards.length);
   combinations.set(shape, run);
   const values: Record<string, unknown> = { now: ctx.now };
   steps.forEach(({ input }, index) => (values[index] = JSON.stringify(input)));
   try {
-    return onlyRow(await run(ctx, values)).guardRows ?? [];
+    return onlyRow(await run(ctx, values)).objection;
   } catch (error) {
     throw writes.map(({ statement }) => statement.explain?.(faultOf(error))).find(Boolean) ?? error;
   }

@@ -1,14 +1,29 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { Call } from '@vouch/contract/api/call';
 import type { Caller, Context } from '../context';
+import type { Check } from '../database/checks';
 import { forbidden, Refusal } from '../refusal';
 
-export type FindCaller = (ctx: Context, token: string, idempotencyKey?: string) => Promise<Caller | undefined>;
+export interface Callers {
+  find(ctx: Context, token: string, idempotencyKey?: string): Promise<Caller | undefined>;
+  /** Whose token it was when this process last looked. It proves nothing until `check` has passed. */
+  recall(ctx: Context, token: string): Caller | undefined;
+  /** Calls for the review unless the token is still good, the account active and the key unused. */
+  check(caller: Caller, idempotencyKey: string | undefined, review: Check['review']): Check;
+}
+
+export function tokenIn(headers: IncomingHttpHeaders): string | undefined {
+  return /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
+}
+
+export function keyIn(headers: IncomingHttpHeaders): string | undefined {
+  return headers['idempotency-key']?.toString();
+}
 
 /** The only source of a 401, because the app signs out on one. */
-export async function identify(ctx: Context, headers: IncomingHttpHeaders, findCaller: FindCaller): Promise<Caller> {
-  const token = /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
-  const caller = token ? await findCaller(ctx, token, headers['idempotency-key']?.toString()) : undefined;
+export async function identify(ctx: Context, headers: IncomingHttpHeaders, callers: Callers): Promise<Caller> {
+  const token = tokenIn(headers);
+  const caller = token ? await callers.find(ctx, token, keyIn(headers)) : undefined;
   if (!caller) throw new Refusal(401, { code: 'signed_out', message: 'Sign in to go on.' });
   return caller;
 }

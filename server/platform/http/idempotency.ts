@@ -66,11 +66,15 @@ export function keysWrite(results: { key?: IdempotencyKey; resultId: string }[])
   return insertKeys(results.flatMap(({ key, resultId }) => (key ? { resultId, ...key } : [])));
 }
 
-/** Runs `act` unless the request's key has a result already, and gives the one result that the key ever has. */
+/**
+ * Runs `act` unless the request's key has a result already, and gives the one result that the key ever has.
+ * For a caller who was only recalled, `admit` must pass before they are shown an earlier result.
+ */
 export async function actOnce(
   ctx: UserContext,
   request: FastifyRequest,
   act: (key?: IdempotencyKey) => Promise<string>,
+  admit?: () => Promise<unknown>,
 ): Promise<string> {
   const key = readKey(ctx, request);
   const earlier = key && ctx.user.hasUsedKey ? await findResult(ctx, key) : undefined;
@@ -81,6 +85,7 @@ export async function actOnce(
     // A twin that ran beside this request may be why it failed: it took the key, or spent the coins.
     const twins = key && (await findResult(ctx, key));
     if (twins === undefined) throw error;
+    await admit?.();
     return twins;
   }
 }

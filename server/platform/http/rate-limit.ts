@@ -23,7 +23,7 @@ interface Count {
   ttl: number;
 }
 
-/** Gives the way to count a request. Each other process can let an address pass its limit by up to one step. */
+/** Gives the way to count a request. Each further process can let an address pass its limit by up to two steps. */
 function requestCounter(services: Services): (address: string) => Promise<Count> {
   const limit = services.settings.REQUESTS_PER_MINUTE;
   const step = Math.ceil(limit / STEPS_TO_LIMIT);

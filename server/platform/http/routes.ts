@@ -2,10 +2,12 @@ import { type CallName, calls, type InputOf, type OutputOf } from '@vouch/contra
 import type { Call } from '@vouch/contract/api/call';
 import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods } from 'fastify';
 import type { Readable } from 'node:stream';
-import { type Context, contextOf, type Services, type UserContext } from '../context';
+import { type Caller, type Context, contextOf, type Services, type UserContext } from '../context';
+import type { Check } from '../database/checks';
 import { transact } from '../database/transact';
 import { runWrites } from '../database/writes';
-import { type FindCaller, identify, requireAccess } from './access';
+import { conflict, type Refusal } from '../refusal';
+import { type Callers, identify, keyIn, requireAccess, tokenIn } from './access';
 import { actOnce, keysWrite } from './idempotency';
 import { schemaOfCall } from './schema-of-call';
 import { type SharedCommit, shareCommits } from './shared-commit';
@@ -27,6 +29,16 @@ type SharedWriteSteps<Name extends CallName, Plan> = SharedCommit<Plan> &
     plan(ctx: UserContext, input: Input<Name>): Plan | Promise<Plan>;
   };
 
+type OneTripSteps<Name extends CallName, Plan> = Extract<SharedCommit<Plan>, { outcomeOf: unknown }> &
+  Pick<WriteSteps<Name, never>, 'reply'> & {
+    /** These two run before the token is checked, so they read nothing and change nothing. */
+    plan(ctx: UserContext, input: Input<Name>): Plan;
+    checksOf(ctx: UserContext, plan: Plan): Check[];
+  };
+
+/** How a route learns who is calling. */
+type Admission = 'open' | 'lookedUp' | 'recalled';
+
 export interface Download {
   fileName: string;
   content: Readable;
@@ -43,31 +55,31 @@ export class Routes {
     /** For what is not a JSON call: public pages, media and callbacks. */
     readonly app: FastifyInstance,
     readonly services: Services,
-    private readonly findCaller: FindCaller,
+    private readonly callers: Callers,
   ) {}
 
   /** For calls that need a plugin, whose hooks would otherwise run on every request. */
   apart(bind: (routes: Routes) => void): void {
-    void this.app.register(async (scope) => bind(new Routes(scope, this.services, this.findCaller)));
+    void this.app.register(async (scope) => bind(new Routes(scope, this.services, this.callers)));
   }
 
   /** A call that needs no token. It opens its own transaction if it writes. */
   open<Name extends CallName>(name: Name, handle: (ctx: Context, input: Input<Name>) => Promise<OutputOf<Name>>): void {
-    this.add(name, true, (ctx, input) => handle(ctx, input));
+    this.add(name, 'open', (ctx, input) => handle(ctx, input));
   }
 
   read<Name extends CallName>(
     name: Name,
     handle: (ctx: UserContext, input: Input<Name>) => Promise<OutputOf<Name>>,
   ): void {
-    this.add(name, false, (ctx, input) => handle(ctx, input));
+    this.add(name, 'lookedUp', (ctx, input) => handle(ctx, input));
   }
 
   download<Name extends CallName>(
     name: Name,
     handle: (ctx: UserContext, input: Input<Name>) => Promise<Download>,
   ): void {
-    this.add(name, false, async (ctx, input, reply) => {
+    this.add(name, 'lookedUp', async (ctx, input, reply) => {
       const { fileName, content } = await handle(ctx, input);
       return reply
         .type(String(calls[name].reply))
@@ -77,7 +89,7 @@ export class Routes {
   }
 
   write<Name extends CallName, Prepared = undefined>(name: Name, write: WriteSteps<Name, Prepared>): void {
-    this.add(name, false, async (ctx, input) => {
+    this.add(name, 'lookedUp', async (ctx, input) => {
       const resultId = await actOnce(ctx, input.request, async (key) => {
         const prepared = (await write.prepare?.(ctx, input)) as Prepared;
         return transact(ctx, async (inside) => {
@@ -93,19 +105,53 @@ export class Routes {
   /** A write for a busy call: the requests that arrive together share one commit. */
   writeTogether<Name extends CallName, Plan>(name: Name, write: SharedWriteSteps<Name, Plan>): void {
     const commit = shareCommits(write);
-    this.add(name, false, async (ctx, input) => {
+    this.add(name, 'lookedUp', async (ctx, input) => {
       const resultId = await actOnce(ctx, input.request, async (key) => commit(ctx, await write.plan(ctx, input), key));
       return write.reply(ctx, input, resultId);
     });
   }
 
+  /**
+   * `writeTogether` in one statement, which checks the token too. So a caller whom this process has seen before costs no
+   * lookup. Such a caller has no `contact`, and their `type` may be out of date.
+   */
+  writeInOneTrip<Name extends CallName, Plan>(name: Name, write: OneTripSteps<Name, Plan>): void {
+    const commit = shareCommits<Plan>(write);
+    this.add(name, 'recalled', async (ctx, input) => {
+      const { request } = input;
+      const admit = (): Promise<Caller> => this.admit(name, request);
+      // `actOnce` answers this refusal with the key's result.
+      const review = async (): Promise<Refusal | undefined> =>
+        (await admit()).hasUsedKey ? conflict('idempotency_key_used', 'That request was already made.') : undefined;
+      const callerCheck = this.callers.check(ctx.user, keyIn(request.headers), review);
+      const resultId = await actOnce(
+        ctx,
+        request,
+        (key) => {
+          const plan = write.plan(ctx, input);
+          return commit(ctx, plan, key, [callerCheck, ...write.checksOf(ctx, plan)]);
+        },
+        admit,
+      );
+      return write.reply(ctx, input, resultId);
+    });
+  }
+
+  private async admit(name: CallName, request: FastifyRequest, isRecallEnough = false): Promise<Caller> {
+    const ctx = contextOf(this.services);
+    const token = isRecallEnough && tokenIn(request.headers);
+    const caller = (token && this.callers.recall(ctx, token)) || (await identify(ctx, request.headers, this.callers));
+    requireAccess(caller, calls[name], !name.startsWith('GET'));
+    return caller;
+  }
+
   private add<Name extends CallName>(
     name: Name,
-    isPublic: boolean,
+    admission: Admission,
     handle: (ctx: UserContext, input: Input<Name>, reply: FastifyReply) => Promise<unknown>,
   ): void {
     const call: Call = calls[name];
-    if (isPublic !== (call.access === 'public'))
+    if ((admission === 'open') !== (call.access === 'public'))
       throw new Error(`${name} is bound with the wrong kind of route for its access`);
     const [method, url] = name.split(' ') as [HTTPMethods, string];
     this.app.route({
@@ -115,12 +161,17 @@ export class Routes {
       config: { isCall: true },
       // Before the body is read, so that a stranger cannot make the server take one in.
       onRequest: async (request) => {
-        if (isPublic) return;
-        const ctx = contextOf(this.services);
-        const caller = await identify(ctx, request.headers, this.findCaller);
-        requireAccess(caller, call, method !== 'GET');
-        request.setDecorator('caller', caller);
+        if (admission === 'open') return;
+        request.setDecorator('caller', await this.admit(name, request, admission === 'recalled'));
       },
+      // Whatever else is wrong, a token that is no longer good is what its holder is told of.
+      errorHandler:
+        admission === 'recalled'
+          ? async (error, request) => {
+              if (request.getDecorator('caller')) await this.admit(name, request);
+              throw error;
+            }
+          : undefined,
       handler: (request, reply) => {
         const ctx: UserContext = { user: request.getDecorator('caller'), ...contextOf(this.services) };
         const { params, query, body } = request;

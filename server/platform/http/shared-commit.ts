@@ -1,6 +1,6 @@
-import type { Context, UserContext } from '../context';
+import type { Context } from '../context';
 import { batched } from '../database/batches';
-import { type Check, checksClash, requireReviews, type Reviews, runCheckedWrites } from '../database/checks';
+import { type Check, checksClash, type Holdup, runCheckedWrites } from '../database/checks';
 import { wasRolledBack } from '../database/errors';
 import { onlyRow } from '../database/queries';
 import { retryDeadlocks, transact } from '../database/transact';
@@ -26,8 +26,6 @@ export type SharedCommit<Plan> = {
   | {
       /** For plans that need to read nothing more. With no transaction around it, the statement commits by itself. */
       outcomeOf(ctx: Context, plans: Plan[]): Outcome;
-      /** What that statement makes sure of first, in the order in which refusals are named. */
-      checksOf(ctx: UserContext, plan: Plan): Check[];
     }
   | {
       /** Runs in a transaction. */
@@ -42,12 +40,12 @@ interface Job<Plan> {
 }
 
 /** The result's id, or why nothing was written. */
-type Attempt = string | Reviews;
+type Attempt = string | Holdup;
 
 /** Gives the way to commit a plan with its key. Each still succeeds or fails by itself, and answers only once it is on the disk. */
 export function shareCommits<Plan>(
   shared: SharedCommit<Plan>,
-): (ctx: UserContext, plan: Plan, key?: IdempotencyKey) => Promise<string> {
+): (ctx: Context, plan: Plan, key?: IdempotencyKey, checks?: Check[]) => Promise<string> {
   function commit(ctx: Context, jobs: Job<Plan>[], onLastStatement?: () => void): Promise<Attempt[]> {
     const plans = jobs.map(({ plan }) => plan);
     async function finish(last: Context, { resultIds, writes }: Outcome): Promise<Attempt[]> {
@@ -86,9 +84,10 @@ export function shareCommits<Plan>(
   async function settle(ctx: Context, job: Job<Plan>): Promise<string> {
     const attempt = (await tryTogether(ctx, job)) ?? onlyRow(await commit(ctx, [job]));
     if (typeof attempt === 'string') return attempt;
-    await requireReviews(attempt);
-    return settle(ctx, { ...job, checks: [] });
+    const refusal = await attempt.review?.();
+    if (refusal) throw refusal;
+    return settle(ctx, { ...job, checks: attempt.checksLeft });
   }
 
-  return (ctx, plan, key) => settle(ctx, { plan, key, checks: 'checksOf' in shared ? shared.checksOf(ctx, plan) : [] });
+  return (ctx, plan, key, checks = []) => settle(ctx, { plan, key, checks });
 }

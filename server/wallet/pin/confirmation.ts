@@ -83,7 +83,7 @@ export function requireConfirmation(confirmation: Confirmation): void {
   if (refusal) throw refusal;
 }
 
-/** `checkConfirmation` and `requireConfirmation` in one, for a write that is a single statement. */
+/** `checkConfirmation` and `requireConfirmation` in one, for `writeInOneTrip`. */
 export function confirmationCheck(ctx: UserContext, proof: Proof): Check {
   return guessCheck(guessOf(ctx, proof), async (verdict) => refusalIn(await actOnVerdict(ctx, verdict)));
 }
