@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import rateLimit, { type FastifyRateLimitStore } from '@fastify/rate-limit';
 import { secondsAfter } from '@vouch/contract/rules/time';
 import type { FastifyInstance } from 'fastify';
@@ -10,12 +11,15 @@ const WINDOW_SECONDS = 60;
 const MAX_ADDRESSES = 5000;
 /** A process adds to the shared tally in this many steps, so most requests need no trip to the database. */
 const STEPS_TO_LIMIT = 50;
+const TALLY_WAIT_MS = 2000;
 
 interface Window {
-  /** All processes' requests, when this one last added its own. */
-  sharedCount: number;
-  unsharedCount: number;
+  ownCount: number;
+  /** Other processes' requests, when this one last added its own. */
+  othersCount: number;
   endsAt: Date;
+  /** Ends with the newest step's trip. False once the database has failed, and then this window counts alone. */
+  isShared: Promise<boolean>;
 }
 
 interface Count {
@@ -23,31 +27,52 @@ interface Count {
   ttl: number;
 }
 
-/** Gives the way to count a request. Each further process can let an address pass its limit by up to two steps. */
+/** Gives the way to count a request. With several processes, each can let up to one step past the limit. */
 function requestCounter(services: Services): (address: string) => Promise<Count> {
   const limit = services.settings.REQUESTS_PER_MINUTE;
   const step = Math.ceil(limit / STEPS_TO_LIMIT);
   const windows = new LruMap<Window>(MAX_ADDRESSES);
 
-  async function share(address: string, window: Window): Promise<void> {
+  async function shareStep(address: string, window: Window, upToPlace: number): Promise<boolean> {
+    // A flood past the limit costs the database nothing.
+    if (upToPlace + window.othersCount > limit) return true;
     const name = services.secrets.digest('requests by address', address);
-    const { count, endsAt } = await addToTally(contextOf(services), name, WINDOW_SECONDS, step);
-    Object.assign(window, { sharedCount: count, unsharedCount: window.unsharedCount - step, endsAt });
+    const tally = await Promise.race([
+      addToTally(contextOf(services), name, WINDOW_SECONDS, step).catch(() => undefined),
+      sleep(TALLY_WAIT_MS, undefined, { ref: false }),
+    ]);
+    if (!tally) {
+      services.log.warn('The database did not tally an address’s requests, so this process counts them alone');
+      return false;
+    }
+    if (upToPlace === step) window.endsAt = tally.endsAt;
+    window.othersCount = Math.max(tally.count - upToPlace, 0);
+    return true;
+  }
+
+  function windowOf(address: string, now: Date): Window {
+    const open = windows.get(address);
+    if (open && open.endsAt > now) return open;
+    const window = {
+      ownCount: 0,
+      othersCount: 0,
+      endsAt: secondsAfter(now, WINDOW_SECONDS),
+      isShared: Promise.resolve(true),
+    };
+    windows.set(address, window);
+    return window;
   }
 
   return async (address) => {
     const now = services.clock.now();
-    let window = windows.get(address);
-    if (!window || window.endsAt <= now) {
-      window = { sharedCount: 0, unsharedCount: 0, endsAt: secondsAfter(now, WINDOW_SECONDS) };
-      windows.set(address, window);
+    const window = windowOf(address, now);
+    const place = (window.ownCount += 1);
+    if (place % step === 0) {
+      window.isShared = window.isShared.then((isShared) => isShared && shareStep(address, window, place));
     }
-    window.unsharedCount += 1;
-    // A flood past the limit costs the database nothing, and without a database each process still counts its own.
-    if (window.unsharedCount % step === 0 && window.sharedCount + window.unsharedCount <= limit) {
-      await share(address, window).catch((error: unknown) => services.log.warn({ error }, 'Requests were not tallied'));
-    }
-    return { current: window.sharedCount + window.unsharedCount, ttl: window.endsAt.getTime() - now.getTime() };
+    // Requests wait behind the step before them, or a burst would pass before any answer came.
+    await window.isShared;
+    return { current: place + window.othersCount, ttl: window.endsAt.getTime() - now.getTime() };
   };
 }
 
