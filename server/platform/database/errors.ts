@@ -23,9 +23,9 @@ export function wasRolledBack(error: unknown): boolean {
   return code !== undefined && !OUTAGE.test(code);
 }
 
-/** Bad data, a constraint, a deadlock or a refusal of the ledger's, none of which casts doubt on the connection. */
+/** Bad data, a constraint, a deadlock, a wait for a lock or a refusal of the ledger's, none of which casts doubt on the connection. */
 export function isEveryday(error: unknown): boolean {
-  return /^(22|23|40|VC)/.test(faultOf(error).code ?? '');
+  return /^(22|23|40|55P03|VC)/.test(faultOf(error).code ?? '');
 }
 
 /** For `.catch`: turns the breach of one constraint into a refusal, and lets other errors through. */

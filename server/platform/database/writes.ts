@@ -72,7 +72,10 @@ const combinations = new Map<string, ReturnType<typeof combine>>();
  */
 export async function runWrites(ctx: Context, allWrites: Write[], guards: Write[] = []): Promise<Objection | null> {
   const writes = allWrites.filter(({ input }) => !Array.isArray(input) || input.length > 0);
-  if (writes.length === 0) return null;
+  if (writes.length === 0) {
+    if (guards.length > 0) throw new Error('Guards were given with nothing to write');
+    return null;
+  }
   const steps = [...guards, ...writes];
   const shape = `${guards.length}:${steps.map(({ statement }) => statement.id).join()}`;
   const run = combinations.get(shape) ?? combine(steps, guards.length);

@@ -8,6 +8,7 @@ import { transact } from '../database/transact';
 import { runWrites } from '../database/writes';
 import { conflict, type Refusal } from '../refusal';
 import { type Callers, identify, keyIn, requireAccess, tokenIn } from './access';
+import { asRefusal } from './errors';
 import { actOnce, keysWrite } from './idempotency';
 import { schemaOfCall } from './schema-of-call';
 import { type SharedCommit, shareCommits } from './shared-commit';
@@ -116,6 +117,7 @@ export class Routes {
    * lookup. Such a caller has no `contact`, and their `type` may be out of date.
    */
   writeInOneTrip<Name extends CallName, Plan>(name: Name, write: OneTripSteps<Name, Plan>): void {
+    if (calls[name].access !== 'member') throw new Error(`${name} needs more of its caller than the check proves`);
     const commit = shareCommits<Plan>(write);
     this.add(name, 'recalled', async (ctx, input) => {
       const { request } = input;
@@ -168,7 +170,7 @@ export class Routes {
       errorHandler:
         admission === 'recalled'
           ? async (error, request) => {
-              if (request.getDecorator('caller')) await this.admit(name, request);
+              if (request.getDecorator('caller') && asRefusal(error)) await this.admit(name, request);
               throw error;
             }
           : undefined,

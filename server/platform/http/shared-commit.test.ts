@@ -185,6 +185,19 @@ it.runIf(POSTGRES_URL)('does not hold a referral back for the locked Ask of one 
   expect(await stalled).toEqual([200]);
 });
 
+it.runIf(POSTGRES_URL)('does not hold a send back for the locked wallet of one that arrived with it', async () => {
+  const [ana, bo, locked, free] = await signUpMany(4, 100);
+  const holder = new pg.Client(vouch.databaseUrl);
+  await holder.connect();
+  onTestFinished(() => holder.end());
+  await holder.query(`begin; select from ledger_accounts where id = '${locked.id}' for update`);
+  const [stalled, bystander] = [atOnce([send(ana, locked, 1)]), atOnce([send(bo, free, 2)])];
+  expect(await bystander).toEqual([200]);
+  await holder.query('rollback');
+  expect(await stalled).toEqual([200]);
+  expect(await Promise.all([locked, free].map(balanceOf))).toEqual([101, 102]);
+});
+
 it('judges each of the referrals that arrive together by its own referrer', async () => {
   const [owner, blocked, welcome, shy, other] = await signUpMany(5);
   const posted = await postAsk(owner, { rewardCoins: 0 });

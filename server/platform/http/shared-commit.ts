@@ -1,15 +1,20 @@
+import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { batched } from '../database/batches';
 import { type Check, checksClash, type Holdup, runCheckedWrites } from '../database/checks';
 import { wasRolledBack } from '../database/errors';
 import { onlyRow } from '../database/queries';
 import { retryDeadlocks, transact } from '../database/transact';
-import type { Write } from '../database/writes';
+import { defineWrite, type Write } from '../database/writes';
 import { Refusal } from '../refusal';
 import { type IdempotencyKey, keysWrite } from './idempotency';
 
-/** After this, a shared transaction gives up on a lock, so that only the request which needs it goes on waiting. */
+/** After this, a shared commit gives up on a lock, so that only the request which needs it goes on waiting. */
 const SHARED_LOCK_WAIT_MS = 100;
+
+const limitLockWait = defineWrite<number[]>(
+  (waits) => sql`select set_config('lock_timeout', wait_ms, true) from jsonb_array_elements_text(${waits}) as wait_ms`,
+);
 
 export interface Outcome {
   /** For each plan, the id of what it made or changed. */
@@ -48,19 +53,21 @@ export function shareCommits<Plan>(
 ): (ctx: Context, plan: Plan, key?: IdempotencyKey, checks?: Check[]) => Promise<string> {
   function commit(ctx: Context, jobs: Job<Plan>[], onLastStatement?: () => void): Promise<Attempt[]> {
     const plans = jobs.map(({ plan }) => plan);
+    const lockWaitMs = jobs.length > 1 ? SHARED_LOCK_WAIT_MS : undefined;
     async function finish(last: Context, { resultIds, writes }: Outcome): Promise<Attempt[]> {
       const keys = keysWrite(resultIds.map((resultId, index) => ({ resultId, key: jobs[index]?.key })));
+      // A transaction has set its own limit.
+      const limit = limitLockWait(lockWaitMs && !last.afterCommit ? [lockWaitMs] : []);
       onLastStatement?.();
       return (
         (await runCheckedWrites(
           last,
-          [keys, ...writes],
+          [limit, keys, ...writes],
           jobs.map(({ checks }) => checks),
         )) ?? resultIds
       );
     }
     if ('outcomeOf' in shared) return retryDeadlocks(() => finish(ctx, shared.outcomeOf(ctx, plans)));
-    const lockWaitMs = jobs.length > 1 ? SHARED_LOCK_WAIT_MS : undefined;
     return transact(ctx, async (inside) => finish(inside, await shared.actOnAll(inside, plans)), lockWaitMs);
   }
 
