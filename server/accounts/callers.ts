@@ -5,6 +5,7 @@ import { LruMap } from 'toad-cache';
 import type { Caller, Context } from '../platform/context';
 import { defineCheck } from '../platform/database/checks';
 import { askedTable, batchedLookup } from '../platform/database/lookups';
+import { preparedNow } from '../platform/database/queries';
 import type { Callers } from '../platform/http/access';
 import { isKeyUsed } from '../platform/http/idempotency';
 import { typeOf, type UserRow } from './people';
@@ -20,17 +21,16 @@ interface Asked {
 type TokenRow = Omit<Caller, 'tokenHash'> & Pick<UserRow, 'type'> & { needsRenewal: boolean; isOrdinary: boolean };
 
 const ASKED_COLUMNS = '"tokenHash" text, key text';
-const now = sql`${sql.placeholder('now')}::timestamptz`;
 
 // The request's idempotency key is looked up here too, which saves every write a trip to the database.
 // Renewing hourly keeps a write off nearly every request.
 const callerOfToken = sql`
   select users.id, contact, type, status, onboarded_at is not null as onboarded,
     ${isKeyUsed(sql`users.id`, sql`asked.key`)} as "hasUsedKey",
-    expires_at < ${now} + ${sql.raw(`interval '${TOKEN_IDLE_SECONDS - HOUR_SECONDS} seconds'`)} as "needsRenewal",
+    expires_at < ${preparedNow} + ${sql.raw(`interval '${TOKEN_IDLE_SECONDS - HOUR_SECONDS} seconds'`)} as "needsRenewal",
     status = 'active' and onboarded_at is not null as "isOrdinary"
   from tokens join users on users.id = user_id
-  where hash = asked."tokenHash" and expires_at > ${now} and contact is not null`;
+  where hash = asked."tokenHash" and expires_at > ${preparedNow} and contact is not null`;
 
 const selectByToken = batchedLookup<Asked, TokenRow>(ASKED_COLUMNS, callerOfToken);
 

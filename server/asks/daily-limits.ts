@@ -2,7 +2,7 @@ import { ASK_LIMITS } from '@vouch/contract/rules/asks';
 import { sql } from 'drizzle-orm';
 import { daysAfter } from '@vouch/contract/rules/time';
 import type { Context } from '../platform/context';
-import { preparedSql } from '../platform/database/queries';
+import { preparedSql, preparedNow } from '../platform/database/queries';
 import { tooSoon } from '../platform/refusal';
 
 /** A limit of N in 24 hours is reached while the Nth before this one is less than a day old. */
@@ -16,7 +16,7 @@ const timesKept = sql.raw(String(ASK_LIMITS.asksPerDay + 1));
 // One statement counts the Asks, reads the limits and makes each person's Asks take turns.
 const recordPostings = preparedSql<{ nthBeforeAt: string | null }>(sql`
   insert into asker_records (user_id, posted_at)
-  select user_id, array[${sql.placeholder('now')}::timestamptz] from unnest(${sql.placeholder('ownerIds')}::uuid[]) as user_id order by 1
+  select user_id, array[${preparedNow}] from unnest(${sql.placeholder('ownerIds')}::uuid[]) as user_id order by 1
   on conflict (user_id) do update set posted_at = (excluded.posted_at || asker_records.posted_at)[1:${timesKept}]
   returning posted_at[${timesKept}] as "nthBeforeAt"`);
 

@@ -30,6 +30,9 @@ export function isPickedBy(column: SQLWrapper, subquery: SQLWrapper): SQL {
   return sql`${column} = any(array${subquery})`;
 }
 
+/** The `now` that a prepared query is run with, typed for where PostgreSQL cannot tell. */
+export const preparedNow = sql`${sql.placeholder('now')}::timestamptz`;
+
 let preparedCount = 0;
 
 /**

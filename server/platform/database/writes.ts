@@ -1,7 +1,7 @@
 import { type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { type DatabaseFault, faultOf } from './errors';
-import { onlyRow, preparedSql } from './queries';
+import { onlyRow, preparedSql, preparedNow } from './queries';
 
 export interface Statement {
   id: number;
@@ -37,15 +37,13 @@ export function defineWrite<Input extends object>(
   return (input) => ({ statement, input });
 }
 
-const now = sql`${sql.placeholder('now')}::timestamptz`;
-
 /** The step gets null as its input if any of the first `guardCount` steps gave a row. */
 function defineStep({ statement }: Write, index: number, guardCount: number): SQL {
   const name = sql.raw(`step_${index}`);
   const given = sql`${sql.placeholder(String(index))}::text::jsonb`;
   const areSilent = Array.from({ length: guardCount }, (_, guard) => `not exists (select from step_${guard})`);
   const input = guardCount > 0 ? sql`case when ${sql.raw(areSilent.join(' and '))} then ${given} end` : given;
-  const built = statement.build(input, now);
+  const built = statement.build(input, preparedNow);
   return 'parts' in built ? sql`${built.parts}, ${name} as (${built.last})` : sql`${name} as (${built})`;
 }
 

@@ -2,7 +2,7 @@ import { PIN_LIMITS } from '@vouch/contract/rules/wallet';
 import { type SQL, sql } from 'drizzle-orm';
 import { defineCheck } from '../../platform/database/checks';
 import { askedTable, batchedRows } from '../../platform/database/lookups';
-import { preparedSql } from '../../platform/database/queries';
+import { preparedSql, preparedNow } from '../../platform/database/queries';
 
 export interface Guess {
   userId: string;
@@ -63,7 +63,7 @@ function mustTakeTurns(one: Guess, other: Guess): boolean {
 // Locks alone change no data, so a batch that counts nothing need not wait for the disk.
 export const judgeGuess = batchedRows(
   preparedSql<Verdict>(sql`
-    with ${verdictParts(sql`${sql.placeholder('now')}::timestamptz`)}
+    with ${verdictParts(preparedNow)}
     select *, case when not exists (select from counted) then set_config('synchronous_commit', 'off', true) end from verdicts`),
   mustTakeTurns,
 );
