@@ -110,4 +110,10 @@ export default defineConfig(
     ignores: ['mobile/**'],
     rules: { '@typescript-eslint/no-explicit-any': 'off', 'no-empty-pattern': 'off' },
   },
+  {
+    files: ['e2e/*.spec.ts'],
+    rules: {
+      'no-restricted-properties': ['error', { property: 'route', message: 'Use `intercept` from support/network.' }],
+    },
+  },
 );

@@ -4,6 +4,7 @@ import { TEST_PIN } from '../server/testing/client';
 import { setPin } from '../server/wallet/testing';
 import { checkScreen, expect, test } from './support';
 import { press, sees } from './support/controls';
+import { loseNextReply } from './support/network';
 
 const WEEK_SECONDS = 7 * 24 * 60 * 60;
 const choose = (page: Page, name: string | RegExp) => page.getByRole('radio', { name, exact: true }).click();
@@ -238,7 +239,7 @@ test('a close whose reply is lost shows that it was paid, and nothing can be pai
   for (const each of [ask, second]) await refer(referrer, each);
 
   const page = await open(owner, `/app/asks/${ask.id}/close`);
-  await page.route('**/asks/*/close', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseNextReply(page, '**/asks/*/close');
   await press(page, 'Close and pay');
   await press(page, 'Pay 200 coins');
   await sees(page, 'This Ask is closed');

@@ -7,6 +7,7 @@ import { DAY, ERASURE, findReceipt } from '../server/privacy/testing';
 import { signUpWithBank } from '../server/wallet/testing';
 import { checkScreen, expect, test } from './support';
 import { press } from './support/controls';
+import { loseNextReply } from './support/network';
 
 const storedKeys = (page: Page) =>
   page.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('vouch.')));
@@ -72,7 +73,7 @@ test('the device is wiped also when the reply to the request is lost', async ({ 
   await page.goto('/app/delete-account');
   await press(page, 'Continue');
   await press(page, 'Use it');
-  await page.route('**/me', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseNextReply(page, '**/me');
   await press(page, 'Delete my account');
   await expect(page.getByText('We could not confirm the result')).toBeVisible();
   await press(page, 'Retry');

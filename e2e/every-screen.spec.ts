@@ -6,6 +6,7 @@ import { postAsk } from '../server/asks/testing';
 import { Client, type Demo } from '../server/testing/client';
 import { expect, test } from './support';
 import { button } from './support/controls';
+import { intercept } from './support/network';
 import { paths } from './support/tour/from-app';
 import { isWanted, type Role, stopsOf, type Things, VISITS } from './support/tour/screens';
 import { stretchSamples } from './support/tour/stretch-samples';
@@ -138,7 +139,7 @@ test('every screen shows that it is loading, offers Retry after an error, and sa
     let held: Route[] | undefined;
     const fail = (route: Route) => route.fulfill({ status: 500, body: '' });
     // From before the app starts, because it fetches the feed at once.
-    await page.route(FAILING_CALLS, (route) => (held ? void held.push(route) : fail(route)));
+    await intercept(page, FAILING_CALLS, (route) => (held ? void held.push(route) : fail(route)));
     await page.goto(START);
     const tour = await startTour(page);
 

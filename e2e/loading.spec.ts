@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support';
 import { button } from './support/controls';
+import { intercept } from './support/network';
 
 const SECOND_BUNDLE = /\/later-\w+\.js$/;
 
@@ -14,7 +15,7 @@ test('Home shows without the second bundle, and another screen offers a reload u
   open,
 }) => {
   const page = await open(await demo.signUp(), '/health');
-  await page.route(SECOND_BUNDLE, (route) => route.abort());
+  await intercept(page, SECOND_BUNDLE, (route) => route.abort());
   await page.goto('/app/');
   await expect(page.getByTestId('post').first()).toBeVisible();
 
@@ -27,7 +28,7 @@ test('Home shows without the second bundle, and another screen offers a reload u
 
 test('a second bundle that was missed is fetched on reconnecting', async ({ demo, open }) => {
   const page = await open(await demo.signUp(), '/health');
-  await page.route(SECOND_BUNDLE, (route) => route.abort());
+  await intercept(page, SECOND_BUNDLE, (route) => route.abort());
   await page.goto('/app/wallet');
   await expect(page.getByText('This did not load')).toBeVisible();
 

@@ -4,6 +4,7 @@ import { TEST_PIN } from '../server/testing/client';
 import { balanceOf, setPin } from '../server/wallet/testing';
 import { checkScreen, expect, test } from './support';
 import { button } from './support/controls';
+import { loseNextReply } from './support/network';
 
 async function pressAtGateway(page: Page, name: string) {
   const [gateway] = await Promise.all([page.context().waitForEvent('page'), button(page, 'Pay by card').click()]);
@@ -92,7 +93,7 @@ test('paying again after a lost reply makes no second order', async ({ demo, ope
   const { buyer, listing } = await openShop(demo, { priceCents: 3000 });
   const page = await open(buyer, `/app/checkout/${listing.id}`);
   await page.getByLabel('Delivery details').fill('12 Elm Row');
-  await page.route('**/orders', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseNextReply(page, '**/orders');
   await button(page, 'Pay $30.00').click();
   await expect(page.getByText('You have 2,000 coins ($20.00) available.')).toBeVisible();
   await button(page, 'Retry').click();

@@ -4,6 +4,7 @@ import { publish } from '../server/posts/testing';
 import { about, type Client } from '../server/testing/client';
 import { checkScreen, expect, test } from './support';
 import { cardOf, photos, pickFiles, pressPublish, startPost } from './support/compose';
+import { intercept } from './support/network';
 
 const postsOf = async (user: Client) => (await user.call('GET /users/:id/posts', about(user))).items;
 const banner = (page: Page) => page.getByText('You’re offline');
@@ -11,7 +12,7 @@ const banner = (page: Page) => page.getByText('You’re offline');
 /** The app's own files still load, as they do on a phone. Gives the way back. */
 async function cutOffServer(page: Page) {
   const isCall = ({ pathname, protocol }: URL) => protocol === 'http:' && !pathname.startsWith('/app');
-  await page.route(isCall, (route) => route.abort());
+  await intercept(page, isCall, (route) => route.abort());
   return () => page.unroute(isCall);
 }
 
@@ -60,7 +61,7 @@ test('with the server unreachable, the feed and a draft with its photos outlast 
 test('a post whose answer was lost is not published twice', async ({ demo, open }) => {
   const ana = await demo.signUp();
   const page = await open(ana);
-  await page.route('**/posts', (route) => route.fetch().then(() => route.abort()));
+  await intercept(page, '**/posts', (route) => route.fetch().then(() => route.abort()));
   await startPost(page, 'Only once');
   await pressPublish(page);
   await expect(page.getByRole('button', { name: '1 draft' })).toBeVisible();
@@ -127,7 +128,7 @@ test('a saved feed that cannot be refreshed says so at its top', async ({ demo, 
   for (let count = 0; count < 10; count += 1) await publish(ana, { text: 'Old news' });
   const page = await open(ana);
   await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).toContain('Old news');
-  await page.route('**/feed?*', (route) => route.fulfill({ status: 500 }));
+  await intercept(page, '**/feed?*', (route) => route.fulfill({ status: 500 }));
   await publish(ana, { text: 'Fresh news' });
   await page.reload();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeInViewport();

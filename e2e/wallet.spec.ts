@@ -5,6 +5,7 @@ import { TEST_PIN } from '../server/testing/client';
 import { cashOut, setPin, signUpWithBank } from '../server/wallet/testing';
 import { checkScreen, expect, test } from './support';
 import { fill, press } from './support/controls';
+import { intercept, loseNextReply } from './support/network';
 
 const balance = (page: Page) => page.getByRole('group', { name: /^Balance/ });
 
@@ -36,7 +37,8 @@ test('the wallet shows where every coin is, and is read-only offline, also after
   await press(page, 'Back');
 
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('12650');
-  await page.route(
+  await intercept(
+    page,
     ({ pathname }) => !pathname.startsWith('/app/'),
     (route) => route.abort(),
   );
@@ -64,12 +66,12 @@ test('a collaboration’s budget is listed in escrow, and opens it', async ({ de
 test('a slow wallet shows its outline, and a failed one offers Retry', async ({ demo, open }) => {
   const page = await open(await demo.signUp({ coins: 700 }), '/health');
   const isWallet = ({ pathname }: URL) => pathname === '/wallet';
-  await page.route(isWallet, () => undefined);
+  await intercept(page, isWallet, () => undefined);
   await page.goto('/app/wallet');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(3);
   await checkScreen(page, 'wallet-loading');
 
-  await page.route(isWallet, (route) => route.fulfill({ status: 500 }));
+  await intercept(page, isWallet, (route) => route.fulfill({ status: 500 }));
   await page.reload();
   await expect(page.getByText('This did not load')).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
@@ -83,7 +85,7 @@ test('a Send whose reply is dropped is retried after a reload, and debits once',
   await setPin(user);
   const friend = await demo.signUp({ displayName: 'Bo Lindgren' });
   const page = await open(user, '/app/wallet');
-  await page.route('**/wallet/send', async (route) => {
+  await intercept(page, '**/wallet/send', async (route) => {
     const response = await route.fetch();
     await (response.ok() ? route.abort() : route.fulfill({ response }));
   });
@@ -128,7 +130,7 @@ test('a Send that never reached the server goes through on Retry, with the PIN',
   await press(page, 'Close');
   await expect(page.getByLabel('Coins', { exact: true })).toHaveValue('200');
 
-  await page.route('**/wallet/send', (route) => route.abort(), { times: 1 });
+  await intercept(page, '**/wallet/send', (route) => route.abort(), { times: 1 });
   await press(page, 'Review');
   await press(page, 'Send');
   await expect(page.getByText('We could not confirm the result.')).toBeVisible();
@@ -248,7 +250,7 @@ test('a first cashout leads through the PIN and the bank account to its timeline
 test('a Send that is retried in several tabs debits once', async ({ demo, open }) => {
   const user = await demo.signUp({ coins: 900 });
   const first = await open(user, `/app/wallet/send?userId=${(await demo.signUp()).id}`);
-  await first.route('**/wallet/send', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseNextReply(first, '**/wallet/send');
   await fill(first, 'Coins', '200');
   await press(first, 'Review');
   await press(first, 'Send');
