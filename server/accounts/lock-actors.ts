@@ -1,5 +1,5 @@
 import type { Context } from '../platform/context';
-import { isAnyOfIds, prepared } from '../platform/database/queries';
+import { isAnyOfIds, prepared, shareTurns } from '../platform/database/queries';
 import { requireActive } from '../platform/http/access';
 import { users } from './tables';
 
@@ -11,6 +11,15 @@ const lockUsers = prepared((db) =>
     .orderBy(users.id)
     .for('no key update'),
 );
+
+export function deletionTurnOf(userId: string): string {
+  return `deletion ${userId}`;
+}
+
+/** A deletion locks its person and then their Asks. So whoever locks an Ask and then these people calls this first. */
+export function keepClearOfDeletions(ctx: Context, userIds: string[]): Promise<void> {
+  return shareTurns(ctx, userIds.map(deletionTurnOf));
+}
 
 /**
  * Makes a deletion or freeze of these people, or of the `others`, wait for this transaction. Refuses if an actor's came

@@ -1,7 +1,7 @@
 import type { BodyOf } from '@vouch/contract/api';
 import { ASK_LIMITS } from '@vouch/contract/rules/asks';
 import { sql } from 'drizzle-orm';
-import { lockActors } from '../accounts/lock-actors';
+import { keepClearOfDeletions, lockActors } from '../accounts/lock-actors';
 import { isVisibleTo } from '../accounts/people';
 import { noticeWrites } from '../activity/notify';
 import type { Caller, Context, UserContext } from '../platform/context';
@@ -113,13 +113,11 @@ function requireWithinLimits(ctx: Context, { isNew, isOfMember, onAskCount, nthB
 export async function referAll(ctx: Context, plans: PlannedReferral[]): Promise<Outcome> {
   const askIds = plans.map(({ askId }) => askId);
   const referrerIds = plans.map(({ referrer }) => referrer.id);
+  const memberIds = plans.flatMap(({ body }) => body.refereeUserId ?? []);
+  await keepClearOfDeletions(ctx, [...referrerIds, ...memberIds]);
   const locked = await lockAsksById(ctx, { ids: askIds });
   // This also makes each person's referrals take turns, so their counts are exact.
-  await lockActors(
-    ctx,
-    referrerIds,
-    plans.flatMap(({ body }) => body.refereeUserId ?? []),
-  );
+  await lockActors(ctx, referrerIds, memberIds);
   const made = await Promise.all(plans.map((plan) => checkReferral({ ...ctx, user: plan.referrer }, locked, plan)));
 
   await countReferrals(ctx, { askIds, referrerIds, now: ctx.now });

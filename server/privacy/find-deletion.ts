@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { deletionTurnOf } from '../accounts/lock-actors';
 import type { Context } from '../platform/context';
 import { takeTurn } from '../platform/database/queries';
 import { type DeletionRow, deletions } from './tables';
@@ -10,6 +11,6 @@ export async function findDeletion(ctx: Context, userId: string): Promise<Deleti
 
 /** Every change to one account's deletion takes its turn here, the request too, when there is no row to lock yet. */
 export async function lockDeletion(ctx: Context, userId: string): Promise<DeletionRow | undefined> {
-  await takeTurn(ctx, `deletion ${userId}`);
+  await takeTurn(ctx, deletionTurnOf(userId));
   return findDeletion(ctx, userId);
 }

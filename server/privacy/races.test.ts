@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import { PLUMBER, postAsk, readAsk, refer } from '../asks/testing';
 import { about } from '../testing/client';
 import { serverForFile } from '../testing/server';
+import { POSTGRES_URL } from '../testing/storage';
 
 const ROUNDS = 5;
 const vouch = await serverForFile();
@@ -36,6 +37,29 @@ it('leaves no referral live that was made beside the request of its referrer, or
     expect(await liveOn(owner, ask)).toEqual([]);
   }
 });
+
+it.runIf(POSTGRES_URL)(
+  'keeps an Ask free while a referral to it waits for the request of the member it names',
+  async () => {
+    const [owner, first, second, member] = await times(4, () => vouch.signUp());
+    const ask = await postAsk(owner, { rewardCoins: 0 });
+    const naming = about(ask, { refereeUserId: member.id });
+    await first.call('POST /asks/:id/referrals', naming);
+    const code = await member.freshCode('delete');
+    const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    const replies = [];
+    await vouch.server.services.database.transaction(async (db) => {
+      await db.execute(`select from users where id = '${member.id}' for no key update`);
+      replies.push(member.attempt('DELETE /me', { body: { code } }));
+      await expect.poll(() => vouch.query(waiting), { timeout: 20_000 }).toHaveLength(1);
+      replies.push(second.attempt('POST /asks/:id/referrals', naming));
+      await expect.poll(() => vouch.query(waiting), { timeout: 20_000 }).toHaveLength(2);
+      // The wind-down needs this Ask, so a referral that held it would be in a deadlock.
+      expect(await vouch.query(`select from asks where id = '${ask.id}' for update skip locked`)).toHaveLength(1);
+    });
+    expect((await Promise.all(replies)).map(({ status }) => status)).toEqual([200, 404]);
+  },
+);
 
 it('takes the requests of many people at once who have all referred on each other’s Asks', async () => {
   const leavers = await times(8, () => vouch.signUp({ coins: 100 }));

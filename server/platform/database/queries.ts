@@ -64,3 +64,12 @@ export function preparedSql<Row>(
 export async function takeTurn(ctx: Context, name: string): Promise<void> {
   await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
 }
+
+const lockShared = preparedSql(
+  sql`select pg_advisory_xact_lock_shared(hashtextextended(name, 0)) from unnest(${sql.placeholder('names')}::text[]) as name`,
+);
+
+/** Waits for whoever has taken one of these turns, and keeps the next waiting. Those who only share it run side by side. */
+export async function shareTurns(ctx: Context, names: string[]): Promise<void> {
+  await lockShared(ctx, { names: names.toSorted() });
+}
