@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { LruMap } from 'toad-cache';
 import { contextOf, type Services } from '../context';
 import { tooSoon } from '../refusal';
-import { addToTally } from '../tallies';
+import { addToTally, type Tally } from '../tallies';
 
 const WINDOW_SECONDS = 60;
 const MAX_ADDRESSES = 5000;
@@ -37,12 +37,18 @@ function requestCounter(services: Services): (address: string) => Promise<Count>
     // A flood past the limit costs the database nothing.
     if (upToPlace + window.othersCount > limit) return true;
     const name = services.secrets.digest('requests by address', address);
-    const tally = await Promise.race([
-      addToTally(contextOf(services), name, WINDOW_SECONDS, step).catch(() => undefined),
-      sleep(TALLY_WAIT_MS, undefined, { ref: false }),
+    const { tally, error } = await Promise.race<{ tally?: Tally; error?: unknown }>([
+      addToTally(contextOf(services), name, WINDOW_SECONDS, step).then(
+        (added) => ({ tally: added }),
+        (fault: unknown) => ({ error: fault }),
+      ),
+      sleep(TALLY_WAIT_MS, {}, { ref: false }),
     ]);
     if (!tally) {
-      services.log.warn('The database did not tally an address’s requests, so this process counts them alone');
+      services.log.warn(
+        { error },
+        'The database did not tally an address’s requests, so this process counts them alone',
+      );
       return false;
     }
     if (upToPlace === step) window.endsAt = tally.endsAt;
