@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { TOKEN_IDLE_SECONDS } from '@vouch/contract/rules/accounts';
 import { HOUR_SECONDS } from '@vouch/contract/rules/time';
 import { sql } from 'drizzle-orm';
@@ -43,20 +44,25 @@ const findDoubtful = defineCheck<Asked, unknown>(
 /** Holds only ordinary callers, so that nobody is refused from memory, and no contact, which would outlast an erasure. */
 const remembered = new LruMap<Caller>(MAX_REMEMBERED);
 
+/** It never leaves this process, so it needs no key, and costs a quarter of `hashToken`. */
+function memoryKeyOf(token: string): string {
+  return hash('sha256', token, 'base64');
+}
+
 async function findCaller(ctx: Context, token: string, key?: string): Promise<Caller | undefined> {
   const tokenHash = hashToken(ctx, token);
   const [row] = await selectByToken(ctx, { tokenHash, key });
-  if (!row?.isOrdinary) remembered.delete(tokenHash);
+  if (!row?.isOrdinary) remembered.delete(memoryKeyOf(token));
   if (!row) return undefined;
   const { id, contact, status, onboarded, hasUsedKey } = row;
   const caller = { id, contact, type: typeOf(ctx, row), status, onboarded, hasUsedKey, tokenHash };
-  if (row.isOrdinary) remembered.set(tokenHash, { ...caller, contact: '', hasUsedKey: false });
+  if (row.isOrdinary) remembered.set(memoryKeyOf(token), { ...caller, contact: '', hasUsedKey: false });
   if (row.needsRenewal) await renewToken(ctx, tokenHash);
   return caller;
 }
 
 export const callers: Callers = {
   find: findCaller,
-  recall: (ctx, token) => remembered.get(hashToken(ctx, token)),
+  recall: (token) => remembered.get(memoryKeyOf(token)),
   check: ({ tokenHash }, key, review) => findDoubtful({ tokenHash, key }, review),
 };

@@ -2,8 +2,8 @@ import type { Context } from '../context';
 import type { Db } from './database';
 
 export const MAX_BATCH_ITEMS = 100;
-/** A trip to the database costs about as much as this many items in it, so fewer do not open another lane. */
-const WORTHWHILE_ITEMS = 3;
+/** A trip to the database costs about as much as this many items in it. */
+const WORTHWHILE_ITEMS = 5;
 /** A batch that waits on a lock holds up others for no longer than this. */
 const OVERTAKE_AFTER_MS = 25;
 
@@ -22,6 +22,7 @@ class Line<Item, Result> {
   private waiters: Waiter<Item, Result>[] = [];
   private isAboutToMove = false;
   private busyLanes = 0;
+  private lastBatchSize = 0;
 
   constructor(
     private readonly run: Run<Item, Result>,
@@ -31,21 +32,24 @@ class Line<Item, Result> {
 
   join(waiter: Waiter<Item, Result>): void {
     this.waiters.push(waiter);
-    this.moveSoon();
+    this.move();
   }
 
+  /** Another lane opens for a worthwhile batch, or for one as large as the last, which is all that few clients can fill. */
   private get canMove(): boolean {
-    return this.busyLanes < this.lanes && this.waiters.length >= (this.busyLanes === 0 ? 1 : WORTHWHILE_ITEMS);
+    const enough = this.busyLanes === 0 ? 1 : Math.min(this.lastBatchSize, WORTHWHILE_ITEMS);
+    return this.busyLanes < this.lanes && this.waiters.length >= enough;
   }
 
-  /** After this turn of the event loop, which may bring more calls. */
-  private moveSoon(): void {
+  /** A first batch leaves after this turn of the event loop, which may bring more calls. A further one is full enough. */
+  private move(): void {
     if (this.isAboutToMove || !this.canMove) return;
+    if (this.busyLanes > 0) return void this.serve(this.takeBatch());
     this.isAboutToMove = true;
     setImmediate(() => {
       this.isAboutToMove = false;
       void this.serve(this.takeBatch());
-      this.moveSoon();
+      this.move();
     });
   }
 
@@ -66,9 +70,10 @@ class Line<Item, Result> {
       if (hasMovedOn) return;
       hasMovedOn = true;
       this.busyLanes -= 1;
-      this.moveSoon();
+      this.move();
     };
     this.busyLanes += 1;
+    this.lastBatchSize = batch.length;
     const overtaking = setTimeout(moveOn, OVERTAKE_AFTER_MS);
     try {
       const newest = batch.at(-1) as Waiter<Item, Result>;

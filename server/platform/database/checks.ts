@@ -54,11 +54,12 @@ export async function runCheckedWrites(
   ctx: Context,
   writes: Write[],
   requests: Check[][],
+  lockWaitMs?: number,
 ): Promise<Holdup[] | undefined> {
   const guards = (requests[0] ?? []).map(({ question }, index) =>
     question.guardOf(requests.map((checks, position) => ({ position, ...checks[index]?.item }))),
   );
-  const objection = await runWrites(ctx, writes, guards);
+  const objection = await runWrites(ctx, writes, { guards, lockWaitMs });
   if (!objection) return undefined;
   return requests.map((checks, position) => {
     const [check, ...checksLeft] = checks.slice(objection.guardIndex);

@@ -1,4 +1,4 @@
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { is, Placeholder, type Query, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Context } from '../context';
 import { type Db, DRIZZLE_OPTIONS } from './database';
@@ -51,11 +51,22 @@ export function prepared<Result>(
   };
 }
 
+/** Drizzle makes a parameter of each mention of a placeholder, and both sides would convert each one. */
+function shareParameters({ sql: text, params }: Query): Query {
+  const nameOf = (param: unknown): unknown => (is(param, Placeholder) ? param.name : Symbol());
+  const names = params.map(nameOf);
+  const shared = [...new Set(names)];
+  return {
+    sql: text.replace(/\$(\d+)/g, (_, number: string) => `$${shared.indexOf(names[Number(number) - 1]) + 1}`),
+    params: shared.map((name) => params[names.indexOf(name)]),
+  };
+}
+
 /** `prepared`, for SQL that the query builder cannot say. */
 export function preparedSql<Row>(
   query: SQL,
 ): (ctx: Pick<Context, 'db'>, values: Record<string, unknown>) => Promise<Row[]> {
-  const compiled = new PgDialect(DRIZZLE_OPTIONS).sqlToQuery(query);
+  const compiled = shareParameters(new PgDialect(DRIZZLE_OPTIONS).sqlToQuery(query));
   const run = prepared((db) => ({ prepare: (name) => db._.session.prepareQuery(compiled, undefined, name, false) }));
   return async (ctx, values) => ((await run(ctx, values)) as { rows: Row[] }).rows;
 }

@@ -47,41 +47,60 @@ function defineStep({ statement }: Write, index: number, guardCount: number): SQ
   return 'parts' in built ? sql`${built.parts}, ${name} as (${built.last})` : sql`${name} as (${built})`;
 }
 
-function combine(steps: Write[], guardCount: number): ReturnType<typeof preparedSql<{ objection: Objection | null }>> {
+/** For each guard, its rows. */
+type Findings = Objection['rows'][];
+
+function combine(
+  steps: Write[],
+  guardCount: number,
+  lockWaitMs?: number,
+): ReturnType<typeof preparedSql<{ findings?: Findings }>> {
   const definitions = steps.map((step, index) => defineStep(step, index, Math.min(index, guardCount)));
-  const objections = steps
-    .slice(0, guardCount)
-    .map(
-      (_, index) =>
-        `(select jsonb_build_object('guardIndex', ${index}, 'rows', jsonb_agg(step)) from step_${index} as step having count(*) > 0)`,
-    );
-  // Counting the rows of each write is what makes them run, and in this order.
-  const counts = steps.slice(guardCount).map((_, index) => `(select count(*) from step_${guardCount + index})`);
-  const columns = `coalesce(${[...objections, 'null'].join(', ')}) as objection, ${counts.join(' + ')}`;
-  return preparedSql(sql`with ${sql.join(definitions, sql`, `)} select ${sql.raw(columns)}`);
+  // Reading each step's rows is what makes them run, and in this order.
+  const reads = steps.map((_, index) => `array(select ${index < guardCount ? 'step' : 1} from step_${index} as step)`);
+  const columns = [
+    ...(lockWaitMs ? [`set_config('lock_timeout', '${lockWaitMs}', true)`] : []),
+    ...(guardCount > 0 ? [`json_build_array(${reads.slice(0, guardCount).join(', ')}) as findings`] : []),
+    reads
+      .slice(guardCount)
+      .map((read) => `cardinality(${read})`)
+      .join(' + '),
+  ];
+  return preparedSql(sql`with ${sql.join(definitions, sql`, `)} select ${sql.raw(columns.join(', '))}`);
 }
 
 const combinations = new Map<string, ReturnType<typeof combine>>();
 
+interface WriteOptions {
+  /** These run first. Once one gives a row, every later guard and write gets null as its input, and must do nothing. */
+  guards?: Write[];
+  /** The statement fails if it waits longer than this for a lock. */
+  lockWaitMs?: number;
+}
+
 /**
  * Runs writes in their order as one statement, so they are all or nothing with no transaction around them.
  * They do not see each other's rows, and no two may change the same row. A write of an empty list is left out.
- * `guards` run first. Once one gives a row, every later guard and write gets null as its input, and must do nothing.
  */
-export async function runWrites(ctx: Context, allWrites: Write[], guards: Write[] = []): Promise<Objection | null> {
+export async function runWrites(
+  ctx: Context,
+  allWrites: Write[],
+  { guards = [], lockWaitMs }: WriteOptions = {},
+): Promise<Objection | undefined> {
   const writes = allWrites.filter(({ input }) => !Array.isArray(input) || input.length > 0);
   if (writes.length === 0) {
     if (guards.length > 0) throw new Error('Guards were given with nothing to write');
-    return null;
+    return undefined;
   }
   const steps = [...guards, ...writes];
-  const shape = `${guards.length}:${steps.map(({ statement }) => statement.id).join()}`;
-  const run = combinations.get(shape) ?? combine(steps, guards.length);
+  const shape = `${lockWaitMs}:${guards.length}:${steps.map(({ statement }) => statement.id).join()}`;
+  const run = combinations.get(shape) ?? combine(steps, guards.length, lockWaitMs);
   combinations.set(shape, run);
   const values: Record<string, unknown> = { now: ctx.now };
   steps.forEach(({ input }, index) => (values[index] = JSON.stringify(input)));
   try {
-    return onlyRow(await run(ctx, values)).objection;
+    const { findings = [] } = onlyRow(await run(ctx, values));
+    return findings.map((rows, guardIndex) => ({ guardIndex, rows })).find(({ rows }) => rows.length > 0);
   } catch (error) {
     throw writes.map(({ statement }) => statement.explain?.(faultOf(error))).find(Boolean) ?? error;
   }

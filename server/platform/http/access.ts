@@ -7,7 +7,7 @@ import { forbidden, Refusal } from '../refusal';
 export interface Callers {
   find(ctx: Context, token: string, idempotencyKey?: string): Promise<Caller | undefined>;
   /** Whose token it was when this process last looked. It proves nothing until `check` has passed. */
-  recall(ctx: Context, token: string): Caller | undefined;
+  recall(token: string): Caller | undefined;
   /** Calls for the review unless the token is still good, the account active and the key unused. */
   check(caller: Caller, idempotencyKey: string | undefined, review: Check['review']): Check;
 }

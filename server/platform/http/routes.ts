@@ -142,7 +142,7 @@ export class Routes {
   private async admit(name: CallName, request: FastifyRequest, isRecallEnough = false): Promise<Caller> {
     const ctx = contextOf(this.services);
     const token = isRecallEnough && tokenIn(request.headers);
-    const caller = (token && this.callers.recall(ctx, token)) || (await identify(ctx, request.headers, this.callers));
+    const caller = (token && this.callers.recall(token)) || (await identify(ctx, request.headers, this.callers));
     requireAccess(caller, calls[name], !name.startsWith('GET'));
     return caller;
   }

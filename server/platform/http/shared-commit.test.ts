@@ -31,6 +31,17 @@ it('gives sends that arrive together one transaction', async () => {
   expect(await balanceOf(payee)).toBe(10);
 });
 
+it('counts each of the same wrong PINs that arrive together, and tells the owner once that it locked', async () => {
+  const [payer, payee] = await signUpMany(2, 100);
+  await setPin(payer);
+  const guess = async (count) =>
+    (await repliesTo(Array(count).fill(send(payer, payee, 1, '000000')))).map((reply) => reply.json().code);
+  expect(await guess(3)).toEqual(Array(3).fill('wrong_pin'));
+  expect(await guess(2)).toEqual(Array(2).fill('pin_locked'));
+  expect((await activityOf(payer)).filter((item) => JSON.stringify(item).includes('PIN was locked'))).toHaveLength(1);
+  expect(await atOnce([send(payer, payee, 1, TEST_PIN)])).toEqual([429]);
+});
+
 it('refuses only the send that cannot be afforded, and tells nobody of it', async () => {
   const [rich, poor, payee] = [
     await vouch.signUp({ coins: 100 }),
@@ -185,18 +196,24 @@ it.runIf(POSTGRES_URL)('does not hold a referral back for the locked Ask of one 
   expect(await stalled).toEqual([200]);
 });
 
-it.runIf(POSTGRES_URL)('does not hold a send back for the locked wallet of one that arrived with it', async () => {
-  const [ana, bo, locked, free] = await signUpMany(4, 100);
-  const holder = new pg.Client(vouch.databaseUrl);
-  await holder.connect();
-  onTestFinished(() => holder.end());
-  await holder.query(`begin; select from ledger_accounts where id = '${locked.id}' for update`);
-  const [stalled, bystander] = [atOnce([send(ana, locked, 1)]), atOnce([send(bo, free, 2)])];
-  expect(await bystander).toEqual([200]);
-  await holder.query('rollback');
-  expect(await stalled).toEqual([200]);
-  expect(await Promise.all([locked, free].map(balanceOf))).toEqual([101, 102]);
-});
+it.runIf(POSTGRES_URL).each(['wallet', 'PIN'])(
+  'does not hold a send back for the locked %s of one that arrived with it',
+  async (what) => {
+    const [ana, bo, locked, free] = await signUpMany(4, 100);
+    await setPin(ana);
+    const row =
+      what === 'PIN' ? `wallet_pins where user_id = '${ana.id}'` : `ledger_accounts where id = '${locked.id}'`;
+    const holder = new pg.Client(vouch.databaseUrl);
+    await holder.connect();
+    onTestFinished(() => holder.end());
+    await holder.query(`begin; select from ${row} for update`);
+    const [stalled, bystander] = [atOnce([send(ana, locked, 1, TEST_PIN)]), atOnce([send(bo, free, 2)])];
+    expect(await bystander).toEqual([200]);
+    await holder.query('rollback');
+    expect(await stalled).toEqual([200]);
+    expect(await Promise.all([locked, free].map(balanceOf))).toEqual([101, 102]);
+  },
+);
 
 it('judges each of the referrals that arrive together by its own referrer', async () => {
   const [owner, blocked, welcome, shy, other] = await signUpMany(5);

@@ -1,20 +1,15 @@
-import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { batched } from '../database/batches';
 import { type Check, checksClash, type Holdup, runCheckedWrites } from '../database/checks';
 import { wasRolledBack } from '../database/errors';
 import { onlyRow } from '../database/queries';
 import { retryDeadlocks, transact } from '../database/transact';
-import { defineWrite, type Write } from '../database/writes';
+import type { Write } from '../database/writes';
 import { Refusal } from '../refusal';
 import { type IdempotencyKey, keysWrite } from './idempotency';
 
 /** After this, a shared commit gives up on a lock, so that only the request which needs it goes on waiting. */
 const SHARED_LOCK_WAIT_MS = 100;
-
-const limitLockWait = defineWrite<number[]>(
-  (waits) => sql`select set_config('lock_timeout', wait_ms, true) from jsonb_array_elements_text(${waits}) as wait_ms`,
-);
 
 export interface Outcome {
   /** For each plan, the id of what it made or changed. */
@@ -56,16 +51,9 @@ export function shareCommits<Plan>(
     const lockWaitMs = jobs.length > 1 ? SHARED_LOCK_WAIT_MS : undefined;
     async function finish(last: Context, { resultIds, writes }: Outcome): Promise<Attempt[]> {
       const keys = keysWrite(resultIds.map((resultId, index) => ({ resultId, key: jobs[index]?.key })));
-      // A transaction has set its own limit.
-      const limit = limitLockWait(lockWaitMs && !last.afterCommit ? [lockWaitMs] : []);
+      const checks = jobs.map((job) => job.checks);
       onLastStatement?.();
-      return (
-        (await runCheckedWrites(
-          last,
-          [limit, keys, ...writes],
-          jobs.map(({ checks }) => checks),
-        )) ?? resultIds
-      );
+      return (await runCheckedWrites(last, [keys, ...writes], checks, lockWaitMs)) ?? resultIds;
     }
     if ('outcomeOf' in shared) return retryDeadlocks(() => finish(ctx, shared.outcomeOf(ctx, plans)));
     return transact(ctx, async (inside) => finish(inside, await shared.actOnAll(inside, plans)), lockWaitMs);

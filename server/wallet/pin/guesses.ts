@@ -21,37 +21,41 @@ export interface Verdict {
   pausedUntil: string | null;
 }
 
+const LOCK_TIME = sql.raw(`interval '${PIN_LIMITS.lockSeconds} seconds'`);
+
 // A right guess queues for the row as wrong ones do, or guesses sent side by side would all see a count of 0.
 function verdictParts(now: SQL, guesses?: SQL): SQL {
   return sql`
-    guesses as (select * from ${askedTable('"userId" uuid, "pinHash" text, "secretHash" text', guesses)}),
-    attempt as (
-      select pin.*, first, hash = "pinHash" as is_right, coalesce(locked_until > ${now}, false) as was_locked,
-        wrong_in_a_row + tries as if_wrong, wrong_in_a_row + tries >= ${PIN_LIMITS.wrongTriesBeforeLock} as is_last_try
-      from (select "userId", "pinHash", count(*) as tries, min(position) as first from guesses group by 1, 2 order by 1) as guess,
-        lateral (select * from wallet_pins where user_id = "userId" for no key update) as pin
-    ), counted as (
-      update wallet_pins set
-        wrong_in_a_row = case when is_right or is_last_try then 0 else if_wrong end,
-        locked_until = case when is_last_try and not is_right then ${now} + make_interval(secs => ${PIN_LIMITS.lockSeconds}) end
-      from attempt
-      where wallet_pins.user_id = attempt.user_id and not was_locked
-        and (not is_right or (is_right and attempt.wrong_in_a_row > 0))
-        and wallet_pins.user_id = any (array (select user_id from attempt where not is_right or wrong_in_a_row > 0))
-      returning wallet_pins.user_id, wallet_pins.wrong_in_a_row, wallet_pins.locked_until
+    guesses as (
+      select *, count(*) over same_user as tries, min(position) over same_user as first
+      from ${askedTable('"userId" uuid, "pinHash" text, "secretHash" text', guesses)}
+      window same_user as (partition by "userId") order by "userId"
+    ), attempts as (
+      select *, locked_until > ${now} is true as was_locked, hash = "pinHash" as is_right,
+        hash <> "pinHash" and wrong_in_a_row + tries >= ${PIN_LIMITS.wrongTriesBeforeLock} as is_last_try
+      from guesses, lateral (select * from wallet_pins where user_id = "userId" for no key update) as pin offset 0
     ), verdicts as (
-      select position,
+      select position, "userId",
         case
-          when was_locked or counted.locked_until is not null then 'locked'
+          when was_locked or is_last_try then 'locked'
           when "pinHash" is not null then case when not is_right then 'wrong' end
           when "secretHash" is null then 'missing'
           when (select true from wallet_devices where user_id = "userId" and secret_hash = "secretHash" limit 1) is null then 'revoked'
         end as fault,
-        counted.locked_until is not null and position = first as "hasJustLocked",
-        counted.wrong_in_a_row as "wrongInARow",
-        case when was_locked then attempt.locked_until else counted.locked_until end as "lockedUntil",
+        (is_last_try and not was_locked and position = first) is true as "hasJustLocked",
+        case
+          when was_locked then null
+          when is_last_try or (is_right and wrong_in_a_row > 0) then 0
+          when not is_right then wrong_in_a_row + tries::int
+        end as "wrongInARow",
+        case when was_locked then locked_until when is_last_try then ${now} + ${LOCK_TIME} end as "lockedUntil",
         case when paused_until > ${now} then paused_until end as "pausedUntil"
-      from guesses join attempt on user_id = "userId" left join counted using (user_id)
+      from attempts
+    ), counted as (
+      update wallet_pins
+      set (wrong_in_a_row, locked_until) = (select "wrongInARow", "lockedUntil" from verdicts where "userId" = user_id limit 1)
+      where user_id = any (array (select "userId" from verdicts where "wrongInARow" is not null))
+      returning 1
     )`;
 }
 
