@@ -16,7 +16,7 @@ export function deletionTurnOf(userId: string): string {
   return `deletion ${userId}`;
 }
 
-/** A deletion locks its person and then their Asks. So whoever locks an Ask and then these people calls this first. */
+/** Call it before any lock, in a write that would tie these people to an Ask which their deletion has not locked. */
 export function keepClearOfDeletions(ctx: Context, userIds: string[]): Promise<void> {
   return shareTurns(ctx, userIds.map(deletionTurnOf));
 }

@@ -47,9 +47,13 @@ async function preview(ctx: Context, userId: string): Promise<PreviewLines> {
   ];
 }
 
+function lockAsksReferredOn(ctx: Context, userId: string): Promise<unknown> {
+  return lockAsksOfReferrals(ctx, sql`${involving(userId)} and ${isLive}`);
+}
+
 async function windDown(ctx: Context, userId: string): Promise<void> {
   const { contact } = onlyRow(await ctx.db.select({ contact: users.contact }).from(users).where(eq(users.id, userId)));
-  await lockAsksOfReferrals(ctx, sql`${involving(userId)} and ${isLive}`);
+  await lockAsksReferredOn(ctx, userId);
   await takeDownAsks(ctx, eq(asks.ownerId, userId));
   await rejectReferrals(ctx, involving(userId), 'windDown');
   if (!contact) return;
@@ -94,6 +98,7 @@ export const personalData: PersonalData = {
     { table: conversionPairs, reason: 'These counts are part of other people’s scores.' },
   ],
   preview,
+  lockFirst: lockAsksReferredOn,
   windDown,
   erase,
   forgetContact,

@@ -30,6 +30,8 @@ export interface PersonalData {
   /** Tables in which rows stay under an opaque id, each with the reason. `erase` still blanks their personal columns. */
   keptTables?: { table: PgTable; reason: string }[];
   preview?(ctx: Context, userId: string): Promise<PreviewLines>;
+  /** At the request, before the account's row is locked. For rows that other writes lock ahead of a person's. */
+  lockFirst?(ctx: Context, userId: string): Promise<unknown>;
   /** Ends what is open. Runs at the request, and again before erasure for whatever slipped in beside the request. */
   windDown?(ctx: Context, userId: string): Promise<void>;
   /** Undoes what `windDown` only hid, when the person takes their request back. */

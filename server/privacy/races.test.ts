@@ -38,23 +38,49 @@ it('leaves no referral live that was made beside the request of its referrer, or
   }
 });
 
+const lockWaits = (count) =>
+  expect
+    .poll(
+      () => vouch.query(`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`),
+      { timeout: 20_000 },
+    )
+    .toHaveLength(count);
+
+it.runIf(POSTGRES_URL)(
+  'keeps a referrer free to be scored while their request waits for an Ask that is ending',
+  async () => {
+    const [owner, referrer] = await times(2, () => vouch.signUp());
+    const ask = await postAsk(owner, { rewardCoins: 0 });
+    await refer(referrer, ask);
+    const code = await referrer.freshCode('delete');
+    let reply;
+    await vouch.server.services.database.transaction(async (db) => {
+      await db.execute(`select from asks where id = '${ask.id}' for no key update`);
+      reply = referrer.attempt('DELETE /me', { body: { code } });
+      await lockWaits(1);
+      expect(
+        await vouch.query(`select from users where id = '${referrer.id}' for no key update skip locked`),
+      ).toHaveLength(1);
+    });
+    expect((await reply).status).toBe(200);
+  },
+);
+
 it.runIf(POSTGRES_URL)(
   'keeps an Ask free while a referral to it waits for the request of the member it names',
   async () => {
-    const [owner, first, second, member] = await times(4, () => vouch.signUp());
+    const [owner, referrer, member] = await times(3, () => vouch.signUp());
     const ask = await postAsk(owner, { rewardCoins: 0 });
     const naming = about(ask, { refereeUserId: member.id });
-    await first.call('POST /asks/:id/referrals', naming);
     const code = await member.freshCode('delete');
-    const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
     const replies = [];
     await vouch.server.services.database.transaction(async (db) => {
       await db.execute(`select from users where id = '${member.id}' for no key update`);
       replies.push(member.attempt('DELETE /me', { body: { code } }));
-      await expect.poll(() => vouch.query(waiting), { timeout: 20_000 }).toHaveLength(1);
-      replies.push(second.attempt('POST /asks/:id/referrals', naming));
-      await expect.poll(() => vouch.query(waiting), { timeout: 20_000 }).toHaveLength(2);
-      // The wind-down needs this Ask, so a referral that held it would be in a deadlock.
+      await lockWaits(1);
+      replies.push(referrer.attempt('POST /asks/:id/referrals', naming));
+      await lockWaits(2);
+      // Holding the Ask and waiting for the member is one half of a deadlock.
       expect(await vouch.query(`select from asks where id = '${ask.id}' for update skip locked`)).toHaveLength(1);
     });
     expect((await Promise.all(replies)).map(({ status }) => status)).toEqual([200, 404]);

@@ -32,6 +32,7 @@ export async function requestDeletion(
   await revokeAllTokens(ctx, userId);
   if (earlier) return earlier;
 
+  for (const part of parts) await part.lockFirst?.(ctx, userId);
   // Hidden first, so that nothing which the wind-down sends to others carries the name.
   const contact = await hideAccount(ctx, userId, purgeAt);
   await windDown(ctx, parts, userId);
