@@ -8,7 +8,7 @@ import { isAnyOf } from '../platform/database/queries';
 import type { PersonalData } from '../platform/personal-data';
 import { conflict } from '../platform/refusal';
 import { purgeDateFrom } from './preview';
-import { requestDeletion } from './request-deletion';
+import { requestDeletion, takeDeletionTurns } from './request-deletion';
 
 /** Deletes accounts for the operator, each with its first receipt and day where those are known. Gives how many. */
 export async function applyDeletions(
@@ -23,6 +23,10 @@ export async function applyDeletions(
     .from(users)
     .where(and(isAnyOf(users.id, [...listed.keys()]), isNull(users.purgeAt)))
     .orderBy(users.id);
+  await takeDeletionTurns(
+    ctx,
+    live.map(({ userId }) => userId),
+  );
   const latest = purgeDateFrom(ctx.now);
   for (const { userId } of live) {
     const { receipt, purgeAt = latest } = listed.get(userId) ?? {};

@@ -87,6 +87,29 @@ it.runIf(POSTGRES_URL)(
   },
 );
 
+it.runIf(POSTGRES_URL)(
+  'has a referral wait for the operator’s whole list of deletions, and not for an Ask that it has locked',
+  async () => {
+    const [owner, ...leavers] = await times(3, () => vouch.signUp());
+    const [earlier, later] = leavers.sort((one, other) => (one.id < other.id ? -1 : 1));
+    const ask = await postAsk(owner, { rewardCoins: 0 });
+    await refer(earlier, ask);
+    const admin = await vouch.admin();
+    const body = { deletions: leavers.map(({ id }) => ({ userId: id })), reason: 'Backup restored' };
+    const replies = [];
+    await vouch.server.services.database.transaction(async (db) => {
+      await db.execute(`select from users where id = '${earlier.id}' for no key update`);
+      replies.push(admin.attempt('POST /admin/deletions', { body }));
+      await lockWaits(1);
+      replies.push(later.attempt('POST /asks/:id/referrals', about(ask, PLUMBER)));
+      await lockWaits(2);
+      const query = `select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`;
+      expect(await vouch.query(query)).toHaveLength(1);
+    });
+    expect((await Promise.all(replies)).map(({ status }) => status)).toEqual([200, 403]);
+  },
+);
+
 it('takes the requests of many people at once who have all referred on each other’s Asks', async () => {
   const leavers = await times(8, () => vouch.signUp({ coins: 100 }));
   for (const owner of leavers) {

@@ -1,12 +1,13 @@
 import { formatReceipt, RECEIPT_ALPHABET, RECEIPT_CHARACTERS } from '@vouch/contract/rules/privacy';
 import { hideAccount } from '../accounts/deletion-state';
+import { deletionTurnOf } from '../accounts/lock-actors';
 import { revokeAllTokens } from '../accounts/tokens';
 import type { Context } from '../platform/context';
 import { onlyRow, takeTurn } from '../platform/database/queries';
 import { newId } from '../platform/ids';
 import type { PersonalData } from '../platform/personal-data';
 import { randomCharacters } from '../platform/secrets';
-import { lockDeletion } from './find-deletion';
+import { findDeletion } from './find-deletion';
 import { sendReceipt } from './messages';
 import { purgeDateFrom } from './preview';
 import { type DeletionRow, deletions } from './tables';
@@ -19,6 +20,13 @@ export async function windDown(ctx: Context, parts: PersonalData[], userId: stri
   for (const part of parts.toReversed()) await part.windDown?.(ctx, userId);
 }
 
+/** For everyone whom a transaction will delete, before it locks any row. */
+export async function takeDeletionTurns(ctx: Context, userIds: string[]): Promise<void> {
+  // A wind-down locks its own account and then other people's, so two at once could each wait for the other.
+  await takeTurn(ctx, 'deletion requests');
+  for (const userId of userIds.toSorted()) await takeTurn(ctx, deletionTurnOf(userId));
+}
+
 /** Runs in the caller's transaction. A second request keeps the first one's receipt and day. */
 export async function requestDeletion(
   ctx: Context,
@@ -26,9 +34,8 @@ export async function requestDeletion(
   userId: string,
   { receipt = makeReceipt(), purgeAt = purgeDateFrom(ctx.now) }: { receipt?: string; purgeAt?: Date } = {},
 ): Promise<DeletionRow> {
-  // A wind-down locks its own account and then other people's, so two at once could each wait for the other.
-  await takeTurn(ctx, 'deletion requests');
-  const earlier = await lockDeletion(ctx, userId);
+  await takeDeletionTurns(ctx, [userId]);
+  const earlier = await findDeletion(ctx, userId);
   await revokeAllTokens(ctx, userId);
   if (earlier) return earlier;
 
