@@ -1,4 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
+import { type CallName, calls } from '@vouch/contract/api';
 import type { Call } from '@vouch/contract/api/call';
 import type { Caller, Context } from '../context';
 import type { Check } from '../database/checks';
@@ -12,7 +13,7 @@ export interface Callers {
   check(caller: Caller, idempotencyKey: string | undefined, review: Check['review']): Check;
 }
 
-export function tokenIn(headers: IncomingHttpHeaders): string | undefined {
+function tokenIn(headers: IncomingHttpHeaders): string | undefined {
   return /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
 }
 
@@ -21,7 +22,7 @@ export function keyIn(headers: IncomingHttpHeaders): string | undefined {
 }
 
 /** The only source of a 401, because the app signs out on one. */
-export async function identify(ctx: Context, headers: IncomingHttpHeaders, callers: Callers): Promise<Caller> {
+async function identify(ctx: Context, headers: IncomingHttpHeaders, callers: Callers): Promise<Caller> {
   const token = tokenIn(headers);
   const caller = token ? await callers.find(ctx, token, keyIn(headers)) : undefined;
   if (!caller) throw new Refusal(401, { code: 'signed_out', message: 'Sign in to go on.' });
@@ -37,7 +38,7 @@ export function requireActive(status: Caller['status']): void {
   }
 }
 
-export function requireAccess(caller: Caller, call: Call, isWrite: boolean): void {
+function requireAccess(caller: Caller, call: Call, isWrite: boolean): void {
   if (call.access === 'signedIn') return;
   if (caller.status === 'deleted') requireActive(caller.status);
   if (call.access === 'admin' && caller.type !== 'admin') throw forbidden('not_admin', 'Only an admin can do that.');
@@ -46,4 +47,18 @@ export function requireAccess(caller: Caller, call: Call, isWrite: boolean): voi
   if (call.access === 'member' && !caller.onboarded && call.alsoFor !== 'onboarding') {
     throw forbidden('onboarding_needed', 'Finish setting up your account first: a name, your interests and the terms.');
   }
+}
+
+/** Gives the caller of a call, or refuses them. One who was only recalled must still pass `Callers.check`. */
+export async function admitCaller(
+  ctx: Context,
+  callers: Callers,
+  name: CallName,
+  headers: IncomingHttpHeaders,
+  isRecallEnough = false,
+): Promise<Caller> {
+  const token = isRecallEnough && tokenIn(headers);
+  const caller = (token && callers.recall(token)) || (await identify(ctx, headers, callers));
+  requireAccess(caller, calls[name], !name.startsWith('GET'));
+  return caller;
 }

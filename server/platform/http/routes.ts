@@ -7,7 +7,7 @@ import type { Check } from '../database/checks';
 import { transact } from '../database/transact';
 import { runWrites } from '../database/writes';
 import { conflict, type Refusal } from '../refusal';
-import { type Callers, identify, keyIn, requireAccess, tokenIn } from './access';
+import { admitCaller, type Callers, keyIn } from './access';
 import { asRefusal } from './errors';
 import { actOnce, keysWrite } from './idempotency';
 import { schemaOfCall } from './schema-of-call';
@@ -139,12 +139,8 @@ export class Routes {
     });
   }
 
-  private async admit(name: CallName, request: FastifyRequest, isRecallEnough = false): Promise<Caller> {
-    const ctx = contextOf(this.services);
-    const token = isRecallEnough && tokenIn(request.headers);
-    const caller = (token && this.callers.recall(token)) || (await identify(ctx, request.headers, this.callers));
-    requireAccess(caller, calls[name], !name.startsWith('GET'));
-    return caller;
+  private admit(name: CallName, { headers }: FastifyRequest, isRecallEnough?: boolean): Promise<Caller> {
+    return admitCaller(contextOf(this.services), this.callers, name, headers, isRecallEnough);
   }
 
   private add<Name extends CallName>(
