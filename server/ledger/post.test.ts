@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { serverForFile } from '../testing/server';
 import { POSTGRES_URL } from '../testing/storage';
 import { balanceOf } from '../wallet/testing';
@@ -22,8 +22,7 @@ describe.runIf(POSTGRES_URL)('on PostgreSQL', async () => {
     onTestFinished(() => holder.end());
     await holder.query(`set deadlock_timeout = '10s'; begin; ${lock(payer)}`);
     const sending = payer.call('POST /wallet/send', { body: { toUserId: payee.id, coins: 3 } });
-    const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-    await vi.waitFor(async () => expect(await vouch.query(waiting)).toHaveLength(1), { timeout: 30_000 });
+    await vouch.lockWaits(1);
 
     async function finish() {
       await holder.query('rollback');

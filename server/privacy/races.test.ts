@@ -38,14 +38,6 @@ it('leaves no referral live that was made beside the request of its referrer, or
   }
 });
 
-const lockWaits = (count) =>
-  expect
-    .poll(
-      () => vouch.query(`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`),
-      { timeout: 20_000 },
-    )
-    .toHaveLength(count);
-
 it.runIf(POSTGRES_URL)(
   'keeps a referrer free to be scored while their request waits for an Ask that is ending',
   async () => {
@@ -57,7 +49,7 @@ it.runIf(POSTGRES_URL)(
     await vouch.server.services.database.transaction(async (db) => {
       await db.execute(`select from asks where id = '${ask.id}' for no key update`);
       reply = referrer.attempt('DELETE /me', { body: { code } });
-      await lockWaits(1);
+      await vouch.lockWaits(1);
       expect(
         await vouch.query(`select from users where id = '${referrer.id}' for no key update skip locked`),
       ).toHaveLength(1);
@@ -77,9 +69,9 @@ it.runIf(POSTGRES_URL)(
     await vouch.server.services.database.transaction(async (db) => {
       await db.execute(`select from users where id = '${member.id}' for no key update`);
       replies.push(member.attempt('DELETE /me', { body: { code } }));
-      await lockWaits(1);
+      await vouch.lockWaits(1);
       replies.push(referrer.attempt('POST /asks/:id/referrals', naming));
-      await lockWaits(2);
+      await vouch.lockWaits(2);
       // Holding the Ask and waiting for the member is one half of a deadlock.
       expect(await vouch.query(`select from asks where id = '${ask.id}' for update skip locked`)).toHaveLength(1);
     });
@@ -100,9 +92,9 @@ it.runIf(POSTGRES_URL)(
     await vouch.server.services.database.transaction(async (db) => {
       await db.execute(`select from users where id = '${earlier.id}' for no key update`);
       replies.push(admin.attempt('POST /admin/deletions', { body }));
-      await lockWaits(1);
+      await vouch.lockWaits(1);
       replies.push(later.attempt('POST /asks/:id/referrals', about(ask, PLUMBER)));
-      await lockWaits(2);
+      await vouch.lockWaits(2);
       const query = `select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`;
       expect(await vouch.query(query)).toHaveLength(1);
     });

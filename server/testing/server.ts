@@ -45,6 +45,11 @@ export async function startServer({ mode = 'demo', settings = {}, withSamples = 
     logLines,
     /** Raw SQL, for looking behind the API. */
     query,
+    /** Resolves once so many connections wait for a lock. */
+    async lockWaits(count: number) {
+      const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+      await expect.poll(() => query(waiting), { timeout: 20_000 }).toHaveLength(count);
+    },
     /** Every row of every table as JSON text, by table. */
     async dump() {
       const rowsByTable: Record<string, string[]> = {};

@@ -79,8 +79,7 @@ describe.runIf(POSTGRES_URL)('with several connections', () => {
     await vouch.server.services.database.transaction(async (db) => {
       await db.execute(`update wallet_pins set locked_until = '2999-01-01' where user_id = '${user.id}'`);
       outcome = send(RIGHT);
-      const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-      await expect.poll(() => vouch.query(waiting), { timeout: 20_000 }).toHaveLength(1);
+      await vouch.lockWaits(1);
     });
     expect(await outcome).toBe('pin_locked');
   });
