@@ -2,15 +2,13 @@ import { type Connection, MAX_SECOND_HOP } from '@vouch/contract/rules/people';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { UserContext } from '../platform/context';
 import { batchedLookup } from '../platform/database/lookups';
+import { blockedEitherWay } from './people';
 
 const AWAITING_ERASURE = sql`select id from users where purge_at is not null and erased_at is null`;
 
 /** A subquery of ids. It stands in for `isVisibleTo` over many rows that erasure removes, as it needs no lookup for each. */
 export function hiddenFrom(viewerId: string | SQLWrapper): SQL {
-  return sql`(
-    ${AWAITING_ERASURE}
-    union all select blocked_id from blocks where blocker_id = ${viewerId}
-    union all select blocker_id from blocks where blocked_id = ${viewerId})`;
+  return sql`(${AWAITING_ERASURE} union all ${blockedEitherWay(viewerId)})`;
 }
 
 /**

@@ -136,20 +136,21 @@ export async function loadAddressees(
   );
 }
 
-function isUnblocked(viewerId: string | SQLWrapper, userId: SQLWrapper): SQL {
-  return sql`${userId} not in (
-    select blocked_id from blocks where blocker_id = ${viewerId}
-    union all select blocker_id from blocks where blocked_id = ${viewerId})`;
+/** A query of the ids that the viewer has blocked or is blocked by. */
+export function blockedEitherWay(viewerId: string | SQLWrapper): SQL {
+  return sql`select blocked_id from blocks where blocker_id = ${viewerId}
+    union all select blocker_id from blocks where blocked_id = ${viewerId}`;
 }
 
 /** A condition on a column of user ids: not deleted, and no block between them and the viewer, either way. */
 export function isVisibleTo(viewerId: string | SQLWrapper, userId: SQLWrapper): SQL {
-  return sql`((select seen.status from users as seen where seen.id = ${userId}) <> 'deleted' and ${isUnblocked(viewerId, userId)})`;
+  return sql`((select seen.status from users as seen where seen.id = ${userId}) <> 'deleted'
+    and ${userId} not in (${blockedEitherWay(viewerId)}))`;
 }
 
 function isCounterpart(viewerId: SQLWrapper, id: SQLWrapper): SQL {
   return sql`${users.id} = ${id} and ${users.onboardedAt} is not null and ${users.status} <> 'deleted'
-    and ${isUnblocked(viewerId, users.id)}`;
+    and ${users.id} not in (${blockedEitherWay(viewerId)})`;
 }
 
 const selectVisibleUser = prepared((db) =>
