@@ -49,13 +49,13 @@ export function shareCommits<Plan>(
   function commit(ctx: Context, jobs: Job<Plan>[], onLastStatement?: () => void): Promise<Attempt[]> {
     const plans = jobs.map(({ plan }) => plan);
     const lockWaitMs = jobs.length > 1 ? SHARED_LOCK_WAIT_MS : undefined;
-    async function finish(last: Context, { resultIds, writes }: Outcome): Promise<Attempt[]> {
+    async function finish(last: Context, { resultIds, writes }: Outcome, waitMs?: number): Promise<Attempt[]> {
       const keys = keysWrite(resultIds.map((resultId, index) => ({ resultId, key: jobs[index]?.key })));
       const checks = jobs.map((job) => job.checks);
       onLastStatement?.();
-      return (await runCheckedWrites(last, [keys, ...writes], checks, lockWaitMs)) ?? resultIds;
+      return (await runCheckedWrites(last, [keys, ...writes], checks, waitMs)) ?? resultIds;
     }
-    if ('outcomeOf' in shared) return retryDeadlocks(() => finish(ctx, shared.outcomeOf(ctx, plans)));
+    if ('outcomeOf' in shared) return retryDeadlocks(() => finish(ctx, shared.outcomeOf(ctx, plans), lockWaitMs));
     return transact(ctx, async (inside) => finish(inside, await shared.actOnAll(inside, plans)), lockWaitMs);
   }
 
