@@ -4,7 +4,7 @@ import type { Context } from './context';
 import { onlyRow } from './database/queries';
 import { tallies } from './tables';
 
-export interface Tally {
+interface Tally {
   count: number;
   endsAt: Date;
 }

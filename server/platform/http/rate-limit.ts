@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { LruMap } from 'toad-cache';
 import { contextOf, type Services } from '../context';
 import { tooSoon } from '../refusal';
-import { addToTally, type Tally } from '../tallies';
+import { addToTally } from '../tallies';
 
 const WINDOW_SECONDS = 60;
 const MAX_ADDRESSES = 5000;
@@ -37,20 +37,16 @@ function requestCounter(services: Services): (address: string) => Promise<Count>
     // A flood past the limit costs the database nothing.
     if (upToPlace + window.othersCount > limit) return true;
     const name = services.secrets.digest('requests by address', address);
-    const { tally, error } = await Promise.race<{ tally?: Tally; error?: unknown }>([
-      addToTally(contextOf(services), name, WINDOW_SECONDS, step).then(
-        (added) => ({ tally: added }),
-        (fault: unknown) => ({ error: fault }),
-      ),
-      sleep(TALLY_WAIT_MS, {}, { ref: false }),
-    ]);
-    if (!tally) {
+    const tally = await Promise.race([
+      addToTally(contextOf(services), name, WINDOW_SECONDS, step),
+      sleep(TALLY_WAIT_MS, undefined, { ref: false }).then(() => Promise.reject(new Error('No answer came in time'))),
+    ]).catch((error: unknown) =>
       services.log.warn(
         { error },
         'The database did not tally an address’s requests, so this process counts them alone',
-      );
-      return false;
-    }
+      ),
+    );
+    if (!tally) return false;
     if (upToPlace === step) window.endsAt = tally.endsAt;
     window.othersCount = Math.max(tally.count - upToPlace, 0);
     return true;
