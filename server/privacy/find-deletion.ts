@@ -9,7 +9,7 @@ export async function findDeletion(ctx: Context, userId: string): Promise<Deleti
   return deletion;
 }
 
-/** Every change to one account's deletion takes its turn here, the request too, when there is no row to lock yet. */
+/** Every change to one account's deletion takes this turn, the request too, when there is no row to lock yet. */
 export async function lockDeletion(ctx: Context, userId: string): Promise<DeletionRow | undefined> {
   await takeTurn(ctx, deletionTurnOf(userId));
   return findDeletion(ctx, userId);
